@@ -1,0 +1,40 @@
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/build'],
+  setupFiles: ['<rootDir>/tests/support/seed.ts'],
+};
+
+const ES_MODULE_PACKAGES =
+  '(jest-)?react-native|@react-native|expo|@expo|@tamagui|dinero.js|mobx|lucide-react-native|standard-navigation|excel-builder-vanilla';
+const transformIgnorePatterns = [`/node_modules/(?!(${ES_MODULE_PACKAGES}))`];
+
+const phone = (platform) => {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...shared,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/tests/component/**/*.test.{ts,tsx}'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: [...shared.setupFiles, 'react-native-gesture-handler/jestSetup'],
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns,
+  };
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'unit',
+      testEnvironment: 'node',
+      globalSetup: '<rootDir>/tests/support/buildCli.js',
+      testMatch: ['<rootDir>/tests/unit/**/*.test.ts'],
+      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+      transformIgnorePatterns,
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};

@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+
+import { Command, Option } from 'commander';
+
+import { placeName } from '@/core/data/places';
+import { DEFAULT_BASIS, INSULATION_LEVELS, type Insulation } from '@/core/project/basis';
+import { BUILDING_RULES, evenBlock, reshape } from '@/core/project/building';
+import { writeProjectFile } from '@/core/project/file';
+import { newProject, PROJECT_RULES, type Project } from '@/core/project/project';
+import { MAX_NAME_LENGTH, nameSchema } from '@/core/schemas';
+
+import { InputError, numberArgument } from './input';
+import { placeArgument } from './place';
+
+interface NewOptions {
+  province: string;
+  district?: string;
+  outdoor?: string;
+  floors: string;
+  flats: string;
+  area: string;
+  insulation: Insulation;
+  name?: string;
+  tank?: boolean;
+  emitter: 'ufh' | 'radiator';
+  exchanger?: boolean;
+}
+
+function projectFrom(options: NewOptions): Project {
+  const place = placeArgument(options.province, options.district);
+  const outdoorRule = { ...PROJECT_RULES.outdoorOverrideC, max: PROJECT_RULES.indoorTempC.assumed, belowMax: true };
+  const outdoorC = options.outdoor === undefined ? null : numberArgument('--outdoor', options.outdoor, outdoorRule);
+  if ((outdoorC ?? place.designOutdoorC) === null) {
+    throw new InputError(
+      `${place.district} is colder than its province and has no listed temperature: give --outdoor.`,
+    );
+  }
+  const name = options.name ?? placeName(place);
+  if (!nameSchema().isValidSync(name)) throw new InputError(`--name takes 1 to ${MAX_NAME_LENGTH} characters.`);
+  const shape = evenBlock(
+    numberArgument('--floors', options.floors, BUILDING_RULES.floors),
+    numberArgument('--flats', options.flats, BUILDING_RULES.flatsPerFloor),
+  );
+  const areaM2 = numberArgument('--area', options.area, BUILDING_RULES.areaM2);
+  const facts = {
+    name,
+    provinceCode: place.provinceCode,
+    district: place.district,
+    outdoorOverrideC: outdoorC,
+    insulation: options.insulation,
+    apartments: reshape([], shape, { flat: areaM2, shop: areaM2, house: areaM2 }),
+  };
+  return {
+    ...newProject(facts, { id: randomUUID(), now: new Date().toISOString(), basis: DEFAULT_BASIS }),
+    tankEnabled: options.tank ?? false,
+    exchangerEnabled: options.exchanger ?? false,
+    ufhEnabled: options.emitter === 'ufh',
+    radiatorsEnabled: options.emitter === 'radiator',
+  };
+}
+
+export function newCommand(): Command {
+  return new Command('new')
+    .description('print a project file for a block of like flats')
+    .requiredOption('--province <code or name>', 'plate code or name, such as 06 or izmir')
+    .option('--district <name>', 'a listed district of that province')
+    .option('--outdoor <°C>', 'design outdoor temperature, instead of the listed one')
+    .requiredOption('--floors <count>', 'number of floors')
+    .requiredOption('--flats <count>', 'flats on each floor')
+    .requiredOption('--area <m²>', 'net area of each flat')
+    .addOption(new Option('--insulation <level>', 'insulation level').choices(INSULATION_LEVELS).makeOptionMandatory())
+    .option('--name <text>', 'project name')
+    .option('--tank', 'add a hot-water tank')
+    .addOption(new Option('--emitter <kind>', 'what heats the rooms').choices(['ufh', 'radiator']).default('ufh'))
+    .option('--exchanger', 'a plate exchanger instead of the separator')
+    .action((options: NewOptions) => console.log(writeProjectFile(projectFrom(options))));
+}

@@ -1,0 +1,33 @@
+export function sumOf<Item>(items: readonly Item[], valueOf: (item: Item) => number): number {
+  let sum = 0;
+  for (const item of items) sum += valueOf(item);
+  return sum;
+}
+
+/** Groups in order of first appearance. Hermes has no `Map.groupBy`. */
+export function groupsOf<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** Changes one item and keeps the identity of all others, on which caches and saving rely. */
+export function updateById<Item extends { id: string }>(
+  items: readonly Item[],
+  id: string,
+  changes: Partial<Item>,
+): Item[] {
+  return items.map((item) => (item.id === id ? { ...item, ...changes } : item));
+}
+
+/** Hands out ids such as `u7` that none of the items has. Ids inside a project are unique within their list. */
+export function idMaker(prefix: string, items: readonly { id: string }[]): () => string {
+  let highest = 0;
+  for (const { id } of items) highest = Math.max(highest, Number(id.slice(prefix.length)) || 0);
+  return () => `${prefix}${++highest}`;
+}

@@ -1,0 +1,81 @@
+import { array, object, tuple, type ObjectSchema } from 'yup';
+
+import defaultBasis from '@/core/data/defaultBasis.json';
+import type { Zone } from '@/core/data/places';
+import type { NumberRule } from '@/core/numberRule';
+import { numberSchema } from '@/core/schemas';
+import { atLeast } from '@/core/tolerance';
+
+export const INSULATION_LEVELS = ['none', 'old', 'current'] as const;
+export type Insulation = (typeof INSULATION_LEVELS)[number];
+
+type ByZone = [number, number, number, number];
+
+/** The lists and factors that sizing rests on. Each project holds its own copy, so its results never drift. */
+export interface Basis {
+  /** Ascending and never empty, as is `tankSizesL`. */
+  boilerSizesKw: number[];
+  tankSizesL: number[];
+  /** W/m² at 30 K. */
+  factorsWm2: Record<Insulation, ByZone>;
+}
+
+export type SizeList = 'boilerSizesKw' | 'tankSizesL';
+
+export const DEFAULT_BASIS = defaultBasis as Basis;
+export const LARGE_BOILER_SIZES_KW = [80, 100, 115, 125, 150];
+export const MAX_LISTED_SIZES = 50;
+
+export const BASIS_RULES = {
+  boilerSizesKw: { unit: 'kW', min: 1, max: 100_000 },
+  tankSizesL: { unit: 'L', min: 10, max: 100_000 },
+  factorWm2: { unit: 'Wm2', min: 5, max: 500 },
+} satisfies Record<string, NumberRule>;
+
+export function factorWm2(basis: Basis, insulation: Insulation, zone: Zone): number {
+  return basis.factorsWm2[insulation][zone - 1]!;
+}
+
+export function withFactor(basis: Basis, insulation: Insulation, zone: Zone, valueWm2: number): Basis {
+  const row = basis.factorsWm2[insulation].map((factor, index) => (index === zone - 1 ? valueWm2 : factor));
+  return { ...basis, factorsWm2: { ...basis.factorsWm2, [insulation]: row } };
+}
+
+export function isListed(sizes: readonly number[], size: number): boolean {
+  return sizes.some((listed) => atLeast(listed, size) && atLeast(size, listed));
+}
+
+export function withSizes(basis: Basis, list: SizeList, sizes: readonly number[]): Basis {
+  const added = sizes.filter((size) => !isListed(basis[list], size)).slice(0, MAX_LISTED_SIZES - basis[list].length);
+  return { ...basis, [list]: [...basis[list], ...added].sort((a, b) => a - b) };
+}
+
+/** The last size stays: a list is never empty. */
+export function withoutSize(basis: Basis, list: SizeList, size: number): Basis {
+  return basis[list].length > 1 ? { ...basis, [list]: basis[list].filter((listed) => listed !== size) } : basis;
+}
+
+export function sameBasis(a: Basis, b: Basis): boolean {
+  const figures = (basis: Basis): string =>
+    [basis.boilerSizesKw, basis.tankSizesL, ...INSULATION_LEVELS.map((level) => basis.factorsWm2[level])].join('|');
+  return figures(a) === figures(b);
+}
+
+const sizesSchema = (rule: NumberRule) =>
+  array(numberSchema(rule))
+    .required()
+    .min(1)
+    .max(MAX_LISTED_SIZES)
+    .test({
+      name: 'ascending',
+      skipAbsent: true,
+      test: (sizes) => sizes.every((size, index) => index === 0 || size > sizes[index - 1]!),
+    });
+const factor = numberSchema(BASIS_RULES.factorWm2);
+const factorRow = tuple([factor, factor, factor, factor]).required();
+
+export const basisSchema: ObjectSchema<Basis> = object({
+  boilerSizesKw: sizesSchema(BASIS_RULES.boilerSizesKw),
+  tankSizesL: sizesSchema(BASIS_RULES.tankSizesL),
+  factorsWm2: object({ none: factorRow, old: factorRow, current: factorRow }).required(),
+});

@@ -1,0 +1,16 @@
+/** Drops case and Turkish marks. Turkish lower-casing alone would miss "isparta" and "igdir". */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/ı/g, 'i')
+    .toLowerCase();
+}
+
+/** A test for folded text: every word of the query occurs in it. */
+export function searchFor(query: string): (foldedText: string) => boolean {
+  const words = foldText(query).split(/\s+/).filter(Boolean);
+  return (foldedText) => words.every((word) => foldedText.includes(word));
+}
+
+export const compareTurkish: (a: string, b: string) => number = new Intl.Collator('tr', { numeric: true }).compare;

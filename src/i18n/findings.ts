@@ -1,0 +1,23 @@
+import type { DesignFinding, DesignMissing } from '@/core/design/design';
+
+import type { Locale } from './locale';
+import type { PhraseTable } from './phrase';
+import { draftCureText, draftFindingText, draftMissingText } from './text/draftDesign';
+
+type DesignCure = DesignFinding['cures'][number];
+
+const FINDINGS: PhraseTable<DesignFinding['code']> = { ...draftFindingText };
+const CURES: PhraseTable<DesignCure['code']> = { ...draftCureText };
+const MISSING: PhraseTable<DesignMissing['code']> = { ...draftMissingText };
+
+export function findingText({ code, params }: DesignFinding, { t }: Locale): string {
+  return t(FINDINGS[code], params);
+}
+
+export function cureText({ code, params }: DesignCure, { t }: Locale): string {
+  return t(CURES[code], params);
+}
+
+export function missingText({ code, params }: DesignMissing, { t }: Locale): string {
+  return t(MISSING[code], params);
+}

@@ -1,0 +1,35 @@
+import { buildingTotals, floorCount, type Apartment } from '@/core/project/building';
+import type { Quantity } from '@/core/units';
+
+import type { Locale } from './locale';
+import { buildingText } from './text/building';
+
+export function unitName({ kind, label, number }: Apartment, { t }: Locale): string {
+  if (label.trim()) return label;
+  if (kind === 'house') return t(buildingText.house);
+  return t(kind === 'shop' ? buildingText.shopNumber : buildingText.flatNumber, { number: String(number) });
+}
+
+export function floorName(floor: number, { t }: Locale): string {
+  return floor === 0 ? t(buildingText.groundFloor) : t(buildingText.floorNumber, { number: floor });
+}
+
+/** "8 floors · 24 flats · 2,400 m²" */
+export function buildingSummary(apartments: readonly Apartment[], { t, quantity }: Locale): string {
+  const { dwellings, shops, areaM2 } = buildingTotals(apartments);
+  const house = apartments[0]?.kind === 'house';
+  return [
+    house && t(buildingText.house),
+    t(buildingText.floors, { count: floorCount(apartments) }),
+    !house && dwellings > 0 && t(buildingText.flats, { count: dwellings }),
+    shops > 0 && t(buildingText.shops, { count: shops }),
+    quantity({ value: areaM2, unit: 'm2' }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** "2 × 45 kW" */
+export function countTimes(count: number, size: Quantity, locale: Locale): string {
+  return `${locale.number(count)}\u00a0×\u00a0${locale.quantity(size)}`;
+}

@@ -1,0 +1,91 @@
+import { ruleBreach, type NumberRule, type RuleBreach } from '@/core/numberRule';
+import { convert, shownUnit, type Unit } from '@/core/units';
+
+import { decimalsFor, shownDecimals, type Locale } from './locale';
+import { entryText } from './text/entry';
+
+/** `digits` is the number as plain decimal text, such as "-1234.5", from which money takes its exact minor units. */
+export type TypedNumber =
+  | { kind: 'empty' }
+  | { kind: 'notANumber' }
+  | { kind: 'number'; digits: string }
+  | { kind: 'ambiguous'; asThousands: string; asDecimal: string };
+
+/** Groups of three behind one kind of mark: a point, a comma, a space or an apostrophe. */
+const GROUPED = /^([1-9]\d{0,2}([., '])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
+const PLAIN = /^(?=[.,]?\d)(\d*)(?:[.,](\d*))?$/;
+const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const MAX_LENGTH = 40;
+
+/**
+ * Reads a number as people type it. Comma and point are both decimal marks; with both, the last one is; a repeated
+ * mark groups. "1.000" is a thousand where three decimals make no sense (`loneMark: 'thousands'`), else ambiguous.
+ */
+export function parseNumber(text: string, loneMark: 'thousands' | 'ask'): TypedNumber {
+  const trimmed = text.trim().replace(/\s/g, ' ');
+  if (trimmed === '') return { kind: 'empty' };
+  if (trimmed.length > MAX_LENGTH) return { kind: 'notANumber' };
+  const sign = /^[-−–]/.test(trimmed) ? '-' : '';
+  const body = trimmed.replace(/^[-−–+] ?/, '');
+  const digits = (whole = '', fraction = ''): string =>
+    `${sign}${whole.replace(/\D/g, '') || '0'}${fraction && `.${fraction}`}`;
+
+  const plain = PLAIN.exec(body);
+  if (plain && loneMark === 'ask' && THOUSANDS_OR_DECIMALS.test(body)) {
+    return { kind: 'ambiguous', asThousands: digits(body), asDecimal: digits(plain[1], plain[2]) };
+  }
+  const grouped = GROUPED.exec(body);
+  if (grouped) return { kind: 'number', digits: digits(grouped[1], grouped[3]) };
+  return plain ? { kind: 'number', digits: digits(plain[1], plain[2]) } : { kind: 'notANumber' };
+}
+
+/** `value` is in the rule's unit. The `choices` are unambiguous texts, either of which can replace the typed one. */
+export type Entry =
+  | { kind: 'empty' }
+  | { kind: 'value'; value: number }
+  | { kind: 'ambiguous'; choices: [string, string] }
+  | { kind: 'notANumber' | RuleBreach };
+
+/** Reads what was typed in `typedUnit` and holds it to its rule. */
+export function readEntry(text: string, rule: NumberRule, typedUnit: Unit = rule.unit): Entry {
+  const typed = parseNumber(text, rule.whole ? 'thousands' : 'ask');
+  if (typed.kind === 'empty' || typed.kind === 'notANumber') return typed;
+  if (typed.kind === 'ambiguous') {
+    // Any count of decimals but three is unambiguous.
+    const short = String(Number(typed.asDecimal));
+    const decimal = THOUSANDS_OR_DECIMALS.test(short.replace('-', '')) ? `${short}0` : short;
+    return {
+      kind: 'ambiguous',
+      choices: [typed.asThousands, text.includes(',') ? decimal.replace('.', ',') : decimal],
+    };
+  }
+  const value = convert(Number(typed.digits), typedUnit, rule.unit) + 0;
+  const breach = ruleBreach(value, rule);
+  return breach ? { kind: breach } : { kind: 'value', value };
+}
+
+/** A stored value as a field shows it: in the user's unit, ungrouped. A `rounded` one has a result's few digits. */
+export function fieldText(value: number, unit: Unit, locale: Locale, rounded = false): string {
+  const to = shownUnit(unit, locale.units);
+  const shown = convert(value, unit, to);
+  const decimals = rounded ? shownDecimals({ value: shown, unit: to }) : decimalsFor(shown, to === unit ? 9 : 5);
+  const digits = shown
+    .toFixed(decimals)
+    .replace(/(\.\d*?)0+$/, '$1')
+    .replace(/\.$/, '');
+  return locale.language === 'tr' ? digits.replace('.', ',') : digits;
+}
+
+/** Says what a rule allows, in the user's units. */
+export function allowedRange(rule: NumberRule, { t }: Locale): string {
+  const bounds = { min: { value: rule.min, unit: rule.unit }, max: { value: rule.max, unit: rule.unit } };
+  if (rule.whole) return t(entryText.wholeBetween, bounds);
+  if (rule.aboveMin) return t(rule.belowMax ? entryText.aboveAndBelow : entryText.aboveUpTo, bounds);
+  return t(rule.belowMax ? entryText.fromAndBelow : entryText.between, bounds);
+}
+
+/** What is wrong with an entry, and what is allowed. */
+export function entryProblem(entry: Exclude<Entry, { kind: 'value' }>, rule: NumberRule, locale: Locale): string {
+  if (entry.kind !== 'ambiguous') return `${locale.t(entryText[entry.kind])} ${allowedRange(rule, locale)}`;
+  return locale.t(entryText.ambiguous, { thousands: entry.choices[0], decimal: entry.choices[1] });
+}

@@ -1,0 +1,78 @@
+import type { Status } from '@/core/design/results';
+import { phrase, type Phrase } from '@/i18n/phrase';
+
+export const commonText = {
+  appName: phrase('Plumbing Calculation', 'Tesisat Hesabı'),
+  create: phrase('Create', 'Oluştur'),
+  add: phrase('Add', 'Ekle'),
+  open: phrase('Open', 'Aç'),
+  edit: phrase('Edit', 'Düzenle'),
+  save: phrase('Save', 'Kaydet'),
+  done: phrase('Done', 'Tamam'),
+  cancel: phrase('Cancel', 'Vazgeç'),
+  close: phrase('Close', 'Kapat'),
+  delete: phrase('Delete', 'Sil'),
+  duplicate: phrase('Duplicate', 'Çoğalt'),
+  search: phrase('Search', 'Ara'),
+  clear: phrase('Clear', 'Temizle'),
+  share: phrase('Share', 'Paylaş'),
+  back: phrase('Back', 'Geri'),
+  next: phrase('Next', 'İleri'),
+  finish: phrase('Finish', 'Bitir'),
+  undo: phrase('Undo', 'Geri al'),
+  redo: phrase('Redo', 'Yinele'),
+  retry: phrase('Try again', 'Yeniden dene'),
+  discard: phrase('Discard', 'Kaydetmeden çık'),
+  loading: phrase('Loading…', 'Yükleniyor…'),
+  noMatches: phrase('Nothing matches this search.', 'Bu aramaya uyan kayıt yok.'),
+  name: phrase('Name', 'Ad'),
+  notes: phrase('Notes', 'Notlar'),
+  total: phrase('Total', 'Toplam'),
+  optional: phrase('Optional', 'İsteğe bağlı'),
+  typed: phrase('Typed', 'Elle girildi'),
+  calculated: phrase('Calculated', 'Hesaplanan'),
+  assumed: phrase('Assumed', 'Kabul'),
+  assumptions: phrase('Assumptions', 'Kabuller'),
+  resetToCalculated: phrase('Reset to calculated: {value}', 'Hesaplanan değere dön: {value}'),
+  resetToAssumed: phrase('Reset to assumed: {value}', 'Kabul değerine dön: {value}'),
+  flipSign: phrase('Change the sign', 'İşareti değiştir'),
+  howCalculated: phrase('How was this calculated?', 'Nasıl hesaplandı?'),
+  note: phrase('Note', 'Not'),
+  goThere: phrase('Go there', 'İlgili alana git'),
+  disclaimerTitle: phrase('Disclaimer', 'Yasal uyarı'),
+  disclaimer: phrase(
+    'Results are preliminary. A qualified engineer must verify the final selection against project conditions and current manufacturer data.',
+    'Sonuçlar ön hesap niteliğindedir. Kesin seçim, proje koşullarına ve güncel üretici verilerine göre yetkili bir mühendis tarafından doğrulanmalıdır.',
+  ),
+};
+
+export const statusText: Record<Status, Phrase> = {
+  ok: phrase('OK', 'Uygun'),
+  warning: phrase('Warning', 'Uyarı'),
+  missing: phrase('Missing data', 'Eksik bilgi'),
+  disabled: phrase('Disabled', 'Devre dışı'),
+};
+
+export const tabText = {
+  projects: phrase('Projects', 'Projeler'),
+  calculators: phrase('Calculators', 'Hesaplamalar'),
+  products: phrase('Products', 'Ürünler'),
+  quotes: phrase('My Quotes', 'Tekliflerim'),
+  settings: phrase('Settings', 'Ayarlar'),
+};
+
+/** A project's screens. */
+export const sectionText = {
+  overview: phrase('Overview', 'Genel bakış'),
+  building: phrase('Building and flats', 'Bina ve daireler'),
+  draft: phrase('System draft', 'Sistem taslağı'),
+  rooms: phrase('Rooms & circuits', 'Odalar ve devreler'),
+  network: phrase('Pipes and balancing', 'Borular ve balans'),
+  diagram: phrase('Principle diagram', 'Prensip şeması'),
+  whatIf: phrase('What if', 'Yalıtım karşılaştırması'),
+  calculations: phrase('Saved calculations', 'Kayıtlı hesaplar'),
+  parts: phrase('Parts list', 'Malzeme listesi'),
+  offers: phrase('Offers and price', 'Teklifler ve fiyat'),
+  share: phrase('Share', 'Paylaş'),
+  basis: phrase('Lists and factors', 'Listeler ve katsayılar'),
+};

@@ -1,0 +1,7 @@
+import type { LoadStepCode } from '@/core/design/loads';
+import { phrase, type Phrase } from '@/i18n/phrase';
+
+export const loadStepTitles: Record<LoadStepCode, Phrase> = {
+  effectiveLoad: phrase('Heat loss of one m² at these temperatures', 'Bu sıcaklıklarda birim ısı kaybı'),
+  buildingLoad: phrase('Heat load of the building', 'Binanın ısı yükü'),
+};
