@@ -39,6 +39,11 @@ export function parseNumber(text: string, loneMark: 'thousands' | 'ask'): TypedN
   return plain ? { kind: 'number', digits: digits(plain[1], plain[2]) } : { kind: 'notANumber' };
 }
 
+/** Any count of decimals but three reads one way only. */
+function unambiguous(digits: string): string {
+  return THOUSANDS_OR_DECIMALS.test(digits.replace('-', '')) ? `${digits}0` : digits;
+}
+
 /** `value` is in the rule's unit. The `choices` are unambiguous texts, either of which can replace the typed one. */
 export type Entry =
   | { kind: 'empty' }
@@ -51,9 +56,7 @@ export function readEntry(text: string, rule: NumberRule, typedUnit: Unit = rule
   const typed = parseNumber(text, rule.whole ? 'thousands' : 'ask');
   if (typed.kind === 'empty' || typed.kind === 'notANumber') return typed;
   if (typed.kind === 'ambiguous') {
-    // Any count of decimals but three is unambiguous.
-    const short = String(Number(typed.asDecimal));
-    const decimal = THOUSANDS_OR_DECIMALS.test(short.replace('-', '')) ? `${short}0` : short;
+    const decimal = unambiguous(String(Number(typed.asDecimal)));
     return {
       kind: 'ambiguous',
       choices: [typed.asThousands, text.includes(',') ? decimal.replace('.', ',') : decimal],
@@ -73,7 +76,7 @@ export function fieldText(value: number, unit: Unit, locale: Locale, rounded = f
     .toFixed(decimals)
     .replace(/(\.\d*?)0+$/, '$1')
     .replace(/\.$/, '');
-  return locale.language === 'tr' ? digits.replace('.', ',') : digits;
+  return unambiguous(digits).replace('.', locale.language === 'tr' ? ',' : '.');
 }
 
 /** Says what a rule allows, in the user's units. */

@@ -55,10 +55,9 @@ export function withoutSize(basis: Basis, list: SizeList, size: number): Basis {
   return basis[list].length > 1 ? { ...basis, [list]: basis[list].filter((listed) => listed !== size) } : basis;
 }
 
-export function sameBasis(a: Basis, b: Basis): boolean {
-  const figures = (basis: Basis): string =>
-    [basis.boilerSizesKw, basis.tankSizesL, ...INSULATION_LEVELS.map((level) => basis.factorsWm2[level])].join('|');
-  return figures(a) === figures(b);
+/** Equal for equal lists and factors. */
+export function basisKey({ boilerSizesKw, tankSizesL, factorsWm2 }: Basis): string {
+  return [boilerSizesKw, tankSizesL, ...INSULATION_LEVELS.map((level) => factorsWm2[level])].join('|');
 }
 
 const sizesSchema = (rule: NumberRule) =>

@@ -2,9 +2,9 @@ import { ValidationError } from 'yup';
 
 import type { Project } from './project';
 import { inconsistencyOf, projectSchema, type Inconsistency } from './projectSchema';
+import { FORMAT_VERSION } from './version';
 
 const PROJECT_FORMAT = 'plumbcalc-project';
-export const FORMAT_VERSION = 1;
 
 export type FileProblem =
   { code: 'notJson' | 'foreignFile' | 'wrongVersion' | Inconsistency } | { code: 'badValue'; path: string };

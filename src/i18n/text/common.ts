@@ -23,6 +23,13 @@ export const commonText = {
   redo: phrase('Redo', 'Yinele'),
   retry: phrase('Try again', 'Yeniden dene'),
   discard: phrase('Discard', 'Kaydetmeden çık'),
+  unsavedTitle: phrase('Leave without saving?', 'Kaydetmeden çıkılsın mı?'),
+  unsaved: phrase('What you entered here will be lost.', 'Burada girdiğiniz bilgiler kaybolacak.'),
+  saving: phrase('Saving…', 'Kaydediliyor…'),
+  writeFailed: phrase(
+    'This could not be saved, and nothing was changed. Free some storage and try again.',
+    'Kaydedilemedi; hiçbir değişiklik yapılmadı. Depolama alanı açıp yeniden deneyin.',
+  ),
   loading: phrase('Loading…', 'Yükleniyor…'),
   noMatches: phrase('Nothing matches this search.', 'Bu aramaya uyan kayıt yok.'),
   name: phrase('Name', 'Ad'),
@@ -38,6 +45,7 @@ export const commonText = {
   flipSign: phrase('Change the sign', 'İşareti değiştir'),
   howCalculated: phrase('How was this calculated?', 'Nasıl hesaplandı?'),
   note: phrase('Note', 'Not'),
+  fillIn: phrase('Fill it in', 'Bilgiyi gir'),
   goThere: phrase('Go there', 'İlgili alana git'),
   disclaimerTitle: phrase('Disclaimer', 'Yasal uyarı'),
   disclaimer: phrase(

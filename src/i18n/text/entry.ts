@@ -7,6 +7,7 @@ export const entryText = {
   tooSmall: phrase('Too small.', 'Değer çok küçük.'),
   tooLarge: phrase('Too large.', 'Değer çok büyük.'),
   ambiguous: phrase('Did you mean {thousands} or {decimal}?', 'Hangisi kastedildi: {thousands} ya da {decimal}?'),
+  stillInUse: phrase('Still using {value}', 'Geçerli değer: {value}'),
   between: phrase('Enter {min} to {max}.', '{min} ile {max} arasında bir değer girin.'),
   wholeBetween: phrase('Enter a whole number from {min} to {max}.', '{min} ile {max} arasında bir tam sayı girin.'),
   aboveUpTo: phrase('Enter more than {min}, up to {max}.', '{min} üzerinde, en çok {max} olan bir değer girin.'),

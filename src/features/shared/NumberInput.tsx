@@ -1,0 +1,159 @@
+import Diff from 'lucide-react-native/icons/diff';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useState, type ReactElement } from 'react';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { NumberRule } from '@/core/numberRule';
+import { q, shownUnit } from '@/core/units';
+import type { Locale } from '@/i18n/locale';
+import { entryProblem, fieldText, readEntry, type Entry } from '@/i18n/numberEntry';
+import { commonText } from '@/i18n/text/common';
+import { Button, IconButton } from '@/ui/Button';
+import { Chip } from '@/ui/choices';
+import { InputBox } from '@/ui/InputBox';
+import { Row } from '@/ui/layout';
+import { rowStyles } from '@/ui/rows';
+import { Text, TYPE } from '@/ui/Text';
+import { FieldError } from '@/ui/TextField';
+import { SPACE, usePalette } from '@/ui/theme';
+
+import { useLocale } from './contexts';
+
+/** What stands in while nothing is typed, in the rule's unit. */
+export interface Fallback {
+  kind: 'calculated' | 'assumed';
+  value: number;
+}
+
+export interface NumberInputProps {
+  label: string;
+  rule: NumberRule;
+  /** As typed, in the user's unit. */
+  text: string;
+  onText: (text: string) => void;
+  /** A rule with an `assumed` value brings its own. */
+  fallback?: Fallback | null;
+  /** Empty is an error, unless there is a fallback. */
+  required?: boolean;
+  /** Shows "required" before the field was touched: set it once the user has tried to go on. */
+  insist?: boolean;
+  hint?: string;
+  /** A problem that the rule cannot see, such as one between two fields. */
+  error?: string | null;
+  autoFocus?: boolean;
+  onFocus?: () => void;
+  onBlur?: () => void;
+  /** For amounts that are no quantity, such as money: their symbol, and their own reading of the text. */
+  custom?: { symbol: string; problem: string | null };
+}
+
+/** Reads a field's text, which is in the user's unit. */
+export function readField(text: string, rule: NumberRule, { units }: Locale): Entry {
+  return readEntry(text, rule, shownUnit(rule.unit, units));
+}
+
+export function assumptionOf(rule: NumberRule & { assumed?: number }): Fallback | null {
+  return rule.assumed === undefined ? null : { kind: 'assumed', value: rule.assumed };
+}
+
+const BOX_WIDTH = 136;
+
+/** The app's one number field, as a row of a section. The caller keeps the text; `NumberField` keeps it for a value. */
+export function NumberInput(props: NumberInputProps): ReactElement {
+  const { label, rule, text, onText, fallback = assumptionOf(rule), hint, custom } = props;
+  const locale = useLocale();
+  const { t } = locale;
+  const { accent } = usePalette();
+  const { fontScale } = useWindowDimensions();
+  const [visit, setVisit] = useState<'none' | 'now' | 'past'>('none');
+
+  const entry = readField(text, rule, locale);
+  const empty = entry.kind === 'empty';
+  const lacking = empty && props.required && !fallback && (props.insist || visit === 'past');
+  const justStarted = visit === 'now' && /^-?[.,]?$/.test(text);
+  const ruleProblem = entry.kind === 'value' || (justStarted && !lacking) || (empty && !lacking) ? null : entry;
+  const problem = (custom ? custom.problem : ruleProblem && entryProblem(ruleProblem, rule, locale)) ?? props.error;
+  const origin = fallback && t(commonText[empty ? fallback.kind : 'typed']);
+  const symbol = custom?.symbol ?? locale.symbol(shownUnit(rule.unit, locale.units));
+  // A phone's number pad has no minus.
+  const needsSign = rule.min < 0 && Platform.OS !== 'android';
+  const fallbackText = fallback ? fieldText(fallback.value, rule.unit, locale, true) : '';
+
+  return (
+    <View style={styles.field}>
+      <View style={rowStyles.words}>
+        <View style={rowStyles.label}>
+          <Text>{label}</Text>
+          {!!(origin || hint) && <Text kind="caption">{[origin, hint].filter(Boolean).join(' · ')}</Text>}
+        </View>
+        <InputBox
+          label={label}
+          value={text}
+          onChangeText={onText}
+          placeholder={fallbackText}
+          invalid={!!problem}
+          dashed={empty && fallback?.kind === 'assumed'}
+          inputMode={rule.whole ? 'numeric' : 'decimal'}
+          keyboardType={rule.min < 0 && !needsSign ? 'numeric' : undefined}
+          returnKeyType="done"
+          selectTextOnFocus
+          autoFocus={props.autoFocus}
+          onFocus={() => {
+            setVisit('now');
+            props.onFocus?.();
+          }}
+          onBlur={() => {
+            setVisit('past');
+            props.onBlur?.();
+          }}
+          boxStyle={[styles.box, { width: (BOX_WIDTH + (symbol.length > 4 ? 20 : 0)) * fontScale }]}
+          style={[styles.input, !empty && [TYPE.strong, { color: accent }]]}
+          start={
+            needsSign && (
+              <IconButton
+                label={t(commonText.flipSign)}
+                icon={Diff}
+                colour="muted"
+                onPress={() => onText(flipSign(text || fallbackText))}
+              />
+            )
+          }
+          end={
+            <Text kind="caption" style={styles.unit}>
+              {symbol}
+            </Text>
+          }
+        />
+      </View>
+      {!!problem && <FieldError message={problem} />}
+      {entry.kind === 'ambiguous' && !custom && (
+        <Row>
+          {entry.choices.map((choice) => (
+            <Chip key={choice} label={`${choice} ${symbol}`.trim()} onPress={() => onText(choice)} />
+          ))}
+        </Row>
+      )}
+      {fallback && !empty && (
+        <Button
+          kind="quiet"
+          icon={RotateCcw}
+          label={t(fallback.kind === 'assumed' ? commonText.resetToAssumed : commonText.resetToCalculated, {
+            value: q(fallback.value, rule.unit),
+          })}
+          onPress={() => onText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+function flipSign(text: string): string {
+  return /^[-−]/.test(text) ? text.slice(1) : `-${text}`;
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACE.xs, paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
+  box: { maxWidth: '100%' },
+  input: { textAlign: 'right', paddingLeft: SPACE.xs, paddingRight: SPACE.xs },
+  unit: { flexShrink: 0, paddingRight: SPACE.s },
+});

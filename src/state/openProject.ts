@@ -1,0 +1,79 @@
+import { observable, runInAction, type IObservableValue } from 'mobx';
+
+import type { Project, ProjectEdit } from '@/core/project/project';
+
+const MAX_UNDO_STEPS = 100;
+
+interface History {
+  past: Project[];
+  present: Project;
+  future: Project[];
+  /** The run of edits that `present` came from. */
+  run: unknown;
+}
+
+export interface EditOptions {
+  /** Edits in a row with the same `run`, such as the keystrokes of one entry, are undone as one. */
+  run?: unknown;
+}
+
+/** A project being worked on, with its undo history. */
+export class OpenProject {
+  private readonly history: IObservableValue<History>;
+
+  constructor(
+    project: Project,
+    private readonly now: () => string,
+    private readonly onChange: (project: Project) => void,
+  ) {
+    this.history = observable.box<History>({ past: [], present: project, future: [], run: undefined }, { deep: false });
+  }
+
+  get project(): Project {
+    return this.history.get().present;
+  }
+
+  get canUndo(): boolean {
+    return this.history.get().past.length > 0;
+  }
+
+  get canRedo(): boolean {
+    return this.history.get().future.length > 0;
+  }
+
+  edit = (change: ProjectEdit, { run }: EditOptions = {}): void => {
+    const { past, present, run: lastRun } = this.history.get();
+    const edited = change(present);
+    if (edited === present) return;
+    const sameRun = run !== undefined && run === lastRun;
+    this.moveTo(edited, { past: sameRun ? past : [...past.slice(1 - MAX_UNDO_STEPS), present], future: [], run });
+  };
+
+  undo = (): void => {
+    const { past, present, future } = this.history.get();
+    const previous = past.at(-1);
+    if (previous) this.moveTo(previous, { past: past.slice(0, -1), future: [present, ...future], run: undefined });
+  };
+
+  redo = (): void => {
+    const { past, present, future } = this.history.get();
+    if (future[0]) this.moveTo(future[0], { past: [...past, present], future: future.slice(1), run: undefined });
+  };
+
+  /** Having read the disclaimer is no edit: it is neither dated nor undone. */
+  acceptDisclaimer = (): void => {
+    this.publish({ ...this.history.get(), present: { ...this.project, disclaimerSeen: true } });
+  };
+
+  private moveTo(project: Project, rest: Omit<History, 'present'>): void {
+    const { disclaimerSeen } = this.project;
+    this.publish({ ...rest, present: { ...project, disclaimerSeen, updatedAt: this.now() } });
+  }
+
+  private publish(history: History): void {
+    runInAction(() => {
+      this.history.set(history);
+      this.onChange(history.present);
+    });
+  }
+}

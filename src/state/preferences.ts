@@ -1,0 +1,36 @@
+import { observable, runInAction, type ObservableMap } from 'mobx';
+
+import { DEFAULT_SETTINGS, type Settings } from '@/core/settings';
+import { putPreference } from '@/storage/preferences';
+import type { Storage } from '@/storage/storage';
+
+import type { SaveQueue } from './saveQueue';
+
+/** A small stored value that belongs to no project. The feature that uses it declares it. */
+export interface Preference<Value> {
+  key: string;
+  initial: Value;
+}
+
+export const SETTINGS: Preference<Settings> = { key: 'settings', initial: DEFAULT_SETTINGS };
+
+export class Preferences {
+  private readonly values: ObservableMap<string, unknown>;
+
+  constructor(
+    stored: Map<string, unknown>,
+    private readonly storage: Storage,
+    private readonly saves: SaveQueue,
+  ) {
+    this.values = observable.map(stored, { deep: false });
+  }
+
+  get<Value>({ key, initial }: Preference<Value>): Value {
+    return (this.values.get(key) as Value | undefined) ?? initial;
+  }
+
+  set<Value>({ key }: Preference<Value>, value: Value): void {
+    runInAction(() => this.values.set(key, value));
+    this.saves.add(`preference:${key}`, () => this.storage.write(putPreference(key, value)));
+  }
+}

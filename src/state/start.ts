@@ -1,0 +1,9 @@
+import { randomUUID } from 'expo-crypto';
+
+import { openExpoDriver } from '@/storage/expoDriver';
+
+import { App } from './app';
+
+export async function startOnDevice(): Promise<App> {
+  return App.start(await openExpoDriver(), { now: () => new Date().toISOString(), newId: randomUUID });
+}

@@ -1,0 +1,87 @@
+import type { AppSchema, RawRecord } from '@nozbe/watermelondb';
+import encodeBatch from '@nozbe/watermelondb/adapters/sqlite/encodeBatch';
+import encodeQuery from '@nozbe/watermelondb/adapters/sqlite/encodeQuery';
+import type { DatabaseAdapter } from '@nozbe/watermelondb/adapters/type';
+import { fromPromise } from '@nozbe/watermelondb/utils/fp/Result';
+
+import { inTransaction, type SqlDriver, type SqlValue } from './driver';
+
+/** SQLite's limit on the parameters of one statement. */
+const MAX_PARAMS = 32_766;
+
+/** Many rows to a statement: row by row is five times slower. */
+async function insertRows(driver: SqlDriver, oneRowSql: string, rows: SqlValue[][]): Promise<void> {
+  const placeholders = oneRowSql.slice(oneRowSql.lastIndexOf('('));
+  const rowsPerStatement = Math.floor(MAX_PARAMS / rows[0]!.length);
+  for (let start = 0; start < rows.length; start += rowsPerStatement) {
+    const chunk = rows.slice(start, start + rowsPerStatement);
+    await driver.runMany(oneRowSql + `, ${placeholders}`.repeat(chunk.length - 1), [chunk.flat()]);
+  }
+}
+
+function unsupported(): never {
+  throw new Error('This adapter has no sync, reset or local storage');
+}
+
+/**
+ * WatermelonDB over one real SQLite on every platform. Its own adapters lose writes on the web, wipe a database that
+ * they cannot migrate, and do not run in Expo Go.
+ */
+export function createAdapter(driver: SqlDriver, schema: AppSchema): DatabaseAdapter {
+  // WatermelonDB wants a bare id for a record that it already holds.
+  const held = new Set<string>();
+  const recordOrId = (table: string, raw: RawRecord): RawRecord | string => {
+    const key = `${table}/${raw.id}`;
+    if (held.has(key)) return raw.id;
+    held.add(key);
+    return raw;
+  };
+  const select: (query: Parameters<typeof encodeQuery>[0]) => Promise<RawRecord[]> = (query) =>
+    driver.all(...encodeQuery(query));
+
+  return {
+    schema,
+    dbName: 'plumbcalc',
+    find: (table, id, done) =>
+      fromPromise(
+        driver
+          .all<RawRecord>(`select * from "${table}" where "id" = ?`, [id])
+          .then(([raw]) => raw && recordOrId(table, raw)),
+        done,
+      ),
+    query: (query, done) =>
+      fromPromise(
+        select(query).then((rows) => rows.map((raw) => recordOrId(query.table, raw))),
+        done,
+      ),
+    queryIds: (query, done) =>
+      fromPromise(
+        select(query).then((rows) => rows.map(({ id }) => id)),
+        done,
+      ),
+    unsafeQueryRaw: (query, done) => fromPromise(select(query), done),
+    count: (query, done) =>
+      fromPromise(
+        driver.all<{ count: number }>(...encodeQuery(query, true)).then(([row]) => row?.count ?? 0),
+        done,
+      ),
+    batch: (operations, done) =>
+      fromPromise(
+        inTransaction(driver, async () => {
+          for (const [, , sql, paramLists] of encodeBatch(operations, schema)) {
+            await (sql.startsWith('insert') ? insertRows(driver, sql, paramLists) : driver.runMany(sql, paramLists));
+          }
+        }),
+        done,
+      ),
+    getDeletedRecords: unsupported,
+    destroyDeletedRecords: unsupported,
+    unsafeLoadFromSync: unsupported,
+    provideSyncJson: unsupported,
+    unsafeResetDatabase: unsupported,
+    unsafeExecute: unsupported,
+    getLocal: unsupported,
+    setLocal: unsupported,
+    removeLocal: unsupported,
+  };
+}

@@ -1,0 +1,10 @@
+import { putRows, type Change, type Storage } from './storage';
+
+export async function loadPreferences(storage: Storage): Promise<Map<string, unknown>> {
+  const rows = await storage.rows<{ id: string; data: string }>('preferences');
+  return new Map(rows.map(({ id, data }) => [id, JSON.parse(data)]));
+}
+
+export function putPreference(key: string, value: unknown): Change {
+  return putRows('preferences', [{ id: key, data: JSON.stringify(value) }]);
+}

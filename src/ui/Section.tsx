@@ -1,0 +1,78 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { Children, Fragment, isValidElement, useState, type ReactElement, type ReactNode } from 'react';
+
+import { Icon, type Glyph } from './Icon';
+import { Column, Divider, Panel, Row } from './layout';
+import { ListRow } from './rows';
+import { Text } from './Text';
+
+/** Puts a hairline between rows, also between those inside fragments. */
+function ruled(children: ReactNode): ReactNode {
+  return Children.toArray(children).map((child, index) => {
+    const element = isValidElement<{ children?: ReactNode }>(child) ? child : null;
+    return (
+      <Fragment key={element?.key ?? index}>
+        {index > 0 && <Divider />}
+        {element?.type === Fragment ? ruled(element.props.children) : child}
+      </Fragment>
+    );
+  });
+}
+
+export function SectionTitle({ title, action }: { title: string; action?: ReactNode }): ReactElement {
+  return (
+    <Row paddingHorizontal="$xs" justifyContent="space-between" flexWrap="wrap" rowGap={0}>
+      <Text kind="figure" role="heading" aria-level={2}>
+        {title}
+      </Text>
+      {action}
+    </Row>
+  );
+}
+
+export interface SectionProps {
+  title?: string;
+  /** A quiet button or a badge beside the title. */
+  action?: ReactNode;
+  footnote?: string;
+  /** Rows and fields. Anything else goes inside an `Inset`. */
+  children: ReactNode;
+  testID?: string;
+}
+
+export function Section({ title, action, footnote, children, testID }: SectionProps): ReactElement {
+  return (
+    <Column gap="$s" testID={testID}>
+      {!!title && <SectionTitle title={title} action={action} />}
+      <Panel>{ruled(children)}</Panel>
+      {!!footnote && (
+        <Column paddingHorizontal="$xs">
+          <Text kind="caption">{footnote}</Text>
+        </Column>
+      )}
+    </Column>
+  );
+}
+
+export interface DisclosureProps {
+  title: string;
+  subtitle?: string;
+  icon?: Glyph;
+  initiallyOpen?: boolean;
+  /** Rows, mounted only while it is open. */
+  children: ReactNode;
+}
+
+/** A row of a section that unfolds into more rows. */
+export function Disclosure({ initiallyOpen = false, children, ...row }: DisclosureProps): ReactElement {
+  const [open, setOpen] = useState(initiallyOpen);
+  const chevron = <Icon glyph={open ? ChevronUp : ChevronDown} />;
+  return (
+    <Column>
+      <ListRow {...row} expanded={open} onPress={() => setOpen(!open)} end={chevron} />
+      {open && <Divider />}
+      {open && ruled(children)}
+    </Column>
+  );
+}
