@@ -1,0 +1,89 @@
+import type { PipeSize } from '@/core/data/pipes';
+import type { Finding } from '@/core/design/results';
+import type { FluidProperties } from '@/core/formulas/fluid';
+
+export const CIRCUIT_KEYS = ['ufh', 'radiators'] as const;
+export type CircuitKey = (typeof CIRCUIT_KEYS)[number];
+
+export type NetworkFindingCode =
+  | 'mainBeyondSeries'
+  | 'riserBeyondSeries'
+  | 'flatPipeBeyondSeries'
+  | 'typedPipesTooSmall'
+  | 'highDrop'
+  | 'valvesThrottleHard'
+  | 'plasticTooHot';
+
+export type NetworkCureCode =
+  'setMains' | 'setRisers' | 'useSteelRisers' | 'useSteelInFlats' | 'resetSizes' | 'lowerGradient';
+
+export type NetworkFinding = Finding<NetworkFindingCode, NetworkCureCode>;
+
+/** Everything past the plant room's wall, for one circuit: mains, risers, flats' valves, loops or radiators. */
+export interface CircuitNetwork {
+  key: CircuitKey;
+  flowM3h: number;
+  /** Along the critical path, out and back. The plant room's own parts are not in it. */
+  dropKpa: number;
+  /** In mains, risers, branches and radiator leads; not in loops or radiators. */
+  volumeL: number;
+  /** Carries the whole flow: the size of the circuit's pipe in the plant room. */
+  mainSize: PipeSize;
+  meanC: number;
+  /** At the mean temperature. */
+  fluid: FluidProperties;
+  /** Flats that it serves. Each has a shut-off pair, a strainer, a heat meter and a balancing valve; a house has none. */
+  flatCount: number;
+  riserCount: number;
+  /** The critical path ends in this apartment, by its index in the project. */
+  criticalFlat: number;
+  findings: NetworkFinding[];
+}
+
+export interface PipeTotal {
+  size: PipeSize;
+  /** Supply and return together. */
+  lengthM: number;
+}
+
+/** The last three are the rest of a flat's connection set. Thermostatic valves go with the radiators. */
+export type ValveKind = 'riserShutOff' | 'flatBalancing' | 'flatShutOff' | 'strainer' | 'heatMeter';
+
+export interface ValveTotal {
+  kind: ValveKind;
+  dn: number;
+  count: number;
+}
+
+export interface ManifoldTotal {
+  ports: number;
+  count: number;
+}
+
+/** For the parts list, over both circuits. Underfloor loops and their manifolds are the emitters'. */
+export interface NetworkTotals {
+  /** By series, then by size. */
+  pipes: PipeTotal[];
+  valves: ValveTotal[];
+  radiatorManifolds: ManifoldTotal[];
+}
+
+/** A loop or a radiator. Its id is its link in the EPANET file. */
+export interface Terminal {
+  id: string;
+  flowLh: number;
+}
+
+export interface Network {
+  /** Null for a circuit without a loop or radiator. */
+  ufh: CircuitNetwork | null;
+  radiators: CircuitNetwork | null;
+  /** Water standing above the plant room's vessel. */
+  staticHeightM: number;
+  /** How far the lowest pipes lie below the plant room: 0 unless it is on the roof. */
+  depthBelowPlantM: number;
+  /** Of both circuits. */
+  findings: NetworkFinding[];
+  totals: () => NetworkTotals;
+  terminals: () => Terminal[];
+}
