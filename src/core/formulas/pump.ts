@@ -1,0 +1,55 @@
+import { KPA_PER_MWC, q } from '@/core/units';
+import { step, type Step } from '@/core/working';
+
+import { FLOW_CONSTANT, flowForLoad } from './flow';
+
+export const USUAL_GRADIENT_PA_M = 150;
+/** Covers bends and tees only: valves, boiler and coils come on top. */
+export const FITTINGS_FACTOR = 1.3;
+export const COMPONENTS_KPA = 20;
+export const UNDERFLOOR_COMPONENTS_KPA = 30;
+
+const PA_PER_MWC = KPA_PER_MWC * 1000;
+
+/** A closed circuit, known only by the length of its longest run. */
+export interface PumpRun {
+  /** One way. */
+  lengthM: number;
+  gradientPaM?: number;
+  fittingsFactor?: number;
+}
+
+/** Head for pipework alone: L × 2 × R × 1.3 / 9810. Height is never added, since the water comes back down. */
+export function pipeHeadM({
+  lengthM,
+  gradientPaM = USUAL_GRADIENT_PA_M,
+  fittingsFactor = FITTINGS_FACTOR,
+}: PumpRun): number {
+  return (lengthM * 2 * gradientPaM * fittingsFactor) / PA_PER_MWC;
+}
+
+/** The head to select a pump for: pipework, and the components on its run. */
+export function pumpHeadM(run: PumpRun, componentsKpa: number): number {
+  return pipeHeadM(run) + componentsKpa / KPA_PER_MWC;
+}
+
+export type PumpStepCode = 'waterFlow' | 'pipeHead' | 'pumpHead';
+
+export function flowStep(loadKw: number, deltaTK: number, glycolFactor = 1): Step<'waterFlow'> {
+  const terms = { Q: q(loadKw, 'kW'), ΔT: q(deltaTK, 'K') };
+  const flow = q(flowForLoad(loadKw, deltaTK, glycolFactor), 'm3h');
+  return glycolFactor === 1
+    ? step('waterFlow', `{Q} × ${FLOW_CONSTANT} / {ΔT}`, terms, flow)
+    : step('waterFlow', `{Q} × ${FLOW_CONSTANT} × {g} / {ΔT}`, { ...terms, g: q(glycolFactor) }, flow);
+}
+
+export function pumpHeadSteps(run: PumpRun, componentsKpa: number): Step<'pipeHead' | 'pumpHead'>[] {
+  const { lengthM, gradientPaM = USUAL_GRADIENT_PA_M, fittingsFactor = FITTINGS_FACTOR } = run;
+  const Hp = q(pipeHeadM(run), 'mWC');
+  const pipework = { L: q(lengthM, 'm'), R: q(gradientPaM, 'PaM'), Z: q(fittingsFactor) };
+  const head = q(pumpHeadM(run, componentsKpa), 'mWC');
+  return [
+    step('pipeHead', `{L} × 2 × {R} × {Z} / ${PA_PER_MWC}`, pipework, Hp),
+    step('pumpHead', `{Hp} + {Δpc} / ${KPA_PER_MWC}`, { Hp, Δpc: q(componentsKpa, 'kPa') }, head),
+  ];
+}
