@@ -82,6 +82,9 @@ export interface Network {
   staticHeightM: number;
   /** How far the lowest pipes lie below the plant room: 0 unless it is on the roof. */
   depthBelowPlantM: number;
+  onRoof: boolean;
+  /** One way, from the plant room to the manifold of the farthest flat. */
+  farthestFlatM: number;
   /** Of both circuits. */
   findings: NetworkFinding[];
   totals: () => NetworkTotals;
