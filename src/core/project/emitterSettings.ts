@@ -1,0 +1,17 @@
+import type { AssumedRule } from '@/core/numberRule';
+
+import type { ProjectEdit } from './project';
+import { EMITTER_RULES, type EmitterNumber, type EmitterSettings } from './rooms';
+
+type AssumedNumber = {
+  [Field in EmitterNumber]: (typeof EMITTER_RULES)[Field] extends AssumedRule ? Field : never;
+}[EmitterNumber];
+
+/** The typed figure, or else the rule's assumption. */
+export function emitterValue(settings: EmitterSettings, field: AssumedNumber): number {
+  return settings[field] ?? EMITTER_RULES[field].assumed;
+}
+
+export function emitterSetting(changes: Partial<EmitterSettings>): ProjectEdit {
+  return (project) => ({ ...project, emitters: { ...project.emitters, ...changes } });
+}

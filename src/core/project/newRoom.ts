@@ -1,0 +1,36 @@
+import type { Covering, Room, RoomKind } from './rooms';
+
+const USUAL_COVERING: Record<RoomKind, Covering> = {
+  living: 'parquet',
+  bedroom: 'parquet',
+  kitchen: 'tile',
+  bathroom: 'tile',
+  hall: 'tile',
+  other: 'parquet',
+};
+
+export function usualCovering(kind: RoomKind): Covering {
+  return USUAL_COVERING[kind];
+}
+
+/** A room of which only kind and area are known. */
+export function newRoom(id: string, kind: RoomKind, areaM2: number, storey = 0): Room {
+  return {
+    id,
+    kind,
+    name: '',
+    storey,
+    areaM2,
+    heatLossW: null,
+    envelope: null,
+    tempC: null,
+    heating: null,
+    covering: usualCovering(kind),
+    spacingCm: null,
+    unheatedM2: 0,
+    supplyLenM: null,
+    circuits: null,
+    radiatorCount: null,
+    radiatorLengthMm: null,
+  };
+}
