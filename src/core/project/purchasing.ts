@@ -2,6 +2,7 @@ import { array, boolean, object, type ObjectSchema } from 'yup';
 
 import type { AssumedRule } from '@/core/numberRule';
 import {
+  amountSchema,
   CATEGORIES,
   CHARGE_RULE,
   exchangeRateSchema,
@@ -111,7 +112,7 @@ const pricingSchema: ObjectSchema<Pricing> = object({
     .required()
     .max(CURRENCIES.length ** 2),
   supplier: textSchema().nullable(),
-  labour: object({ amount: numberSchema(CHARGE_RULE), currency: choiceSchema(CURRENCIES) })
+  labour: object({ amount: amountSchema(CHARGE_RULE), currency: choiceSchema(CURRENCIES) })
     .nullable()
     .defined(),
   marginPct: optionalNumberSchema(PURCHASING_RULES.marginPct),

@@ -14,7 +14,15 @@ import {
 import { foldText } from '@/core/search';
 import { CURRENCIES, type Currency } from '@/core/settings';
 
-import { calendarDateSchema, CHARGE_RULE, MAX_QUANTITY, PRICE_RULE, VAT_RULE, type CalendarDate } from './terms';
+import {
+  amountSchema,
+  calendarDateSchema,
+  CHARGE_RULE,
+  MAX_QUANTITY,
+  PRICE_RULE,
+  VAT_RULE,
+  type CalendarDate,
+} from './terms';
 
 /** One supplier's price for one product. Amounts are minor units. */
 export interface Quote {
@@ -57,9 +65,9 @@ export const quoteSchema: ObjectSchema<Quote> = object({
   id: idSchema(),
   productId: idSchema(),
   supplier: nameSchema(),
-  unitPrice: numberSchema(QUOTE_RULES.unitPrice),
+  unitPrice: amountSchema(QUOTE_RULES.unitPrice),
   currency: choiceSchema(CURRENCIES),
-  shipping: numberSchema(QUOTE_RULES.shipping),
+  shipping: amountSchema(QUOTE_RULES.shipping),
   discountsPct: array(numberSchema(QUOTE_RULES.discountPct)).required().max(MAX_DISCOUNT_STEPS),
   vatPct: optionalNumberSchema(QUOTE_RULES.vatPct),
   vatIncluded: boolean().required(),

@@ -1,4 +1,4 @@
-import { object, type ObjectSchema, type StringSchema } from 'yup';
+import { object, type NumberSchema, type ObjectSchema, type StringSchema } from 'yup';
 
 import { wholeNumber, type NumberRule } from '@/core/numberRule';
 import { choiceSchema, numberSchema, textSchema } from '@/core/schemas';
@@ -13,6 +13,12 @@ export const MAX_QUANTITY = 100_000;
 export const PRICE_RULE = wholeNumber(1, MAX_AMOUNT);
 /** Shipping and labour, which may be free. */
 export const CHARGE_RULE = wholeNumber(0, MAX_AMOUNT);
+
+/** The shared tolerance would let a few minor units past the limit, so it is also held exactly. */
+export function amountSchema(rule: NumberRule): NumberSchema<number> {
+  return numberSchema(rule).max(rule.max);
+}
+
 export const QUANTITY_RULE: NumberRule = { unit: 'none', min: 0.01, max: MAX_QUANTITY };
 export const VAT_RULE: NumberRule = { unit: 'pct', min: 0, max: 100 };
 /** Türkiye's standard rate since 10 July 2023. */
