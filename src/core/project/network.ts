@@ -17,7 +17,6 @@ export const NETWORK_RULES = {
   riserSpacingM: { unit: 'm', min: 0.5, max: 200, assumed: 12 },
   branchLengthM: { unit: 'm', min: 0.5, max: 100, assumed: 5 },
   feedLengthM: { unit: 'm', min: 0.5, max: 100, assumed: 3 },
-  leadLengthM: { unit: 'm', min: 0.5, max: 50, assumed: 8 },
   riserVelocityMs: { unit: 'ms', min: 0.2, max: 4, assumed: 1.5 },
   riserGradientPaM: { unit: 'PaM', min: 20, max: 2000, assumed: 150 },
   flatVelocityMs: { unit: 'ms', min: 0.2, max: 4, assumed: 0.8 },

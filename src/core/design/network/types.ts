@@ -2,20 +2,15 @@ import type { PipeSize } from '@/core/data/pipes';
 import type { Finding } from '@/core/design/results';
 import type { FluidProperties } from '@/core/formulas/fluid';
 
+import type { Solution } from './circuit';
+
 export const CIRCUIT_KEYS = ['ufh', 'radiators'] as const;
 export type CircuitKey = (typeof CIRCUIT_KEYS)[number];
 
 export type NetworkFindingCode =
-  | 'mainBeyondSeries'
-  | 'riserBeyondSeries'
-  | 'flatPipeBeyondSeries'
-  | 'typedPipesTooSmall'
-  | 'highDrop'
-  | 'valvesThrottleHard'
-  | 'plasticTooHot';
+  'trunkBeyondSeries' | 'flatPipeBeyondSeries' | 'typedPipesTooSmall' | 'highDrop' | 'valvesThrottleHard' | 'pprTooHot';
 
-export type NetworkCureCode =
-  'setMains' | 'setRisers' | 'useSteelRisers' | 'useSteelInFlats' | 'resetSizes' | 'lowerGradient';
+export type NetworkCureCode = 'setMains' | 'setRisersAndMains' | 'useSteel' | 'resetSizes' | 'lowerGradient';
 
 export type NetworkFinding = Finding<NetworkFindingCode, NetworkCureCode>;
 
@@ -32,12 +27,14 @@ export interface CircuitNetwork {
   meanC: number;
   /** At the mean temperature. */
   fluid: FluidProperties;
-  /** Flats that it serves. Each has a shut-off pair, a strainer, a heat meter and a balancing valve; a house has none. */
+  /** Flats that it serves. Each has a shut-off pair and a strainer, and unless it is a house a heat meter and a balancing valve. */
   flatCount: number;
   riserCount: number;
   /** The critical path ends in this apartment, by its index in the project. */
   criticalFlat: number;
   findings: NetworkFinding[];
+  /** Every size and setting, for the functions of `detail.ts` and `criticalPath.ts`. */
+  solution: Solution;
 }
 
 export interface PipeTotal {
@@ -46,8 +43,9 @@ export interface PipeTotal {
   lengthM: number;
 }
 
-/** The last three are the rest of a flat's connection set. Thermostatic valves go with the radiators. */
-export type ValveKind = 'riserShutOff' | 'flatBalancing' | 'flatShutOff' | 'strainer' | 'heatMeter';
+/** Thermostatic valves go with the radiators. */
+export const VALVE_KINDS = ['riserShutOff', 'flatBalancing', 'flatShutOff', 'strainer', 'heatMeter'] as const;
+export type ValveKind = (typeof VALVE_KINDS)[number];
 
 export interface ValveTotal {
   kind: ValveKind;

@@ -1,0 +1,169 @@
+import type { PipeSeriesId, PipeSize } from '@/core/data/pipes';
+import type { FlatEmitters, Loop, Radiator, Terminal } from '@/core/design/emitters/types';
+import type { FluidProperties } from '@/core/formulas/fluid';
+import { manifoldGroups } from '@/core/formulas/loops';
+import { kvFor, valveDropKpa } from '@/core/formulas/valve';
+import { groupsOf } from '@/core/lists';
+
+import { isOverLimits, pairVolumeL, Sizer, type Run } from './runs';
+import { PLACES, type SizesByPlace } from './typedSizes';
+import type { CircuitKey } from './types';
+
+/** All that a flat's pipes depend on, apart from the flat itself. */
+export interface FlatFacts {
+  circuit: CircuitKey;
+  fluid: FluidProperties;
+  branchSeries: PipeSeriesId;
+  leadSeries: PipeSeriesId;
+  maxVelocityMs: number;
+  maxGradientPaM: number;
+  fittingsPct: number;
+  branchLengthM: number;
+  feedLengthM: number;
+  floorHeightM: number;
+  /** 0 in a house. */
+  heatMeterKpa: number;
+  loopValveKv: number;
+  radiatorValveKpa: number;
+}
+
+export interface FlatRules extends FlatFacts {
+  branch: Sizer;
+  feed: Sizer;
+  lead: Sizer;
+}
+
+export function flatRulesOf(facts: FlatFacts): FlatRules {
+  const { fluid, fittingsPct, branchSeries, leadSeries } = facts;
+  return {
+    ...facts,
+    branch: new Sizer('branch', branchSeries, facts, fluid, fittingsPct),
+    feed: new Sizer('feed', branchSeries, facts, fluid, fittingsPct),
+    lead: new Sizer('lead', leadSeries, facts, fluid, fittingsPct),
+  };
+}
+
+export interface ManifoldPipes {
+  id: string;
+  /** Within its flat and circuit, from 1. */
+  number: number;
+  name: string;
+  storey: number;
+  /** Never empty. */
+  terminals: readonly Terminal[];
+  /** Null where the branch ends at this manifold. */
+  feed: Run | null;
+}
+
+/** One flat on one circuit, balanced within itself. The lists run through its manifolds' terminals in order. */
+export interface FlatPipes {
+  branch: Run;
+  manifolds: ManifoldPipes[];
+  /** The setting of each loop's or radiator's valve. */
+  valveKv: number[];
+  /** Empty for loops. */
+  leadSizes: PipeSize[];
+  /** The terminal whose valve is the least throttled. */
+  criticalTerminal: number;
+  /** From the riser and back, without the flat's balancing valve. */
+  dropKpa: number;
+  volumeL: number;
+  anyOverLimits: boolean;
+}
+
+function loopManifolds(flat: FlatEmitters): ManifoldPipes[] {
+  const manifolds: ManifoldPipes[] = [];
+  for (const { id, number, name, storey, loops } of flat.manifolds) {
+    if (loops.length > 0) manifolds.push({ id, number, name, storey, terminals: loops, feed: null });
+  }
+  return manifolds;
+}
+
+/** Each radiator has its own pair of pipes from a manifold on its storey, the usual way in Turkish flats. */
+function radiatorManifolds(radiators: readonly Radiator[]): ManifoldPipes[] {
+  const manifolds: ManifoldPipes[] = [];
+  for (const [storey, onStorey] of groupsOf(radiators, (radiator) => radiator.storey)) {
+    let first = 0;
+    for (const count of manifoldGroups(onStorey.length)) {
+      const number = manifolds.length + 1;
+      const terminals = onStorey.slice(first, (first += count));
+      manifolds.push({ id: String(number), number, name: '', storey, terminals, feed: null });
+    }
+  }
+  return manifolds;
+}
+
+/** Null for a flat with nothing on this circuit. */
+export function solveFlat(flat: FlatEmitters, rules: FlatRules, typed?: SizesByPlace): FlatPipes | null {
+  const hasLoops = rules.circuit === 'ufh';
+  if ((hasLoops ? flat.floorTotals : flat.radiatorTotals).count === 0) return null;
+  const manifolds = hasLoops ? loopManifolds(flat) : radiatorManifolds(flat.radiators);
+  const { densityKgM3 } = rules.fluid;
+  const leadSizes: PipeSize[] = [];
+  // Holds each path's drop without its valve, until the worst path is known.
+  const valveKv: number[] = [];
+  let flowM3h = 0;
+  let volumeL = 0;
+  let worstKpa = 0;
+  let criticalTerminal = 0;
+  let anyOverLimits = false;
+
+  for (const manifold of manifolds) {
+    const { terminals, storey } = manifold;
+    let manifoldM3h = 0;
+    for (const { flowLh } of terminals) manifoldM3h += flowLh / 1000;
+    flowM3h += manifoldM3h;
+
+    let feedKpa = 0;
+    if (manifolds.length > 1 || storey > 0) {
+      const lengthM = rules.feedLengthM + storey * rules.floorHeightM;
+      const feed = rules.feed.run(manifoldM3h, lengthM, typed?.get(PLACES.feed(manifold.id)));
+      manifold.feed = feed;
+      feedKpa = feed.dropKpa;
+      volumeL += pairVolumeL(lengthM, feed.size);
+      anyOverLimits ||= isOverLimits(feed);
+    }
+
+    for (const terminal of terminals) {
+      const terminalM3h = terminal.flowLh / 1000;
+      let pathKpa = feedKpa;
+      let openValveKpa = rules.radiatorValveKpa;
+      if (hasLoops) {
+        pathKpa += (terminal as Loop).dropKpa;
+        openValveKpa = valveDropKpa(terminalM3h, rules.loopValveKv, densityKgM3);
+      } else {
+        const typedSize = typed?.get(PLACES.lead(terminal.id));
+        const size = typedSize ?? rules.lead.suggest(terminalM3h);
+        leadSizes.push(size);
+        pathKpa += rules.lead.dropKpa(terminalM3h, terminal.supplyLenM, size);
+        volumeL += pairVolumeL(terminal.supplyLenM, size);
+        anyOverLimits ||= rules.lead.isOverLimits(terminalM3h, size, typedSize !== undefined);
+      }
+      if (pathKpa + openValveKpa > worstKpa) {
+        worstKpa = pathKpa + openValveKpa;
+        criticalTerminal = valveKv.length;
+      }
+      valveKv.push(pathKpa);
+    }
+  }
+
+  let index = 0;
+  for (const { terminals } of manifolds) {
+    for (const { flowLh } of terminals) {
+      valveKv[index] = kvFor(flowLh / 1000, worstKpa - valveKv[index]!, densityKgM3);
+      index++;
+    }
+  }
+
+  const branch = rules.branch.run(flowM3h, rules.branchLengthM, typed?.get(PLACES.branch));
+  return {
+    branch,
+    manifolds,
+    valveKv,
+    leadSizes,
+    criticalTerminal,
+    dropKpa: branch.dropKpa + rules.heatMeterKpa + worstKpa,
+    volumeL: volumeL + pairVolumeL(branch.lengthM, branch.size),
+    anyOverLimits: anyOverLimits || isOverLimits(branch),
+  };
+}

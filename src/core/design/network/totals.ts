@@ -1,0 +1,66 @@
+import { PIPE_SIZES, type PipeSize } from '@/core/data/pipes';
+import { portsFor } from '@/core/formulas/loops';
+
+import type { Solution } from './circuit';
+import { terminalLinkId } from './detail';
+import type { FlatPipes } from './flatPipes';
+import type { Run } from './runs';
+import { VALVE_KINDS, type NetworkTotals, type Terminal, type ValveKind } from './types';
+
+function addTo<Key>(tally: Map<Key, number>, key: Key, amount: number): void {
+  tally.set(key, (tally.get(key) ?? 0) + amount);
+}
+
+const ascending = (tally: Map<number, number>): [number, number][] => [...tally].sort(([a], [b]) => a - b);
+
+export function totalsOf(solutions: readonly Solution[]): NetworkTotals {
+  const metres = new Map<PipeSize, number>();
+  const manifolds = new Map<number, number>();
+  const valves = new Map(VALVE_KINDS.map((kind) => [kind, new Map<number, number>()]));
+  const addValves = (kind: ValveKind, { size }: Run, count: number): void => addTo(valves.get(kind)!, size.dn, count);
+  const addRun = (run: Run | null, times = 1): void => {
+    if (run) addTo(metres, run.size, 2 * run.lengthM * times);
+  };
+
+  for (const { key, trunk, flats, flatValveKv } of solutions) {
+    for (const run of trunk.mains) addRun(run);
+    for (const run of trunk.risers) {
+      addRun(run);
+      if (run?.sizer.kind === 'riserFoot') addValves('riserShutOff', run, 2);
+    }
+
+    const alike = new Map<FlatPipes, number>();
+    for (const flat of flats) if (flat) addTo(alike, flat, 1);
+    alike.forEach((times, { branch, manifolds: groups, leadSizes }) => {
+      addRun(branch, times);
+      addValves('flatShutOff', branch, 2 * times);
+      addValves('strainer', branch, times);
+      if (flatValveKv) {
+        addValves('flatBalancing', branch, times);
+        addValves('heatMeter', branch, times);
+      }
+      let lead = 0;
+      for (const { feed, terminals } of groups) {
+        addRun(feed, times);
+        if (feed) addValves('flatShutOff', feed, 2 * times);
+        if (key !== 'radiators') continue;
+        addTo(manifolds, portsFor(terminals.length), times);
+        for (const { supplyLenM } of terminals) addTo(metres, leadSizes[lead++]!, 2 * supplyLenM * times);
+      }
+    });
+  }
+
+  return {
+    pipes: PIPE_SIZES.filter((size) => metres.has(size)).map((size) => ({ size, lengthM: metres.get(size)! })),
+    valves: [...valves].flatMap(([kind, byDn]) => ascending(byDn).map(([dn, count]) => ({ kind, dn, count }))),
+    radiatorManifolds: ascending(manifolds).map(([ports, count]) => ({ ports, count })),
+  };
+}
+
+export function terminalsOf({ key, flats }: Solution): Terminal[] {
+  return flats.flatMap((pipes, flat) =>
+    (pipes?.manifolds ?? [])
+      .flatMap(({ terminals }) => terminals)
+      .map(({ flowLh }, index) => ({ id: terminalLinkId(key, flat, index), flowLh })),
+  );
+}
