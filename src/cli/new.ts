@@ -6,7 +6,9 @@ import { placeName } from '@/core/data/places';
 import { DEFAULT_BASIS, INSULATION_LEVELS, type Insulation } from '@/core/project/basis';
 import { BUILDING_RULES, evenBlock, reshape } from '@/core/project/building';
 import { writeProjectFile } from '@/core/project/file';
+import { editLayout, replaceRooms } from '@/core/project/layoutEdits';
 import { newProject, PROJECT_RULES, type Project } from '@/core/project/project';
+import { FLAT_TYPES, typicalRooms, type FlatType } from '@/core/project/typicalRooms';
 import { MAX_NAME_LENGTH, nameSchema } from '@/core/schemas';
 
 import { InputError, numberArgument } from './input';
@@ -22,7 +24,8 @@ interface NewOptions {
   insulation: Insulation;
   name?: string;
   tank?: boolean;
-  emitter: 'ufh' | 'radiator';
+  emitter: 'ufh' | 'radiator' | 'both';
+  rooms?: FlatType;
   exchanger?: boolean;
 }
 
@@ -50,13 +53,17 @@ function projectFrom(options: NewOptions): Project {
     insulation: options.insulation,
     apartments: reshape([], shape, { flat: areaM2, shop: areaM2, house: areaM2 }),
   };
-  return {
+  const project = {
     ...newProject(facts, { id: randomUUID(), now: new Date().toISOString(), basis: DEFAULT_BASIS }),
     tankEnabled: options.tank ?? false,
     exchangerEnabled: options.exchanger ?? false,
-    ufhEnabled: options.emitter === 'ufh',
-    radiatorsEnabled: options.emitter === 'radiator',
+    ufhEnabled: options.emitter !== 'radiator',
+    radiatorsEnabled: options.emitter !== 'ufh',
   };
+  const first = project.apartments[0]!;
+  return options.rooms
+    ? editLayout(first.id, 'likeFlats', replaceRooms(typicalRooms(options.rooms, first)))(project)
+    : project;
 }
 
 export function newCommand(): Command {
@@ -71,7 +78,15 @@ export function newCommand(): Command {
     .addOption(new Option('--insulation <level>', 'insulation level').choices(INSULATION_LEVELS).makeOptionMandatory())
     .option('--name <text>', 'project name')
     .option('--tank', 'add a hot-water tank')
-    .addOption(new Option('--emitter <kind>', 'what heats the rooms').choices(['ufh', 'radiator']).default('ufh'))
+    .addOption(
+      new Option(
+        '--emitter <kind>',
+        'what heats the rooms; both puts radiators in bathrooms and where the floor falls short',
+      )
+        .choices(['ufh', 'radiator', 'both'])
+        .default('ufh'),
+    )
+    .addOption(new Option('--rooms <type>', 'give every flat typical rooms, scaled to its area').choices(FLAT_TYPES))
     .option('--exchanger', 'a plate exchanger instead of the separator')
     .action((options: NewOptions) => console.log(writeProjectFile(projectFrom(options))));
 }

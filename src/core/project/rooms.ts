@@ -95,7 +95,6 @@ export interface Layout {
 }
 
 export const MAX_ROOMS = 200;
-export const MAX_MANIFOLDS = 200;
 /** Loops, or radiators, in one room. */
 export const MAX_ROOM_TERMINALS = 2000;
 
@@ -138,7 +137,7 @@ const uRule = { unit: 'Wm2K', min: 0.05, max: 7 } as const;
 const factorRule = (assumed: number) => ({ unit: 'none', min: 0, max: 1, assumed }) as const;
 const coveringRule = (assumed: number) => ({ unit: 'm2KW', min: 0, max: 0.15, assumed }) as const;
 
-/** Without `assumed`, a figure follows from the project: its zone and insulation, its boilers, or its rooms. */
+/** Without `assumed`, a figure follows from the project: its zone and insulation, or its rooms. */
 export const EMITTER_RULES = {
   roomHeightM: { unit: 'm', min: 2, max: 4, assumed: 2.8 },
   wallUWm2K: uRule,
@@ -165,8 +164,8 @@ export const EMITTER_RULES = {
   carpetM2KW: coveringRule(0.15),
   maxLoopDropKpa: { unit: 'kPa', min: 5, max: 100, assumed: 20 },
 
-  radiatorSupplyC: { unit: 'C', min: 30, max: 95 },
-  radiatorReturnC: { unit: 'C', min: 20, max: 90 },
+  radiatorSupplyC: { unit: 'C', min: 30, max: 95, assumed: 70 },
+  radiatorReturnC: { unit: 'C', min: 20, max: 90, assumed: 50 },
   radiatorRatedWm: { unit: 'Wm', min: 100, max: 10_000, assumed: 1650 },
   radiatorExponent: { unit: 'none', min: 1, max: 1.6, assumed: 1.3 },
   radiatorMaxLengthMm: { unit: 'mm', min: 600, max: 3000, whole: true, assumed: 2000 },
@@ -258,7 +257,7 @@ const manifoldSchema: ObjectSchema<Manifold> = object({
 export const layoutSchema: ObjectSchema<Layout> = object({
   id: idSchema(),
   rooms: array(roomSchema.required()).required().max(MAX_ROOMS),
-  manifolds: array(manifoldSchema.required()).max(MAX_MANIFOLDS).nullable().defined(),
+  manifolds: array(manifoldSchema.required()).nullable().defined(),
 });
 
 const hasRepeats = (keys: readonly unknown[]) => new Set(keys).size < keys.length;

@@ -2,6 +2,8 @@ import type { FlatLoad, RoomLoad } from '@/core/design/loads';
 import type { Finding, Overridable } from '@/core/design/results';
 import type { Heating, SpacingCm } from '@/core/project/rooms';
 
+import type { EmitterBasis, FloorPipe } from './basis';
+
 /** A loop or a radiator. Its flow is above 0. */
 export interface Terminal {
   /** Unique within its flat: `r2-1` is a loop, `r2-r1` a radiator. */
@@ -26,6 +28,7 @@ export interface Loop extends Terminal {
 
 export interface Radiator extends Terminal {
   lengthMm: number;
+  outputW: number;
   volumeL: number;
 }
 
@@ -72,12 +75,14 @@ export interface RoomEmitters {
   radiators: Radiator[];
   /** What floor and radiators together cannot give. */
   shortW: number;
+  issues: FlatIssue[];
 }
 
 export type FlatIssueCode =
   | 'roomsExceedFlat'
   | 'floorShort'
   | 'radiatorsShort'
+  | 'radiatorWaterInvalid'
   | 'roomTooManyTerminals'
   | 'loopTooLong'
   | 'loopFlowLow'
@@ -93,12 +98,16 @@ export interface FlatIssue {
   amount: number;
   roomId: string | null;
   manifoldId: string | null;
+  /** Each of these would end it. */
+  remedies: RemedyCode[];
 }
 
 export interface TerminalTotals {
   /** Loops, or radiators. */
   count: number;
   heatW: number;
+  /** The most that they can give. */
+  capacityW: number;
   flowLh: number;
   /** Water in the loops, or in the radiators without their pipes. */
   volumeL: number;
@@ -125,7 +134,10 @@ export interface FlatEmitters {
 export interface EmitterCircuit {
   supplyC: number;
   returnC: number;
+  /** The rooms' share of the load, which its flow carries. */
   heatKw: number;
+  /** The most that its terminals can give; for a floor, at the highest supply temperature allowed. */
+  capacityKw: number;
   /** The sum of its terminals' flows. */
   flowM3h: number;
   volumeL: number;
@@ -136,47 +148,33 @@ export interface EmitterCircuit {
   lengthM: number;
 }
 
-export interface FloorPipe {
-  outerMm: number;
-  wallMm: number;
-  boreMm: number;
-  roughnessMm: number;
-}
-
 export interface UfhCircuit extends EmitterCircuit {
   /** Calculated is the lowest whole degree that serves every room, within the highest allowed. */
   supply: Overridable;
   /** Unrounded and uncapped. */
   neededSupplyC: number;
+  manifolds: number;
   pipe: FloorPipe;
   /** The water temperature at which the loops' friction is taken. */
   frictionC: number;
 }
 
-export type EmitterFindingCode =
-  | FlatIssueCode
-  | 'noEmitters'
-  | 'tooManyTerminals'
-  | 'radiatorsUnused'
-  | 'floorUnused'
-  | 'radiatorWaterInvalid'
-  | 'floorSupplyAboveSource'
-  | 'radiatorSupplyAboveSource';
+export type EmitterFindingCode = FlatIssueCode | 'noEmitters' | 'tooManyTerminals' | 'radiatorsUnused' | 'floorUnused';
 
-export type EmitterCureCode =
-  | 'enableFloor'
-  | 'enableRadiators'
-  | 'disableFloor'
-  | 'disableRadiators'
+/** The cures that answer an issue of a flat. */
+export type RemedyCode =
   | 'closerSpacing'
-  | 'useCovering'
+  | 'useTile'
   | 'raiseFloorSupply'
   | 'radiatorsForRest'
   | 'resetRadiators'
   | 'resetRadiatorWater'
-  | 'resetFloorSupply'
+  | 'resplitCircuits'
   | 'resetFlows'
-  | 'assignCircuits';
+  | 'assignCircuits'
+  | 'regroupManifolds';
+
+export type EmitterCureCode = RemedyCode | 'enableFloor' | 'enableRadiators' | 'disableFloor' | 'disableRadiators';
 
 export interface EmitterFinding extends Finding<EmitterFindingCode, EmitterCureCode> {
   /** Whose status it changes: `manifold:ufh`, `radiators`, or neither in particular. */
@@ -186,6 +184,7 @@ export interface EmitterFinding extends Finding<EmitterFindingCode, EmitterCureC
 export interface Emitters {
   /** In the order of the project's apartments. */
   flats: readonly FlatEmitters[];
+  basis: EmitterBasis;
   /** Null without a single terminal, as is `radiators`. */
   ufh: UfhCircuit | null;
   radiators: EmitterCircuit | null;

@@ -1,0 +1,83 @@
+import { sumOf } from '@/core/lists';
+
+import type { Apartment } from './building';
+import { newRoom } from './newRoom';
+import { ROOM_RULES, type Envelope, type Room, type RoomKind } from './rooms';
+
+/** Bedrooms + living room, as Turkish flats are named. */
+export const FLAT_TYPES = ['1+1', '2+1', '3+1', '4+1'] as const;
+export type FlatType = (typeof FLAT_TYPES)[number];
+
+type Plan = [kind: RoomKind, areaM2: number][];
+
+/** Plausible flats of 50, 80, 100 and 140 m²; assumptions, not surveys. The living room comes first. */
+// prettier-ignore
+const PLANS: Record<FlatType, Plan> = {
+  '1+1': [['living', 21], ['kitchen', 7], ['bedroom', 13], ['bathroom', 4], ['hall', 5]],
+  '2+1': [['living', 26], ['kitchen', 11], ['bedroom', 16], ['bedroom', 12], ['bathroom', 5], ['hall', 10]],
+  '3+1': [['living', 28], ['kitchen', 13], ['bedroom', 17], ['bedroom', 12], ['bedroom', 11], ['bathroom', 6], ['hall', 13]],
+  '4+1': [
+    ['living', 36], ['kitchen', 17], ['bedroom', 20], ['bedroom', 14], ['bedroom', 13], ['bedroom', 12],
+    ['bathroom', 6], ['bathroom', 4], ['hall', 18],
+  ],
+};
+
+const planM2 = (plan: Plan) => sumOf(plan, ([, areaM2]) => areaM2);
+const tenths = (value: number) => Math.round(value * 10) / 10;
+
+export function likeliestType(areaM2: number): FlatType {
+  const distance = (type: FlatType) => Math.abs(planM2(PLANS[type]) - areaM2);
+  return FLAT_TYPES.reduce((best, type) => (distance(type) < distance(best) ? type : best));
+}
+
+/** A house lives downstairs and sleeps upstairs, with a hall and a bathroom on each storey. */
+function storeyPlans(type: FlatType, storeys: number): Plan[] {
+  if (storeys === 1) return [PLANS[type]];
+  const bedrooms = PLANS[type].filter(([kind]) => kind === 'bedroom');
+  const upper = Array.from({ length: storeys - 1 }, (_, storey): Plan => {
+    const own = bedrooms.filter((_bedroom, index) => index % (storeys - 1) === storey);
+    return [...(own.length > 0 ? own : ([['other', 30]] as Plan)), ['bathroom', 6], ['hall', 9]];
+  });
+  return [PLANS[type].filter(([kind], index, plan) => kind !== 'bedroom' && plan[index - 1]?.[0] !== kind), ...upper];
+}
+
+/** To 0.1 m², with the first room taking the remainder, so that they add up to the area and leave the load as it was. */
+function scaled(plan: Plan, areaM2: number): Plan {
+  const others = plan
+    .slice(1)
+    .map(([kind, planned]): Plan[number] => [kind, tenths((planned * areaM2) / planM2(plan))]);
+  const kept = others.filter(([, roomM2]) => roomM2 >= ROOM_RULES.areaM2.min);
+  return [[plan[0]![0], Number((areaM2 - planM2(kept)).toPrecision(13))], ...kept];
+}
+
+export function typicalRooms(type: FlatType, { areaM2, storeys }: Pick<Apartment, 'areaM2' | 'storeys'>): Room[] {
+  let count = 0;
+  return storeyPlans(type, storeys).flatMap((plan, storey) =>
+    scaled(plan, areaM2 / storeys).map(([kind, roomM2]) => newRoom(`r${++count}`, kind, roomM2, storey)),
+  );
+}
+
+/** Outer sides of a square room, and glazing as a share of its floor. */
+const USUAL_EXPOSURE: Record<RoomKind, { sides: number; glazing: number }> = {
+  living: { sides: 2, glazing: 0.2 },
+  bedroom: { sides: 1, glazing: 0.15 },
+  kitchen: { sides: 1, glazing: 0.15 },
+  bathroom: { sides: 1, glazing: 0.05 },
+  hall: { sides: 0, glazing: 0 },
+  other: { sides: 1, glazing: 0.15 },
+};
+
+/** A start for the user to correct. A house has no neighbours, so all its rooms have more outer wall. */
+export function typicalEnvelope({ kind, areaM2 }: Room, inHouse: boolean): Envelope {
+  const { sides, glazing } = USUAL_EXPOSURE[kind];
+  const sideM = Math.sqrt(areaM2);
+  const outerSides = inHouse && kind !== 'living' ? sides + 0.5 : sides;
+  return {
+    outerWallM: tenths(outerSides * sideM),
+    windowM2: tenths(glazing * areaM2),
+    coldWallM: kind === 'hall' && !inHouse ? tenths(sideM) : 0,
+    above: null,
+    below: null,
+    airChangesPerH: null,
+  };
+}
