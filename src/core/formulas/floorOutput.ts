@@ -55,8 +55,14 @@ export function coveringFactor(coveringM2KW: number, screedWmK: number): number 
   return (1 / SURFACE_WM2K + REFERENCE.screedM) / (1 / SURFACE_WM2K + REFERENCE.screedM / screedWmK + coveringM2KW);
 }
 
+/** Past the tables' widest spacing, the method takes that floor and thins its output out over the wider strip. */
+function tabledSpacing({ spacingCm }: FloorBuildUp) {
+  const tabledCm = Math.min(spacingCm, FLOOR_METHOD_RULES.spacingCm.max);
+  return { spacingM: tabledCm / 100, thinning: tabledCm / spacingCm };
+}
+
 function factorsOf(floor: FloorBuildUp) {
-  const spacingM = floor.spacingCm / 100;
+  const { spacingM } = tabledSpacing(floor);
   const outerM = floor.pipeOuterMm / 1000;
   // Screed beyond this no longer spreads the heat and is only a resistance.
   const spreadingM = Math.min(floor.screedMm / 1000, Math.max(0.1, spacingM / 2));
@@ -85,7 +91,7 @@ export interface FloorCharacteristic {
 
 export function floorCharacteristic(floor: FloorBuildUp): FloorCharacteristic {
   const { khWm2K } = factorsOf(floor);
-  const spacingM = floor.spacingCm / 100;
+  const { spacingM, thinning } = tabledSpacing(floor);
   const screedM2KW = floor.screedMm / 1000 / floor.screedWmK;
   const thick = (row: number[]) =>
     along(FACTORS.thickScreedOverSpacing, floor.screedMm / 1000 / spacingM, (index) => row[index]!);
@@ -96,7 +102,7 @@ export function floorCharacteristic(floor: FloorBuildUp): FloorCharacteristic {
           across(FACTORS.bG, FACTORS.spacingM, spacingM, FACTORS.screedM2KW, screedM2KW),
           across(FACTORS.nG, FACTORS.nGSpacingM, spacingM, FACTORS.screedM2KW, screedM2KW),
         ];
-  return { khWm2K, limitAt9KWm2: khWm2K * (bG / khWm2K) ** (1 / (1 - nG)) };
+  return { khWm2K: khWm2K * thinning, limitAt9KWm2: thinning * khWm2K * (bG / khWm2K) ** (1 / (1 - nG)) };
 }
 
 /** The most that a floor may give with no spot above the surface limit; 0 in a room that is already that warm. */
@@ -164,8 +170,16 @@ export function floorOutputSteps(floor: FloorBuildUp, conditions: FloorCondition
   const output = floorOutput(floor, conditions);
   if (!output) return [];
   const { B, aB, fT, fu, fD, extraM2KW } = factorsOf(floor);
-  const product = '{B} × {aB} × {fT} × {fu} × {fD}';
-  const factors = { B: q(B, 'Wm2K'), aB: q(aB), fT: q(fT), fu: q(fu), fD: q(fD) };
+  const terms: Step['terms'] = { B: q(B, 'Wm2K'), aB: q(aB), fT: q(fT), fu: q(fu), fD: q(fD) };
+  let formula = '{B} × {aB} × {fT} × {fu} × {fD}';
+  if (extraM2KW > 0) {
+    formula = `1 / (1 / (${formula}) + {Rs})`;
+    terms.Rs = q(extraM2KW, 'm2KW');
+  }
+  if (tabledSpacing(floor).thinning < 1) {
+    formula += ` × ${FLOOR_METHOD_RULES.spacingCm.max} / {T}`;
+    terms.T = q(floor.spacingCm, 'cm');
+  }
   const KH = q(output.khWm2K, 'Wm2K');
   const limitTerms = {
     q9: q(output.limitAt9KWm2, 'Wm2'),
@@ -173,9 +187,7 @@ export function floorOutputSteps(floor: FloorBuildUp, conditions: FloorCondition
     Ti: q(conditions.roomC, 'C'),
   };
   return [
-    extraM2KW > 0
-      ? step('floorCoefficient', `1 / (1 / (${product}) + {Rs})`, { ...factors, Rs: q(extraM2KW, 'm2KW') }, KH)
-      : step('floorCoefficient', product, factors, KH),
+    step('floorCoefficient', formula, terms, KH),
     logExcessStep(conditions, output.excessK),
     step('floorOutput', '{KH} × {Δθ}', { KH, Δθ: q(output.excessK, 'K') }, q(output.outputWm2, 'Wm2')),
     step('floorLimit', '{q9} × (max({Tmax} − {Ti}; 0) / 9)^1.1', limitTerms, q(output.limitWm2, 'Wm2')),

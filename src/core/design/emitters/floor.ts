@@ -88,7 +88,7 @@ export function floorRemedies(load: RoomLoad, floor: FloorDesign, needW: number,
     ceilingsWm2(load, basis, room.covering, floor.spacingCm).surface * floor.heatedM2,
     needW,
   );
-  if (withinSurfaceLimit && atLeast(EMITTER_RULES.floorSupplyC.max, neededSupplyC(load, floor, needW, basis))) {
+  if (withinSurfaceLimit && atLeast(EMITTER_RULES.floorSupplyC.max, floor.neededSupplyC ?? Infinity)) {
     remedies.push('raiseFloorSupply');
   }
   if (fullyPiped && serves('tile', room.spacingCm ?? CLOSEST_CM)) remedies.push('useTile');
