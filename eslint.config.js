@@ -67,4 +67,6 @@ module.exports = defineConfig([
     },
   },
   { files: ['*.js', 'scripts/**', 'bench/**', 'tests/**'], languageOptions: { globals: globals.node } },
+  // Playwright reads a fixture's needs from its parameter's pattern, also when it has none.
+  { files: ['tests/e2e/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
 ]);

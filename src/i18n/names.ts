@@ -1,8 +1,11 @@
+import type { BoilerDesign } from '@/core/design/boilers';
+import type { TankDesign } from '@/core/design/tank';
 import { buildingTotals, floorCount, type Apartment } from '@/core/project/building';
-import type { Quantity } from '@/core/units';
+import { q, type Quantity } from '@/core/units';
 
 import type { Locale } from './locale';
 import { buildingText } from './text/building';
+import { statusText } from './text/common';
 
 export function unitName({ kind, label, number }: Apartment, { t }: Locale): string {
   if (label.trim()) return label;
@@ -32,4 +35,12 @@ export function buildingSummary(apartments: readonly Apartment[], { t, quantity 
 /** "2 × 45 kW" */
 export function countTimes(count: number, size: Quantity, locale: Locale): string {
   return `${locale.number(count)}\u00a0×\u00a0${locale.quantity(size)}`;
+}
+
+export function boilersText({ count, unitKw }: BoilerDesign, locale: Locale): string {
+  return countTimes(count.value, q(unitKw.value, 'kW'), locale);
+}
+
+export function tanksText({ size }: TankDesign, locale: Locale): string {
+  return size ? countTimes(size.count.value, q(size.litres.value, 'L'), locale) : locale.t(statusText.missing);
 }

@@ -15,6 +15,8 @@ interface History {
 export interface EditOptions {
   /** Edits in a row with the same `run`, such as the keystrokes of one entry, are undone as one. */
   run?: unknown;
+  /** Takes the run's edits back instead of making this one: what was typed turned out to be refused. */
+  abandon?: boolean;
 }
 
 /** A project being worked on, with its undo history. */
@@ -41,11 +43,12 @@ export class OpenProject {
     return this.history.get().future.length > 0;
   }
 
-  edit = (change: ProjectEdit, { run }: EditOptions = {}): void => {
+  edit = (change: ProjectEdit, { run, abandon }: EditOptions = {}): void => {
     const { past, present, run: lastRun } = this.history.get();
+    const sameRun = run !== undefined && run === lastRun;
+    if (abandon && sameRun) return this.moveTo(past.at(-1)!, { past: past.slice(0, -1), future: [], run: undefined });
     const edited = change(present);
     if (edited === present) return;
-    const sameRun = run !== undefined && run === lastRun;
     this.moveTo(edited, { past: sameRun ? past : [...past.slice(1 - MAX_UNDO_STEPS), present], future: [], run });
   };
 

@@ -128,6 +128,13 @@ export function removedWithOwnData(before: readonly Apartment[], after: readonly
   );
 }
 
+/** Gives every dwelling the same occupants, or with null clears them. */
+export function withOccupants(apartments: readonly Apartment[], occupants: number | null): Apartment[] {
+  return apartments.map((unit) =>
+    unit.kind === 'shop' || unit.occupants === occupants ? unit : { ...unit, occupants },
+  );
+}
+
 export interface BuildingTotals {
   areaM2: number;
   dwellings: number;

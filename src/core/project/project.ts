@@ -85,6 +85,11 @@ export const PROJECT_RULES = {
   coilKw: { unit: 'kW', min: 0.1, max: 10_000 },
 } satisfies Partial<Record<keyof Project, NumberRule | AssumedRule>>;
 
+export function outdoorRule(indoorC: number = PROJECT_RULES.indoorTempC.assumed): NumberRule {
+  const rule = PROJECT_RULES.outdoorOverrideC;
+  return indoorC > rule.max ? rule : { ...rule, max: indoorC, belowMax: true };
+}
+
 /** What the wizard asks for. */
 export type BuildingFacts = Pick<
   Project,

@@ -46,9 +46,10 @@ export function NumberField({ value, onChange, refuse, field, ...input }: Number
       entry.kind === 'value' ? entry.value : entry.kind === 'empty' && (fallback || !required) ? null : undefined;
     const problem = read === undefined ? null : (refuse?.(read) ?? null);
     // On the way to a refused "1500" the field passed "150", which must not stay in force.
-    const next = read === undefined || problem ? entryStart.current.value : read;
+    const abandon = read === undefined || problem !== null;
+    const next = abandon ? entryStart.current.value : read;
     setTyped({ text, value: next, unit, problem });
-    if (next !== value) onChange(next, { run: entryStart.current });
+    if (next !== value) onChange(next, { run: entryStart.current, abandon });
   };
 
   const inForce = value ?? fallback?.value;

@@ -43,6 +43,7 @@ export interface NumberInputProps {
   autoFocus?: boolean;
   onFocus?: () => void;
   onBlur?: () => void;
+  onSubmit?: () => void;
   /** For amounts that are no quantity, such as money: their symbol, and their own reading of the text. */
   custom?: { symbol: string; problem: string | null };
 }
@@ -97,6 +98,7 @@ export function NumberInput(props: NumberInputProps): ReactElement {
           keyboardType={rule.min < 0 && !needsSign ? 'numeric' : undefined}
           returnKeyType="done"
           selectTextOnFocus
+          onSubmitEditing={props.onSubmit}
           autoFocus={props.autoFocus}
           onFocus={() => {
             setVisit('now');

@@ -1,0 +1,17 @@
+import { spawnSync } from 'node:child_process';
+import { createRequire } from 'node:module';
+
+/** Runs a package's command with this Node, which works without a shell on every system. Exits if it fails. */
+export function runTool(script, args, env = {}) {
+  const path = createRequire(import.meta.url).resolve(script);
+  const { status } = spawnSync(process.execPath, [path, ...args], {
+    stdio: 'inherit',
+    env: { ...process.env, ...env },
+  });
+  if (status !== 0) process.exit(status ?? 1);
+}
+
+/** Expo's command line, without its calls home. */
+export function runExpo(args) {
+  runTool('expo/bin/cli', args, { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' });
+}

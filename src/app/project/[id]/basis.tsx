@@ -1,0 +1,1 @@
+export { ProjectBasisScreen as default } from '@/features/basis/ProjectBasisScreen';

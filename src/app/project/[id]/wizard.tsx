@@ -1,0 +1,1 @@
+export { RevisitWizard as default } from '@/features/wizard/RevisitWizard';

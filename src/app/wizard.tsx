@@ -1,0 +1,1 @@
+export { NewProjectWizard as default } from '@/features/wizard/NewProjectWizard';

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+
+import { boilerSteps } from '@/core/design/boilers';
+import { loadSteps } from '@/core/design/loads';
+import { statusOf } from '@/core/design/results';
+import { q } from '@/core/units';
+import { Findings } from '@/features/project/Findings';
+import { useProject } from '@/features/project/ProjectContext';
+import { ProjectNumberField } from '@/features/project/ProjectNumberField';
+import { useLocale } from '@/features/shared/contexts';
+import { StatusBadge } from '@/features/shared/StatusBadge';
+import { Working } from '@/features/shared/Working';
+import { buildingText } from '@/i18n/text/building';
+import { draftText } from '@/i18n/text/draft';
+import { draftStepTitles } from '@/i18n/text/draftDesign';
+import { loadStepTitles } from '@/i18n/text/loadSteps';
+import { describeSteps } from '@/i18n/working';
+import { Bars } from '@/ui/Bars';
+import { Inset } from '@/ui/layout';
+import { Section } from '@/ui/Section';
+
+import { SizeListRow } from './SizeListRow';
+
+export function BoilerSection(): ReactElement {
+  const { project, design } = useProject();
+  const { boilers, loads, climate, tank } = design;
+  const locale = useLocale();
+  const { t, quantity } = locale;
+  const status = statusOf(true, tank?.size ? [] : (tank?.missing ?? []), boilers.findings);
+  const bar = (label: string, powerKw: number) => ({ label, value: powerKw, text: quantity(q(powerKw, 'kW')) });
+  const steps = () => [
+    ...describeSteps(loads.loadKw.override === null ? loadSteps(project, climate, loads) : [], loadStepTitles, locale),
+    ...describeSteps(boilerSteps(project, boilers), draftStepTitles, locale),
+  ];
+  return (
+    <Section title={t(buildingText.boilers)} action={<StatusBadge status={status} />} testID="boilers">
+      <Inset>
+        <Bars
+          bars={[
+            { ...bar(t(draftText.need), boilers.needKw), colour: 'edge' },
+            { ...bar(t(draftText.capacity), boilers.totalKw), colour: status === 'warning' ? 'warning' : 'accent' },
+          ]}
+        />
+      </Inset>
+      <ProjectNumberField
+        field="loadOverrideKw"
+        label={t(buildingText.heatLoad)}
+        calculated={loads.loadKw.calculated}
+      />
+      {project.cascadeEnabled && (
+        <ProjectNumberField
+          field="boilerCountOverride"
+          label={t(draftText.boilerCount)}
+          calculated={boilers.count.calculated}
+        />
+      )}
+      <ProjectNumberField
+        field="boilerKwOverride"
+        label={t(draftText.boilerSize)}
+        calculated={boilers.unitKw.calculated}
+      />
+      {boilers.findings.length > 0 && (
+        <Inset>
+          <Findings findings={boilers.findings} here="draft" />
+        </Inset>
+      )}
+      <SizeListRow list="boilerSizesKw" title={t(draftText.editBoilerList)} />
+      <Working steps={steps} />
+    </Section>
+  );
+}

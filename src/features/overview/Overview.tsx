@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+
+import { placeName } from '@/core/data/places';
+import { BuildingStack } from '@/features/building/BuildingStack';
+import { LoadAssumptions } from '@/features/building/LoadAssumptions';
+import { LoadPlate } from '@/features/building/LoadPlate';
+import { useProject } from '@/features/project/ProjectContext';
+import { ProjectScreen } from '@/features/project/ProjectScreen';
+import { useLocale } from '@/features/shared/contexts';
+import { insulationText } from '@/i18n/text/building';
+import { commonText } from '@/i18n/text/common';
+import { projectsText } from '@/i18n/text/projects';
+import { Inset, useIsTablet } from '@/ui/layout';
+import { Notice } from '@/ui/Notice';
+import { Section } from '@/ui/Section';
+
+import { Attention } from './Attention';
+import { JobDetails } from './JobDetails';
+import { SectionTiles } from './SectionTiles';
+
+/** `withMenu` where no menu of sections stands beside it. */
+export function Overview({ withMenu }: { withMenu: boolean }): ReactElement {
+  const { project, design, acceptDisclaimer } = useProject();
+  const { t } = useLocale();
+  return (
+    <ProjectScreen
+      section="overview"
+      title={project.name}
+      subtitle={`${placeName(design.climate.place)} · ${t(insulationText[project.insulation])}`}
+    >
+      <LoadPlate draft={design} />
+      {!project.disclaimerSeen && (
+        <Notice
+          tone="note"
+          message={t(commonText.disclaimer)}
+          actions={[{ label: t(projectsText.understood), onPress: acceptDisclaimer }]}
+        />
+      )}
+      <Section>
+        <Inset>
+          <BuildingStack apartments={project.apartments} flatsW={design.loads.flatsW} />
+        </Inset>
+      </Section>
+      {withMenu && <SectionTiles projectId={project.id} />}
+      <Attention />
+      <LoadAssumptions project={project} draft={design} brief />
+      <JobDetails />
+    </ProjectScreen>
+  );
+}
+
+export function OverviewScreen(): ReactElement {
+  return <Overview withMenu={!useIsTablet()} />;
+}

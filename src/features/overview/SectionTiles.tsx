@@ -1,0 +1,44 @@
+import { memo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { openSection, SECTIONS } from '@/features/project/sections';
+import { useLocale } from '@/features/shared/contexts';
+import { sectionText } from '@/i18n/text/common';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { RADIUS, SPACE, usePalette } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+
+const TILE_WIDTH = 150;
+
+export const SectionTiles = memo(function SectionTiles({ projectId }: { projectId: string }) {
+  const { t } = useLocale();
+  const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
+  const tile = [styles.tile, { flexBasis: TILE_WIDTH * fontScale, backgroundColor: palette.panel }];
+  return (
+    <View role="navigation" style={[styles.tiles, { backgroundColor: palette.line, borderColor: palette.line }]}>
+      {SECTIONS.filter(({ name }) => name !== 'overview').map(({ name, icon }) => (
+        <Touchable key={name} onPress={() => openSection(projectId, name)} style={tile}>
+          <Icon glyph={icon} colour="accent" size={22} />
+          <Text fill>{t(sectionText[name])}</Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  // The ground shows through the gaps as the hairlines.
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 1, borderWidth: 1, borderRadius: RADIUS.s, overflow: 'hidden' },
+  tile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: SPACE.s,
+    minHeight: 56,
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.xs,
+  },
+});

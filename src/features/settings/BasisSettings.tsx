@@ -1,0 +1,36 @@
+import { observer } from 'mobx-react-lite';
+
+import { basisKey } from '@/core/project/basis';
+import { setting } from '@/core/project/project';
+import { BasisEditor } from '@/features/basis/BasisEditor';
+import { useApp, useLocale } from '@/features/shared/contexts';
+import { useTask } from '@/features/shared/useTask';
+import { commonText } from '@/i18n/text/common';
+import { settingsText } from '@/i18n/text/settings';
+import { Notice } from '@/ui/Notice';
+
+export const BasisSettings = observer(function BasisSettings() {
+  const app = useApp();
+  const { t } = useLocale();
+  const task = useTask();
+  const { basis } = app.settings;
+  const key = basisKey(basis);
+  const differing = app.projects.list.filter((summary) => summary.basisKey !== key);
+  const update = (): void =>
+    task.run(async () => {
+      for (const { id } of differing) await app.projects.edit(id, setting({ basis }));
+    });
+  return (
+    <>
+      {differing.length > 0 && (
+        <Notice
+          tone="note"
+          message={t(settingsText.projectsDiffer, { count: differing.length })}
+          actions={[{ label: t(settingsText.updateProjects), busy: task.busy, onPress: update }]}
+        />
+      )}
+      {task.failed && <Notice tone="error" message={t(commonText.writeFailed)} />}
+      <BasisEditor basis={basis} onChange={(changed) => app.changeSettings({ basis: changed })} />
+    </>
+  );
+});

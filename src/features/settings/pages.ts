@@ -1,0 +1,46 @@
+import Languages from 'lucide-react-native/icons/languages';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import type { ComponentType } from 'react';
+
+import type { Phrase } from '@/i18n/phrase';
+import { commonText } from '@/i18n/text/common';
+import { settingsText } from '@/i18n/text/settings';
+import type { Glyph } from '@/ui/Icon';
+
+import { BasisSettings } from './BasisSettings';
+import { Disclaimer } from './Disclaimer';
+import { GeneralSettings } from './GeneralSettings';
+
+export interface SettingsPage {
+  name: string;
+  title: Phrase;
+  hint: Phrase;
+  icon: Glyph;
+  /** The page's sections, without a screen around them. */
+  Content: ComponentType;
+}
+
+export const SETTINGS_PAGES: readonly SettingsPage[] = [
+  {
+    name: 'general',
+    title: settingsText.general,
+    hint: settingsText.generalHint,
+    icon: Languages,
+    Content: GeneralSettings,
+  },
+  {
+    name: 'basis',
+    title: settingsText.basis,
+    hint: settingsText.basisHint,
+    icon: SlidersHorizontal,
+    Content: BasisSettings,
+  },
+  {
+    name: 'disclaimer',
+    title: commonText.disclaimerTitle,
+    hint: settingsText.disclaimerHint,
+    icon: ShieldAlert,
+    Content: Disclaimer,
+  },
+];

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { compareInsulation } from '@/core/design/draft';
+import { q } from '@/core/units';
+import { useLocale } from '@/features/shared/contexts';
+import { buildingText, insulationText } from '@/i18n/text/building';
+import { insulationHints } from '@/i18n/text/wizard';
+import { RadioList } from '@/ui/choices';
+import { Section } from '@/ui/Section';
+
+import type { StepProps } from './useWizard';
+
+export function InsulationStep({ answers, change, result }: StepProps): ReactElement {
+  const { t, quantity } = useLocale();
+  const options = compareInsulation(result!.project).map(({ insulation, draft }) => ({
+    value: insulation,
+    label: t(insulationText[insulation]),
+    description: t(insulationHints[insulation]),
+    figure: quantity(q(draft.loads.loadKw.value, 'kW')),
+  }));
+  return (
+    <Section>
+      <RadioList
+        label={t(buildingText.insulation)}
+        options={options}
+        value={answers.insulation}
+        onChange={(insulation) => change({ insulation })}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,31 @@
+import { phrase } from '@/i18n/phrase';
+
+export const projectsText = {
+  emptyTitle: phrase('No projects yet', 'Henüz proje yok'),
+  empty: phrase(
+    'Describe a building in five steps. You get its heat load, a sized plant, a diagram and a parts list.',
+    'Binayı beş adımda tanımlayın; ısı yükünü, kazan dairesini, prensip şemasını ve malzeme listesini alın.',
+  ),
+  newProject: phrase('New project', 'Yeni proje'),
+  search: phrase('Search projects', 'Projelerde ara'),
+  actionsFor: phrase('Actions: {name}', 'İşlemler: {name}'),
+  copyName: phrase('{name} (copy)', '{name} (kopya)'),
+  deleteTitle: phrase('Delete this project?', 'Proje silinsin mi?'),
+  deleteMessage: phrase(
+    '“{name}” will be deleted with its flats, rooms and saved calculations.',
+    '“{name}” projesi; daireleri, odaları ve kayıtlı hesaplarıyla birlikte silinecek.',
+  ),
+  deleted: phrase('Deleted: {name}', 'Silindi: {name}'),
+  understood: phrase('I understand', 'Anladım'),
+  attention: phrase('Needs attention', 'Dikkat gerektirenler'),
+  allWell: phrase('No warnings, and nothing is missing.', 'Uyarı ya da eksik bilgi yok.'),
+  showNotes: phrase('Show {count} notes', '{count} notu göster', 'Show 1 note'),
+  details: phrase('Job details', 'İş bilgileri'),
+  stack: phrase('The building, coloured by load: {summary}', 'Isı yüküne göre renklendirilmiş bina: {summary}'),
+  eachUnit: phrase('{load} each', 'Her biri {load}'),
+  basisDiffers: phrase(
+    'This project’s lists or factors differ from those in Settings.',
+    'Bu projenin listeleri ya da katsayıları Ayarlar’dakilerden farklı.',
+  ),
+  takeOverBasis: phrase('Use those from Settings', 'Ayarlar’dakileri kullan'),
+};
