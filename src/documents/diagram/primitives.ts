@@ -57,7 +57,7 @@ export interface Text {
 export type Primitive = Line | Polygon | Circle | Text;
 
 /** From the bottom up. */
-export const LAYERS = ['halos', ...MEDIA, 'symbols', 'labels', 'details', 'status', 'sheet'] as const;
+export const LAYERS = ['halos', ...MEDIA, 'symbols', 'labels', 'status', 'sheet'] as const;
 export type LayerName = (typeof LAYERS)[number];
 
 export interface Layer {

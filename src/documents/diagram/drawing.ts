@@ -1,0 +1,120 @@
+import type { EquipmentKey } from '@/core/design/plant/equipment';
+import type { Status } from '@/core/design/results';
+import { groupsOf } from '@/core/lists';
+import { memoByIdentity } from '@/core/memo';
+
+import { shiftOf, type Arrangement } from './arrangement';
+import { boxAround, boxOf, plus, shifted, unionOf, type Box } from './geometry';
+import type { DiagramNode, Label, NoteName, Pipe, Plan } from './graph';
+import { shrunkTo, text, textBox } from './lettering';
+import { badge, badgePoint, greyed, halo } from './marks';
+import { pipePen } from './pipework';
+import { LAYERS, type Layer, type LayerName, type Primitive, type Text } from './primitives';
+import { rounded } from './shapes';
+
+export interface Caption {
+  status: Status;
+  tag: string;
+  /** The tag, with the name where the symbol has room for it. */
+  heading: string;
+  figures: readonly string[];
+}
+
+/** What the design says, in the reader's language and units. */
+export interface Words {
+  captionOf: (key: EquipmentKey) => Caption;
+  noteOf: (name: NoteName) => string | null;
+}
+
+/** Which of the plan to draw. */
+export interface Selection {
+  /** Null stands for all that belongs to no node. */
+  node: (node: DiagramNode | null) => boolean;
+  pipe: (pipe: Pipe) => boolean;
+  marked: (status: Status) => boolean;
+}
+
+export const EVERYTHING: Selection = { node: () => true, pipe: () => true, marked: () => true };
+
+const LINE_HEIGHT = 16;
+
+function labelLines(label: Label, words: Words): Text[] {
+  const { subject, at, anchor } = label;
+  if ('note' in subject) {
+    const note = words.noteOf(subject.note);
+    return note === null ? [] : [text(note, at, { anchor, size: 12, ink: 'muted' })];
+  }
+  const { status, tag, heading, figures } = words.captionOf(subject.key);
+  const ink = status === 'disabled' ? 'muted' : 'ink';
+  if (subject.tagOnly) return [text(tag, at, { anchor, bold: true, size: 14, ink })];
+  return [
+    text(heading, at, { anchor, bold: true, size: 14, ink }),
+    ...figures.map((line) => text(line, at, { anchor, ink })),
+  ];
+}
+
+export function lettered(label: Label, words: Words): Text[] {
+  const lines = labelLines(label, words);
+  const above = (lines.length - 1) * { down: 0, around: 0.5, up: 1 }[label.stack];
+  return lines.map((line, index) =>
+    shrunkTo(label.width, { ...line, at: plus(line.at, { x: 0, y: LINE_HEIGHT }, index - above) }),
+  );
+}
+
+/** A dot says that pipes are joined. It has the colour of the pipe that runs through. */
+const junctionsOf = memoByIdentity(({ pipes }: Plan) => {
+  const ends = pipes.flatMap((pipe) => [pipe.from, pipe.to].map(({ part }) => ({ part, medium: pipe.medium })));
+  return [...groupsOf(ends, ({ part }) => part)].flatMap(([part, meeting]) => {
+    if (part.symbol !== 'tee' || meeting.length < 3) return [];
+    const through = [...groupsOf(meeting, ({ medium }) => medium)].find(([, group]) => group.length > 1)!;
+    return [{ part, medium: through[0] }];
+  });
+});
+
+export function layered(entries: readonly (readonly [LayerName, readonly Primitive[]])[]): Layer[] {
+  const byName = groupsOf(entries, ([name]) => name);
+  return LAYERS.map((name) => ({ name, primitives: (byName.get(name) ?? []).flatMap(([, some]) => some) })).filter(
+    ({ primitives }) => primitives.length > 0,
+  );
+}
+
+/** The plant, without the sheet round it. */
+export function drawPlant({ plan, moved, routes }: Arrangement, words: Words, selection = EVERYTHING): Layer[] {
+  const entries: [LayerName, readonly Primitive[]][] = [];
+  const add = (layer: LayerName, node: DiagramNode | null, draw: () => readonly Primitive[]): void => {
+    if (!selection.node(node)) return;
+    const shift = shiftOf(node, moved);
+    entries.push([layer, shift.x === 0 && shift.y === 0 ? draw() : shifted(draw(), shift)]);
+  };
+
+  const routed = plan.pipes
+    .map((pipe, index) => ({ pipe, route: routes[index]! }))
+    .filter(({ pipe }) => selection.pipe(pipe));
+  const pen = pipePen(routed);
+  for (const one of routed) entries.push([one.pipe.medium, pen(one)]);
+  for (const { part, medium } of junctionsOf(plan)) {
+    add('symbols', part.node, () => [{ kind: 'circle', centre: part.at, radius: 3.6, fill: medium }]);
+  }
+  for (const { node, primitives } of plan.parts)
+    add('symbols', node, () => (node?.off ? primitives.map(greyed) : primitives));
+  for (const { node, box } of plan.zones) {
+    add('halos', node, () => [rounded(box, 8, { stroke: { ink: 'faint', width: 1, dash: [9, 3, 2, 3] } })]);
+  }
+  for (const label of plan.labels) add('labels', label.node, () => lettered(label, words));
+  for (const node of plan.nodes) {
+    const { status } = words.captionOf(node.key);
+    if (!selection.marked(status)) continue;
+    add('halos', node, () => halo(status, node.box));
+    add('status', node, () => badge(status, badgePoint(node.box)));
+  }
+  return layered(entries);
+}
+
+function primitiveBox(primitive: Primitive): Box {
+  if (primitive.kind === 'text') return textBox(primitive);
+  return primitive.kind === 'circle' ? boxAround(primitive.centre, primitive.radius) : boxOf(primitive.points);
+}
+
+export function extentOf(layers: readonly Layer[]): Box {
+  return unionOf(layers.flatMap(({ primitives }) => primitives.map(primitiveBox)));
+}
