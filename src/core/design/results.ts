@@ -14,7 +14,7 @@ export function overridable(calculated: number, override: number | null): Overri
 
 /** An input on one of a project's screens, which a link can land on. */
 export interface FieldRef {
-  screen: 'building' | 'draft' | 'rooms' | 'network' | 'basis';
+  screen: 'building' | 'draft' | 'rooms' | 'network' | 'plant' | 'basis';
   field: string;
   /** The flat that it belongs to, if any. */
   apartmentId?: string;

@@ -4,6 +4,7 @@ import { q } from '@/core/units';
 import { step, type Step } from '@/core/working';
 
 import { endPressureStep, endPressureBar } from './safetyValve';
+import { sizeUnits, type UnitSet } from './unitSizing';
 
 export const FILL_C = 10;
 export const PRECHARGE_MARGIN_BAR = 0.2;
@@ -14,18 +15,11 @@ export const NARROW_WINDOW_BAR = 0.5;
 const RESERVE_SHARE = 0.005;
 const LEAST_RESERVE_L = 3;
 const FILL_MARGIN_BAR = 0.3;
-/** The chord of the steam table from 100 to 110 °C, which lies just above the curve. */
-const VAPOUR_BAR_PER_K = 0.042;
 
-/** Growth of each litre of cold fill: ρ(fill) / ρ(hottest) − 1. */
-export function expansionRatio(fillDensityKgM3: number, hotDensityKgM3: number): number {
-  return fillDensityKgM3 / hotDensityKgM3 - 1;
-}
-
-/** Gauge vapour pressure of water, up to 110 °C. */
-export function vapourBar(maxTempC: number): number {
-  return Math.max(0, maxTempC - 100) * VAPOUR_BAR_PER_K;
-}
+// prettier-ignore
+export const VESSEL_SIZES_L = [
+  8, 12, 18, 24, 35, 50, 80, 100, 150, 200, 250, 300, 400, 500, 750, 1000, 1500, 2000, 2500, 3000, 4000, 5000,
+];
 
 export interface PrechargeInput {
   /** From the vessel up to the highest water. */
@@ -96,6 +90,20 @@ export function isFillWorkable(need: VesselNeed, vesselL: number): boolean {
   return !!fill && exceeds(fill.maxBar - fill.minBar, 0.2) && atLeast(fill.maxBar, need.prechargeBar + FILL_MARGIN_BAR);
 }
 
+/** Past this multiple of the need, a larger vessel is the wrong answer: the valve is set too low. */
+const MOST_GROWTH = 4;
+
+/** The smallest vessels that cover the need and leave a fill pressure that a fitter can hit. */
+export function chooseVessels(need: VesselNeed): UnitSet {
+  for (let wantedL = need.nominalL; wantedL < need.nominalL * MOST_GROWTH;) {
+    const vessels = sizeUnits(wantedL, VESSEL_SIZES_L);
+    const totalL = vessels.count * vessels.size;
+    if (isFillWorkable(need, totalL)) return vessels;
+    wantedL = totalL * 1.02;
+  }
+  return sizeUnits(need.nominalL, VESSEL_SIZES_L);
+}
+
 export type VesselStepCode =
   | 'expansionRatio'
   | 'expansionVolume'
@@ -108,7 +116,7 @@ export type VesselStepCode =
 
 export function expansionRatioStep(fillDensityKgM3: number, hotDensityKgM3: number): Step<'expansionRatio'> {
   const terms = { ρc: q(fillDensityKgM3, 'kgM3'), ρh: q(hotDensityKgM3, 'kgM3') };
-  return step('expansionRatio', '{ρc} / {ρh} − 1', terms, q(expansionRatio(fillDensityKgM3, hotDensityKgM3)));
+  return step('expansionRatio', '{ρc} / {ρh} − 1', terms, q(fillDensityKgM3 / hotDensityKgM3 - 1));
 }
 
 export function prechargeStep(input: PrechargeInput): Step<'precharge'> {

@@ -33,7 +33,19 @@ export function pumpHeadM(run: PumpRun, componentsKpa: number): number {
   return pipeHeadM(run) + componentsKpa / KPA_PER_MWC;
 }
 
-export type PumpStepCode = 'waterFlow' | 'pipeHead' | 'pumpHead';
+/** The trade's rule for hot-water pipes: they lose 5 % of the heater's duty, which recirculation makes up at 5 K. */
+export const RECIRCULATION = { sharePct: 5, deltaTK: 5 };
+
+export function recirculationLossKw(heaterKw: number, sharePct = RECIRCULATION.sharePct): number {
+  return (heaterKw * sharePct) / 100;
+}
+
+export type PumpStepCode = 'waterFlow' | 'pipeHead' | 'pumpHead' | 'recirculationLoss';
+
+export function recirculationLossStep(heaterKw: number, sharePct = RECIRCULATION.sharePct): Step<'recirculationLoss'> {
+  const terms = { Qw: q(heaterKw, 'kW'), s: q(sharePct, 'pct') };
+  return step('recirculationLoss', '{Qw} × {s} / 100', terms, q(recirculationLossKw(heaterKw, sharePct), 'kW'));
+}
 
 export function flowStep(loadKw: number, deltaTK: number, glycolFactor = 1): Step<'waterFlow'> {
   const terms = { Q: q(loadKw, 'kW'), ΔT: q(deltaTK, 'K') };

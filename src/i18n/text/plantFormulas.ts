@@ -1,24 +1,11 @@
-import type { ExchangerStepCode } from '@/core/formulas/exchanger';
-import type { VesselStepCode } from '@/core/formulas/expansionVessel';
-import type { MixingStepCode } from '@/core/formulas/mixing';
-import type { PumpStepCode } from '@/core/formulas/pump';
-import type { SafetyValveStepCode } from '@/core/formulas/safetyValve';
-import type { SeparatorStepCode } from '@/core/formulas/separator';
+import type { PlantFormulaStepCode } from '@/core/design/plant/codes';
 import { phrase, type Phrase } from '@/i18n/phrase';
-
-export type PlantFormulaStepCode =
-  | PumpStepCode
-  | VesselStepCode
-  | SafetyValveStepCode
-  | ExchangerStepCode
-  | SeparatorStepCode
-  | MixingStepCode
-  | 'gasFlow';
 
 export const plantFormulaTitles: Record<PlantFormulaStepCode, Phrase> = {
   waterFlow: phrase('Water flow', 'Su debisi'),
   pipeHead: phrase('Head for the pipework', 'Boru hattının basınç kaybı'),
   pumpHead: phrase('Head with components', 'Ekipmanlar dahil basma yüksekliği'),
+  recirculationLoss: phrase('Heat lost from the hot-water pipes', 'Sıcak su hattının ısı kaybı'),
   expansionRatio: phrase('Expansion of each litre', 'Genleşme katsayısı'),
   expansionVolume: phrase('Expansion volume', 'Genleşen su hacmi'),
   waterReserve: phrase('Water reserve', 'Ön su hacmi'),

@@ -43,11 +43,11 @@ export const MAX_NUMBERED_UNITS = 16;
 
 // prettier-ignore
 export type FigureCode =
-  | 'power' | 'totalPower' | 'heat' | 'output' | 'oneOutPower' | 'oneOutShare' | 'reserve' | 'coil' | 'reheatPower'
+  | 'power' | 'totalPower' | 'heat' | 'oneOutPower' | 'oneOutShare' | 'reserve' | 'coil' | 'reheatPower'
   | 'supply' | 'return' | 'header' | 'primaryIn' | 'primaryOut' | 'secondaryIn' | 'secondaryOut' | 'lmtd' | 'area'
   | 'flow' | 'head' | 'primaryFlow' | 'secondaryFlow' | 'hotFlow' | 'bypassFlow' | 'gasFlow' | 'gasMeter' | 'kvs' | 'drop'
   | 'volume' | 'totalVolume' | 'systemVolume' | 'precharge' | 'fill' | 'endPressure' | 'setting' | 'rating' | 'coldWater'
-  | 'dn' | 'bodyBore' | 'loops' | 'length';
+  | 'dn' | 'bodyBore' | 'manifolds' | 'loops' | 'radiators' | 'length' | 'output';
 
 /** What a label or a data sheet states. A figure that cannot be given is left out. */
 export type Figures = Partial<Record<FigureCode, Quantity>>;
