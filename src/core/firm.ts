@@ -1,0 +1,53 @@
+import { object, string, type ObjectSchema } from 'yup';
+
+import { wholeNumber } from './numberRule';
+import { numberSchema, textSchema } from './schemas';
+
+/** A JPEG, which a PDF takes as it is. */
+export interface Logo {
+  base64: string;
+  width: number;
+  height: number;
+}
+
+/** Who the papers come from. Every field may be empty. */
+export interface Firm {
+  name: string;
+  /** Who prepared the design, with title and chamber number. */
+  engineer: string;
+  address: string;
+  phone: string;
+  email: string;
+  logo: Logo | null;
+}
+
+/** The stored preference. */
+export const FIRM: { key: string; initial: Firm } = {
+  key: 'firm',
+  initial: { name: '', engineer: '', address: '', phone: '', email: '', logo: null },
+};
+
+/** Over 300 dpi at the size that it is printed. */
+export const MAX_LOGO_PIXELS = 720;
+const MAX_LOGO_BASE64_LENGTH = 1_500_000;
+
+const pixels = numberSchema(wholeNumber(1, 10_000));
+
+export const firmSchema: ObjectSchema<Firm> = object({
+  name: textSchema(),
+  engineer: textSchema(),
+  address: textSchema(),
+  phone: textSchema(),
+  email: textSchema(),
+  logo: object({
+    base64: string()
+      .strict()
+      .required()
+      .max(MAX_LOGO_BASE64_LENGTH)
+      .matches(/^\/9j\/[A-Za-z0-9+/]+={0,2}$/),
+    width: pixels,
+    height: pixels,
+  })
+    .nullable()
+    .defined(),
+});
