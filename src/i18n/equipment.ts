@@ -6,6 +6,7 @@ import type { Locale } from './locale';
 import type { Phrase } from './phrase';
 import { draftStepTitles } from './text/draftDesign';
 import { equipmentNames, equipmentReasons, figureNames, plantStepTitles } from './text/equipment';
+import { networkStepTitles } from './text/networkDesign';
 import { pipeStepTitles } from './text/pipes';
 import { plantFormulaTitles } from './text/plantFormulas';
 import { describeSteps, type WorkedStep } from './working';
@@ -76,6 +77,7 @@ export function equipmentFigures(
 const STEP_TITLES: Record<EquipmentStepCode, Phrase> = {
   ...draftStepTitles,
   ...pipeStepTitles,
+  ...networkStepTitles,
   ...plantFormulaTitles,
   ...plantStepTitles,
 };

@@ -168,7 +168,6 @@ export const plantStepTitles: Record<PlantStepCode, Phrase> = {
   ),
   circuitHeat: phrase('Heat, added up over the rooms', 'Odaların toplam ısı gücü'),
   circuitFlow: phrase('Flow, added up over the rooms', 'Odaların toplam debisi'),
-  criticalPath: phrase('Drop along the critical path', 'Kritik devrenin basınç kaybı'),
   plantRoomDrop: phrase(
     'Drop in the plant room: valves (f), exchanger (x), mixing valve (m)',
     'Kazan dairesindeki kayıp: vanalar (f), eşanjör (x), üç yollu vana (m)',

@@ -1,5 +1,6 @@
 import type { DesignFinding } from '@/core/design/design';
 import type { EmitterCircuit } from '@/core/design/emitters/types';
+import { criticalPathSteps } from '@/core/design/network/criticalPath';
 import type { CircuitKey, CircuitNetwork } from '@/core/design/network/types';
 import { warning } from '@/core/design/results';
 import { KVS_SERIES, mixerFlows, mixingSteps } from '@/core/formulas/mixing';
@@ -96,7 +97,7 @@ function designPump(project: Project, circuit: Circuit, mixerKpa: number | null)
     findings: [...circuit.tooCool, ...findings],
     steps: () => [
       step('circuitFlow', null, {}, q(flowM3h, 'm3h')),
-      step('criticalPath', null, {}, terms.Δpn),
+      ...criticalPathSteps(circuit.network.solution),
       sumStep('plantRoomDrop', drops, 'kPa'),
       step('circuitHead', `({Δpn} + {Δpp}) / ${KPA_PER_MWC}`, terms, q(duty.headM, 'mWC')),
     ],
@@ -142,12 +143,14 @@ export function designCircuit(inputs: PlantInputs, key: CircuitKey, water: Water
     return { plant: null, stoppedBy: [], equipment };
   }
 
-  const findings = inputs.emitters.findings.filter(({ concerns }) => concerns === key);
+  const findings = inputs.emitters.findings.filter(({ concerns }) => concerns === key || concerns === 'rooms');
   const alwaysMixed = key === 'ufh' || radiatorsAlwaysMixed(project);
   const emitters = inputs.emitters[key];
   const network = inputs.network[key];
   if (!emitters || !network) {
-    const stoppedBy = findings.filter(({ severity }) => severity === 'warning');
+    const stoppedBy = findings.filter(
+      ({ severity, concerns, code }) => severity === 'warning' && (concerns === key || code === 'tooManyTerminals'),
+    );
     const missing: PlantMissing[] =
       stoppedBy.length > 0 ? [] : [{ code: none, params: {}, at: { screen: 'rooms', field: key } }];
     const unsized = { count: 0, findings, missing };

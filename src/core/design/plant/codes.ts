@@ -1,4 +1,5 @@
 import type { BoilerStepCode } from '@/core/design/boilers';
+import type { NetworkStepCode } from '@/core/design/network/criticalPath';
 import type { Finding, MissingInput } from '@/core/design/results';
 import type { TankStepCode } from '@/core/design/tank';
 import type { ExchangerStepCode } from '@/core/formulas/exchanger';
@@ -20,12 +21,13 @@ export type PlantFormulaStepCode =
 
 // prettier-ignore
 export type PlantStepCode =
-  | 'oneBoilerOut' | 'oneOutShare' | 'components' | 'circuitFlow' | 'criticalPath' | 'plantRoomDrop' | 'circuitHead'
+  | 'oneBoilerOut' | 'oneOutShare' | 'components' | 'circuitFlow' | 'plantRoomDrop' | 'circuitHead'
   | 'circuitHeat' | 'primaryFlow' | 'secondaryFlow' | 'secondaryReturn' | 'separatorFlow' | 'exchangerDuty'
   | 'exchangerWithMargin' | 'pipeWater' | 'loopWater' | 'radiatorWater' | 'extraWater' | 'boilerWater' | 'headerWater' | 'coilWater' | 'systemVolume' | 'hottestWater' | 'chosenVessel'
   | 'chosenSetting' | 'chosenKvs' | 'lowestPressure' | 'coldWaterPressure';
 
-export type EquipmentStepCode = BoilerStepCode | TankStepCode | PlantFormulaStepCode | ValveStepCode | PlantStepCode;
+export type EquipmentStepCode =
+  BoilerStepCode | TankStepCode | PlantFormulaStepCode | ValveStepCode | NetworkStepCode | PlantStepCode;
 
 // prettier-ignore
 export type PlantFindingCode =

@@ -1,0 +1,93 @@
+import type { PlantNumber } from '@/core/project/plant';
+import { phrase, type Phrase } from '@/i18n/phrase';
+
+export const plantNumberNames: Record<PlantNumber, Phrase> = {
+  boilerSupplyC: phrase('Boiler supply', 'Kazan gidiş sıcaklığı'),
+  boilerReturnC: phrase('Boiler return', 'Kazan dönüş sıcaklığı'),
+  approachK: phrase('Lost across the exchanger', 'Eşanjör yaklaşım farkı'),
+  coilDeltaTK: phrase('Drop across the tank’s coil', 'Serpantin sıcaklık farkı'),
+  maxWaterC: phrase('Highest water temperature', 'En yüksek su sıcaklığı'),
+  glycolPct: phrase('Glycol by mass', 'Kütlece glikol oranı'),
+  boilerRatingBar: phrase('Boilers’ pressure rating', 'Kazan işletme basıncı'),
+  partsRatingBar: phrase('Rating of pipes and emitters', 'Boru ve ısıtıcı basınç sınıfı'),
+  coldWaterBar: phrase('Cold water at the tank', 'Boylerde soğuk su basıncı'),
+  plantRunM: phrase('Pipe run to a boiler or tank', 'Kazana ya da boylere boru boyu'),
+  fittingsDropKpa: phrase('Valves and strainer', 'Vanalar ve pislik tutucu'),
+  boilerDropKpa: phrase('Drop in one boiler', 'Kazan basınç kaybı'),
+  exchangerDropKpa: phrase('Drop in the exchanger', 'Eşanjör basınç kaybı'),
+  coilDropKpa: phrase('Drop in the tank’s coil', 'Serpantin basınç kaybı'),
+  mixerDropKpa: phrase('Allowed in a mixing valve', 'Üç yollu vanada izin verilen kayıp'),
+  recirculationDropKpa: phrase('Recirculation valves', 'Resirkülasyon vanaları'),
+  boilerWaterLkW: phrase('Water in the boilers', 'Kazanlardaki su'),
+  headerWaterLkW: phrase('Water in the headers', 'Kolektörlerdeki su'),
+  coilWaterPct: phrase('Water in the tank’s coil', 'Serpantindeki su'),
+  extraWaterL: phrase('Further water', 'Ek su hacmi'),
+  exchangerUWm2K: phrase('Exchanger’s U-value', 'Eşanjör ısı geçiş katsayısı'),
+  recirculationPct: phrase('Loss of the hot-water pipes', 'Sıcak su hattı ısı kaybı'),
+  recirculationDeltaTK: phrase('Cooling along the recirculation', 'Resirkülasyon sıcaklık farkı'),
+  gasEfficiencyPct: phrase('Boiler efficiency', 'Kazan verimi'),
+};
+
+export const plantNumberHints: Partial<Record<PlantNumber, Phrase>> = {
+  maxWaterC: phrase('for the vessels', 'genleşme tankları için'),
+  plantRunM: phrase('one way', 'tek yön'),
+  fittingsDropKpa: phrase('for each pump', 'pompa başına'),
+  exchangerDropKpa: phrase('on each side', 'her bir tarafta'),
+  boilerWaterLkW: phrase('with their pipes', 'bağlantı borularıyla'),
+  coilWaterPct: phrase('of the tank’s volume', 'boyler hacmine oranla'),
+  extraWaterL: phrase('a buffer, or wide old pipes', 'akümülasyon ya da eski kalın borular'),
+  exchangerUWm2K: phrase('fouled', 'kirlenme dahil'),
+  recirculationPct: phrase('of the reheat power', 'boyler gücüne oranla'),
+  gasEfficiencyPct: phrase('on the net heating value', 'alt ısıl değere göre'),
+};
+
+export const plantText = {
+  title: phrase('Plant room assumptions', 'Kazan dairesi kabulleri'),
+  link: phrase('Water temperatures, glycol, pressures', 'Su sıcaklıkları, glikol, basınçlar'),
+  regime: phrase('Boiler water', 'Kazan rejimi'),
+  header: phrase('Header', 'Kolektör'),
+  vessel: phrase('Main vessel', 'Ana tank'),
+  valve: phrase('Safety valve', 'Emniyet ventili'),
+  temperatures: phrase('Water temperatures', 'Su sıcaklıkları'),
+  circuitTemperatures: phrase('Floor and radiator temperatures', 'Yerden ısıtma ve radyatör sıcaklıkları'),
+  fluid: phrase('Heating water', 'Tesisat suyu'),
+  freezes: phrase('Freezes at {freezing}', 'Donma noktası {freezing}'),
+  options: phrase('Options', 'Seçenekler'),
+  radiatorMixer: phrase('Mixing valve for the radiators', 'Radyatörlere üç yollu vana'),
+  radiatorMixerHint: phrase(
+    'Fitted anyway when the header is hotter than they are',
+    'Kolektör daha sıcaksa her durumda eklenir',
+  ),
+  recirculation: phrase('Hot-water recirculation', 'Sıcak su resirkülasyonu'),
+  pressures: phrase('Pressures', 'Basınçlar'),
+  drops: phrase('Pressure drops', 'Basınç kayıpları'),
+  dropsNote: phrase(
+    'Replace these with the makers’ figures once you have them.',
+    'Üretici değerleri elinize geçince bunları değiştirin.',
+  ),
+  volumes: phrase('Water content', 'Su hacimleri'),
+  volumesNote: phrase(
+    'Pipes, floor loops and radiators are added up from the design.',
+    'Boru, döşeme devresi ve radyatör hacimleri tasarımdan toplanır.',
+  ),
+  others: phrase('Other figures', 'Diğer kabuller'),
+};
+
+export const equipmentText = {
+  boilerRoom: phrase('Boiler room', 'Kazan dairesi'),
+  pressure: phrase('Expansion and safety', 'Genleşme ve emniyet'),
+  circuits: phrase('Heating circuits', 'Isıtma devreleri'),
+  hotWater: phrase('Hot water', 'Kullanım sıcak suyu'),
+  leftOut: phrase('Not in this plant', 'Bu tesiste olmayanlar'),
+  reminders: phrase('{count} reminders', '{count} hatırlatma', 'One reminder'),
+  why: phrase('Why it is needed', 'Neden gerekli?'),
+  need: phrase('Calculated need', 'Hesaplanan ihtiyaç'),
+  assigned: phrase('Assigned capacity', 'Seçilen kapasite'),
+  assignedBar: phrase('Assigned', 'Seçilen'),
+  each: phrase('For each of the {count}', 'Her biri için ({count} adet)'),
+  data: phrase('Design data', 'Tasarım değerleri'),
+  notSized: phrase('Not sized yet', 'Henüz hesaplanamadı'),
+  provisional: phrase('Provisional until the missing data is in', 'Eksik bilgi girilene kadar geçicidir'),
+  off: phrase('This is not part of the plant at present.', 'Bu ekipman şu anda tesiste yer almıyor.'),
+  switchOn: phrase('Add it to the plant', 'Tesise ekle'),
+};
