@@ -18,6 +18,8 @@ export interface Caption {
   /** The tag, with the name where the symbol has room for it. */
   heading: string;
   figures: readonly string[];
+  /** All of it in one line, with its name and status, for a screen reader. */
+  spoken: string;
 }
 
 /** What the design says, in the reader's language and units. */

@@ -43,7 +43,7 @@ export interface Pipe {
 // prettier-ignore
 export type NoteName =
   | 'flue' | 'condensate' | 'controller' | 'mains' | 'fill' | 'taps' | 'spare'
-  | 'primaryHeader' | 'secondaryHeader' | 'boilerCount' | 'tankCount'
+  | 'primaryHeader' | 'secondaryHeader' | 'boilerCount' | 'tankCount' | 'size:tank'
   | `${'flats' | 'size' | 'bypass'}:${CircuitName}`;
 
 export type CircuitName = 'ufh' | 'radiators';

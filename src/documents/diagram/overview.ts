@@ -1,7 +1,7 @@
 import type { EquipmentKey } from '@/core/design/plant/equipment';
 
 import { nodeBox, type Arrangement } from './arrangement';
-import type { Words } from './drawing';
+import type { Selection, Words } from './drawing';
 import { boxAround, centreOf, grown, overlap, plus, unionOf, type Box } from './geometry';
 import { letters, textBox } from './lettering';
 import { badge, BADGE_RADIUS, badgePoint } from './marks';
@@ -28,8 +28,13 @@ function stacked(lines: readonly string[], middle: Point, size: number, off: boo
  * Stands in for the labels while the drawing is too small to read them: the main equipment with its first figure, other
  * tags where they find room, and a large badge on whatever needs attention.
  */
-export function drawOverview(arrangement: Arrangement, words: Words, size: number): Primitive[] {
-  const nodes = arrangement.plan.nodes.map((node) => ({
+export function drawOverview(
+  arrangement: Arrangement,
+  words: Words,
+  size: number,
+  shows: Selection['node'],
+): Primitive[] {
+  const nodes = arrangement.plan.nodes.filter(shows).map((node) => ({
     ...words.captionOf(node.key),
     box: nodeBox(node, arrangement),
     side: node.off ? 'below' : sideOf(node.key),

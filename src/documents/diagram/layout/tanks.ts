@@ -44,6 +44,7 @@ function addCharging(sheet: PlanBuilder, [first, second]: readonly [Bay, Bay?], 
   const pump = sheet.equipment('pump:tank', 'pump', x, 560, 'down');
   const set = sheet.with(pump);
   sheet.caption(pump, slot(x + 24, 566, 'start', 88, 'around'));
+  sheet.note('size:tank', slot(x + 10, 664, 'start', 54));
   const discharge = [set.place('checkValve', x, 594, 'down'), set.place('valve', x, 624, 'down')];
   const [flowTee, backTee] = [sheet.tee(x, COIL_IN_Y), sheet.tee(backX, COIL_OUT_Y)];
   sheet.join('flow', takeoff.flow, sheet.place('valve', x, 520, 'down'), pump, ...discharge, flowTee);
