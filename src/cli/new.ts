@@ -6,9 +6,8 @@ import { placeName } from '@/core/data/places';
 import { DEFAULT_BASIS, INSULATION_LEVELS, type Insulation } from '@/core/project/basis';
 import { BUILDING_RULES, evenBlock, reshape } from '@/core/project/building';
 import { writeProjectFile } from '@/core/project/file';
-import { editLayout, replaceRooms } from '@/core/project/layoutEdits';
 import { newProject, PROJECT_RULES, type Project } from '@/core/project/project';
-import { FLAT_TYPES, typicalRooms, type FlatType } from '@/core/project/typicalRooms';
+import { FLAT_TYPES, giveTypicalRooms, type FlatType } from '@/core/project/typicalRooms';
 import { MAX_NAME_LENGTH, nameSchema } from '@/core/schemas';
 
 import { InputError, numberArgument } from './input';
@@ -60,10 +59,7 @@ function projectFrom(options: NewOptions): Project {
     ufhEnabled: options.emitter !== 'radiator',
     radiatorsEnabled: options.emitter !== 'ufh',
   };
-  const first = project.apartments[0]!;
-  return options.rooms
-    ? editLayout(first.id, 'likeFlats', replaceRooms(typicalRooms(options.rooms, first)))(project)
-    : project;
+  return options.rooms ? giveTypicalRooms(options.rooms)(project) : project;
 }
 
 export function newCommand(): Command {

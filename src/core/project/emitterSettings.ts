@@ -15,3 +15,9 @@ export function emitterValue(settings: EmitterSettings, field: AssumedNumber): n
 export function emitterSetting(changes: Partial<EmitterSettings>): ProjectEdit {
   return (project) => ({ ...project, emitters: { ...project.emitters, ...changes } });
 }
+
+/** For a radiator in one room: the bathrooms keep the floor that they have. */
+export const allowRadiators: ProjectEdit = (project) =>
+  project.radiatorsEnabled
+    ? project
+    : { ...emitterSetting({ bathroomRadiators: false })(project), radiatorsEnabled: true };

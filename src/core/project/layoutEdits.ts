@@ -1,7 +1,7 @@
 import { idMaker, updateById } from '@/core/lists';
 
 import type { Apartment } from './building';
-import type { Project, ProjectEdit } from './project';
+import type { ProjectEdit } from './project';
 import { MAX_ROOMS, type Layout, type Room } from './rooms';
 
 export type LayoutEdit = (layout: Layout) => Layout;
@@ -40,7 +40,7 @@ export function likenessOf({ layoutId, kind, areaM2 }: Apartment): string {
 }
 
 /** The flat itself included. */
-export function likeFlats({ apartments }: Project, unit: Apartment): Apartment[] {
+export function likeFlats(apartments: readonly Apartment[], unit: Apartment): Apartment[] {
   return apartments.filter((other) =>
     unit.layoutId === null ? likenessOf(other) === likenessOf(unit) : other.layoutId === unit.layoutId,
   );
@@ -65,7 +65,7 @@ export function ownLayout(unitId: string, scope: EditScope): ProjectEdit {
   return (project) => {
     const unit = project.apartments.find(({ id }) => id === unitId);
     if (!unit || (unit.layoutId !== null && scope === 'likeFlats')) return project;
-    const alike = likeFlats(project, unit);
+    const alike = likeFlats(project.apartments, unit);
     if (unit.layoutId !== null && alike.length === 1) return project;
     const present = project.layouts.find(({ id }) => id === unit.layoutId);
     const copy: Layout = { rooms: [], manifolds: null, ...present, id: idMaker('l', project.layouts)() };

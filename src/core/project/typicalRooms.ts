@@ -1,8 +1,10 @@
-import { sumOf } from '@/core/lists';
+import { idMaker, sumOf } from '@/core/lists';
 
 import type { Apartment } from './building';
+import { assignLayout, type LayoutEdit } from './layoutEdits';
 import { newRoom } from './newRoom';
-import { ROOM_RULES, type Envelope, type Room, type RoomKind } from './rooms';
+import type { Project, ProjectEdit } from './project';
+import { ROOM_RULES, type Envelope, type Layout, type Room, type RoomKind } from './rooms';
 
 /** Bedrooms + living room, as Turkish flats are named. */
 export const FLAT_TYPES = ['1+1', '2+1', '3+1', '4+1'] as const;
@@ -57,6 +59,28 @@ export function typicalRooms(type: FlatType, { areaM2, storeys }: Pick<Apartment
   );
 }
 
+/** A shop is left as one space. */
+export function dwellingsWithoutRooms({ apartments, layouts }: Project): Apartment[] {
+  const furnished = new Set<string | null>(layouts.filter(({ rooms }) => rooms.length > 0).map(({ id }) => id));
+  return apartments.filter(({ kind, layoutId }) => kind !== 'shop' && !furnished.has(layoutId));
+}
+
+/** For every dwelling that has no rooms yet. Those of one size share a layout. */
+export function giveTypicalRooms(type: FlatType): ProjectEdit {
+  return (project) => {
+    const bare = new Set(dwellingsWithoutRooms(project));
+    const nextId = idMaker('l', project.layouts);
+    const byArea = new Map<number, Layout>();
+    const apartments = project.apartments.map((unit) => {
+      if (!bare.has(unit)) return unit;
+      const layout = byArea.get(unit.areaM2) ?? { id: nextId(), rooms: typicalRooms(type, unit), manifolds: null };
+      byArea.set(unit.areaM2, layout);
+      return { ...unit, layoutId: layout.id };
+    });
+    return assignLayout(null, [])({ ...project, apartments, layouts: [...project.layouts, ...byArea.values()] });
+  };
+}
+
 /** Outer sides of a square room, and glazing as a share of its floor. */
 const USUAL_EXPOSURE: Record<RoomKind, { sides: number; glazing: number }> = {
   living: { sides: 2, glazing: 0.2 },
@@ -80,4 +104,11 @@ export function typicalEnvelope({ kind, areaM2 }: Room, inHouse: boolean): Envel
     below: null,
     airChangesPerH: null,
   };
+}
+
+/** Turns each estimated room into a calculated one. */
+export function calculateEstimatedRooms(inHouse: boolean): LayoutEdit {
+  const calculated = (room: Room): Room =>
+    room.heatLossW === null && room.envelope === null ? { ...room, envelope: typicalEnvelope(room, inHouse) } : room;
+  return (layout) => ({ ...layout, rooms: layout.rooms.map(calculated) });
 }

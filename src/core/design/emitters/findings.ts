@@ -39,6 +39,10 @@ const ISSUE_KINDS: Record<FlatIssueCode, IssueKind> = {
   loopDropHigh: { unit: 'kPa', concerns: 'ufh', severity: 'note' },
 };
 
+export function isWarning({ code }: FlatIssue): boolean {
+  return ISSUE_KINDS[code].severity === 'warning';
+}
+
 /** All the issues of one code. */
 interface Tally {
   code: FlatIssueCode;
@@ -124,7 +128,7 @@ export function buildingFindings(
   if (!project.ufhEnabled || !project.radiatorsEnabled || findings.some(({ severity }) => severity === 'warning')) {
     return findings;
   }
-  const at = { screen: 'rooms', field: 'heating' } as const;
+  const at = { screen: 'rooms', field: 'bathroomRadiators' } as const;
   if (circuits.ufh && !circuits.radiators) {
     const cures = [toggle('disableRadiators', { radiatorsEnabled: false })];
     findings.push({ ...note('radiatorsUnused', {}, cures, at), concerns: 'radiators' });

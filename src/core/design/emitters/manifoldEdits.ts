@@ -3,9 +3,10 @@ import { MAX_PORTS } from '@/core/formulas/loops';
 import { idMaker, updateById } from '@/core/lists';
 import { withRoom, type LayoutEdit } from '@/core/project/layoutEdits';
 import { circuitId, type Circuit, type Layout, type Manifold } from '@/core/project/rooms';
+import { ceilTolerant } from '@/core/tolerance';
 
 import { evenGroups } from './manifolds';
-import type { FlatEmitters, RoomEmitters } from './types';
+import type { FlatEmitters, Loop, RoomEmitters } from './types';
 
 const idsOf = (items: readonly { id: string }[]) => items.map(({ id }) => id);
 
@@ -76,12 +77,15 @@ export function assignUnassigned(flat: FlatEmitters): LayoutEdit {
   });
 }
 
-/** As the user has edited them, or else as they have split themselves. */
+/** As the user has edited them, or else as they have split themselves, rounded up to 0.1 m. */
 export function circuitsOf({ load, loops }: RoomEmitters): Circuit[] {
-  return (
-    load.room.circuits ??
-    loops.map(({ number, lengthM, supplyLenM }) => ({ number, lengthM, supplyLenM, flowLh: null }))
-  );
+  const stored = ({ number, lengthM, supplyLenM }: Loop) => ({
+    number,
+    lengthM: ceilTolerant(lengthM * 10) / 10,
+    supplyLenM,
+    flowLh: null,
+  });
+  return load.room.circuits ?? loops.map(stored);
 }
 
 /** The spacing is fixed with them: their lengths would mean another area at another suggestion. */

@@ -1,5 +1,5 @@
 import { cure, type Cure } from '@/core/design/results';
-import { emitterSetting } from '@/core/project/emitterSettings';
+import { allowRadiators, emitterSetting } from '@/core/project/emitterSettings';
 import { editLayoutsOf, withRoom, type LayoutEdit } from '@/core/project/layoutEdits';
 import type { Project, ProjectEdit } from '@/core/project/project';
 import type { Room } from '@/core/project/rooms';
@@ -49,10 +49,7 @@ function projectEditFor(remedy: RemedyCode, helped: Affected[], project: Project
     case 'useTile':
       return emitterSetting(helped.flatMap(roomsOf).some(({ load }) => load.isRest) ? { restCovering: 'tile' } : {});
     case 'radiatorsForRest':
-      // Bathrooms that have a floor keep it.
-      return project.radiatorsEnabled
-        ? (same) => same
-        : (edited) => ({ ...emitterSetting({ bathroomRadiators: false })(edited), radiatorsEnabled: true });
+      return allowRadiators;
     case 'resetRadiatorWater':
       return emitterSetting({ radiatorSupplyC: null, radiatorReturnC: null });
     default:

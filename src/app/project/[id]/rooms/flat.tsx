@@ -1,0 +1,1 @@
+export { FlatScreen as default } from '@/features/rooms/FlatScreen';

@@ -1,0 +1,1 @@
+export { EmitterSettingsScreen as default } from '@/features/rooms/EmitterSettingsScreen';

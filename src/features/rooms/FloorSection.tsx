@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+
+import type { FloorDesign, RoomEmitters } from '@/core/design/emitters/types';
+import { floorDuty, floorSteps } from '@/core/design/emitters/working';
+import { emitterSetting } from '@/core/project/emitterSettings';
+import { withRoom } from '@/core/project/layoutEdits';
+import { ROOM_RULES } from '@/core/project/rooms';
+import { exceeds } from '@/core/tolerance';
+import { q } from '@/core/units';
+import { useProject } from '@/features/project/ProjectContext';
+import { useLocale } from '@/features/shared/contexts';
+import { NumberField } from '@/features/shared/NumberField';
+import { Working } from '@/features/shared/Working';
+import { roomsText } from '@/i18n/text/rooms';
+import { roomStepTitles } from '@/i18n/text/roomSteps';
+import { describeSteps } from '@/i18n/working';
+import { Bars, type Bar } from '@/ui/Bars';
+import { Inset } from '@/ui/layout';
+import { ValueRow } from '@/ui/rows';
+import { Section } from '@/ui/Section';
+
+import { useFlat } from './FlatContext';
+import { CoveringChoice, SpacingChoice } from './roomChoices';
+import { RoomNumberField } from './RoomNumberField';
+import { regime } from './summaries';
+
+export function FloorSection({ room, floor }: { room: RoomEmitters; floor: FloorDesign }): ReactElement {
+  const { design, edit } = useProject();
+  const { unit, change } = useFlat();
+  const locale = useLocale();
+  const { t, quantity } = locale;
+  const { emitters } = design;
+  const { room: own, isRest } = room.load;
+  const duty = floorDuty(room, emitters);
+  const bar = (label: string, value: number, colour: Bar['colour']): Bar => ({
+    label,
+    value,
+    colour,
+    text: quantity(q(value, 'Wm2')),
+  });
+  const verdict = (availableWm2: number) => (exceeds(duty?.neededWm2 ?? 0, availableWm2) ? 'warning' : 'ok');
+  return (
+    <Section title={t(roomsText.underfloor)}>
+      {isRest ? (
+        unit.kind !== 'shop' && (
+          <CoveringChoice value={own.covering} onChange={(restCovering) => edit(emitterSetting({ restCovering }))} />
+        )
+      ) : (
+        <>
+          <CoveringChoice value={own.covering} onChange={(covering) => change(withRoom(own.id, { covering }))} />
+          <SpacingChoice
+            value={own.spacingCm}
+            suggestedCm={floor.suggestedSpacingCm}
+            onChange={(spacingCm) => change(withRoom(own.id, { spacingCm }))}
+          />
+          <NumberField
+            label={t(roomsText.unheated)}
+            hint={t(roomsText.unheatedHint)}
+            rule={ROOM_RULES.unheatedM2}
+            value={own.unheatedM2}
+            error={own.unheatedM2 >= own.areaM2 ? t(roomsText.unheatedTooLarge) : null}
+            onChange={(unheatedM2, options) => change(withRoom(own.id, { unheatedM2: unheatedM2 ?? 0 }), options)}
+            required
+          />
+          {own.circuits === null && (
+            <RoomNumberField
+              room={own}
+              field="supplyLenM"
+              label={t(roomsText.supplyLength)}
+              fallback={{ kind: 'assumed', value: emitters.basis.supplyLenM }}
+            />
+          )}
+        </>
+      )}
+      {duty && emitters.ufh && (
+        <>
+          <Inset>
+            <Bars
+              bars={[
+                bar(t(roomsText.floorNeeded), duty.neededWm2, 'accent'),
+                bar(
+                  t(roomsText.floorGives, { water: regime(emitters.ufh, locale) }),
+                  duty.outputWm2,
+                  verdict(duty.outputWm2),
+                ),
+                bar(t(roomsText.floorLimit), duty.limitWm2, verdict(duty.limitWm2)),
+              ]}
+            />
+          </Inset>
+          <ValueRow
+            label={t(roomsText.surfaceMean)}
+            note={t(roomsText.surfaceLimit, { limit: q(duty.maxSurfaceC, 'C') })}
+            value={quantity(q(duty.surfaceC, 'C'))}
+          />
+          {floor.neededSupplyC !== null && !exceeds(duty.neededWm2, duty.limitWm2) && (
+            <ValueRow label={t(roomsText.neededSupply)} value={quantity(q(floor.neededSupplyC, 'C'))} />
+          )}
+          <Working steps={() => describeSteps(floorSteps(room, emitters), roomStepTitles, locale)} />
+        </>
+      )}
+    </Section>
+  );
+}

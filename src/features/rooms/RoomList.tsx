@@ -1,0 +1,158 @@
+import BrickWall from 'lucide-react-native/icons/brick-wall';
+import Copy from 'lucide-react-native/icons/copy';
+import LayoutPanelLeft from 'lucide-react-native/icons/layout-panel-left';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement, type ReactNode } from 'react';
+
+import { isWarning } from '@/core/design/emitters/findings';
+import type { RoomEmitters } from '@/core/design/emitters/types';
+import { replaceRooms } from '@/core/project/layoutEdits';
+import { MAX_ROOMS } from '@/core/project/rooms';
+import { calculateEstimatedRooms, typicalRooms, type FlatType } from '@/core/project/typicalRooms';
+import { q } from '@/core/units';
+import { useProject } from '@/features/project/ProjectContext';
+import { useLocale } from '@/features/shared/contexts';
+import { floorName } from '@/i18n/names';
+import { roomName } from '@/i18n/roomNames';
+import { lossSourceNames } from '@/i18n/text/roomNames';
+import { roomsText } from '@/i18n/text/rooms';
+import { Button } from '@/ui/Button';
+import { Column, Inset } from '@/ui/layout';
+import { List } from '@/ui/List';
+import { ListRow } from '@/ui/rows';
+import { Section } from '@/ui/Section';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+
+import { CopyLayoutSheet } from './CopyLayoutSheet';
+import { useFlat } from './FlatContext';
+import { LossBars } from './LossBars';
+import { NewRoomSheet } from './NewRoomSheet';
+import { openRoom } from './routes';
+import { joined, roomSummary } from './summaries';
+import { TypicalRooms } from './TypicalRooms';
+import { WarningMark } from './WarningMark';
+
+function RoomRow({ room }: { room: RoomEmitters }): ReactElement {
+  const { project } = useProject();
+  const { unit, flat, scope, withScope } = useFlat();
+  const locale = useLocale();
+  const { t, quantity } = locale;
+  const { load, needW, shortW } = room;
+  const open = (chosen = scope): void => openRoom(project.id, unit.id, load.room.id, chosen);
+  const onStorey = unit.storeys > 1 && !load.isRest && floorName(load.storey, locale);
+  const figure = (
+    <Column alignItems="flex-end">
+      <Text kind="figure" colour={load.source === 'typed' ? 'accent' : undefined}>
+        {quantity(q(needW, 'W'))}
+      </Text>
+      {shortW > 0 && room.heating ? (
+        <Text kind="label" colour="warning">
+          {t(roomsText.shortBy, { heat: q(shortW, 'W') })}
+        </Text>
+      ) : (
+        <Text kind="caption">{t(lossSourceNames[load.source])}</Text>
+      )}
+    </Column>
+  );
+  return (
+    <ListRow
+      testID="room-row"
+      title={roomName(load, flat.load, locale)}
+      subtitle={joined([onStorey, roomSummary(room, locale)])}
+      end={
+        <>
+          {figure}
+          {room.issues.some(isWarning) && <WarningMark />}
+        </>
+      }
+      onPress={() => (load.isRest ? open() : withScope(open))}
+    />
+  );
+}
+
+/** A flat's rooms, and what can be done with all of them. */
+export function RoomList({ header }: { header: ReactNode }): ReactElement {
+  const { project } = useProject();
+  const { unit, flat, likeCount, change, withScope } = useFlat();
+  const { t } = useLocale();
+  const [sheet, setSheet] = useState<'new' | 'copy' | 'typical' | null>(null);
+  const close = (): void => setSheet(null);
+  const count = flat.load.layout.rooms.length;
+  const own = flat.load.rooms.filter(({ isRest }) => !isRest);
+  const typical = (
+    <TypicalRooms
+      areaM2={unit.areaM2}
+      onChoose={(type: FlatType) => {
+        close();
+        change(replaceRooms(typicalRooms(type, unit)));
+      }}
+    />
+  );
+  const footer = (
+    <>
+      {count < MAX_ROOMS ? (
+        <Button
+          kind="primary"
+          icon={Plus}
+          label={t(roomsText.addRoom)}
+          onPress={() => withScope(() => setSheet('new'))}
+        />
+      ) : (
+        <Text kind="caption">{t(roomsText.roomLimit, { count })}</Text>
+      )}
+      {own.some(({ calculation }) => calculation) && (
+        <Section title={t(roomsText.heatGoes)}>
+          <Inset>
+            <LossBars rooms={flat.load.rooms} />
+          </Inset>
+        </Section>
+      )}
+      {count === 0 && unit.kind !== 'shop' && (
+        <Section title={t(roomsText.typicalRooms)} footnote={t(roomsText.typicalForOne)}>
+          <Inset>{typical}</Inset>
+        </Section>
+      )}
+      {count > 0 && (
+        <Section>
+          {own.some(({ source }) => source === 'estimated') && (
+            <ListRow
+              icon={BrickWall}
+              title={t(roomsText.calculateAll)}
+              subtitle={t(roomsText.calculateAllHint)}
+              end={false}
+              onPress={() => change(calculateEstimatedRooms(unit.kind === 'house'))}
+            />
+          )}
+          {likeCount < project.apartments.length && (
+            <ListRow icon={Copy} title={t(roomsText.copyLayout)} onPress={() => setSheet('copy')} />
+          )}
+          <ListRow
+            icon={LayoutPanelLeft}
+            title={t(roomsText.replaceWithTypical)}
+            onPress={() => withScope(() => setSheet('typical'))}
+          />
+        </Section>
+      )}
+    </>
+  );
+  return (
+    <>
+      <List
+        header={header}
+        footer={footer}
+        items={flat.rooms}
+        keyOf={({ load }) => load.room.id}
+        row={(room) => <RoomRow room={room} />}
+      />
+      {sheet === 'new' && <NewRoomSheet onClose={close} />}
+      {sheet === 'copy' && <CopyLayoutSheet onClose={close} />}
+      {sheet === 'typical' && (
+        <Sheet title={t(roomsText.replaceRoomsTitle)} onClose={close}>
+          <Text>{t(roomsText.replaceRooms)}</Text>
+          {typical}
+        </Sheet>
+      )}
+    </>
+  );
+}

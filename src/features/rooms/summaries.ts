@@ -1,0 +1,58 @@
+import type { EmitterCircuit, FlatEmitters, Loop, RoomEmitters } from '@/core/design/emitters/types';
+import { convert, q } from '@/core/units';
+import type { Locale } from '@/i18n/locale';
+import { coveringNames } from '@/i18n/text/roomNames';
+import { roomsText } from '@/i18n/text/rooms';
+
+export const joined = (parts: readonly (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
+/** "46/39 °C" */
+export function regime({ supplyC, returnC }: Pick<EmitterCircuit, 'supplyC' | 'returnC'>, locale: Locale): string {
+  return `${locale.number(supplyC, 1)}/${locale.quantity(q(returnC, 'C'))}`;
+}
+
+/** Flowmeters are marked in L/min, whatever units the user prefers. */
+export function flowmeterSetting(flowLh: number, locale: Locale): string {
+  return locale.unconverted(q(convert(flowLh, 'Lh', 'Lmin'), 'Lmin'), flowLh < 6 ? 2 : 1);
+}
+
+export function pipeLength(lengthM: number, locale: Locale): string {
+  return locale.unconverted(q(lengthM, 'm'), 1);
+}
+
+export function loopFigures({ lengthM, flowLh, dropKpa }: Loop, locale: Locale): string {
+  return joined([pipeLength(lengthM, locale), locale.unconverted(q(flowLh, 'Lh')), locale.quantity(q(dropKpa, 'kPa'))]);
+}
+
+/** "4 circuits of 85 m", "2 radiators of 1,400 mm" */
+export function terminalsSummary({ loops, radiators }: RoomEmitters, locale: Locale): string {
+  const { t } = locale;
+  const [loop, radiator] = [loops[0], radiators[0]];
+  return joined([
+    loop &&
+      (loops.every(({ lengthM }) => lengthM === loop.lengthM)
+        ? t(roomsText.circuitsOfLength, { count: loops.length, length: pipeLength(loop.lengthM, locale) })
+        : t(roomsText.circuitCount, { count: loops.length })),
+    radiator && t(roomsText.radiatorsOfLength, { count: radiators.length, length: q(radiator.lengthMm, 'mm') }),
+  ]);
+}
+
+export function roomSummary(room: RoomEmitters, locale: Locale): string {
+  const { load, floor } = room;
+  const facts = joined([
+    locale.quantity(q(load.room.areaM2, 'm2')),
+    floor && locale.t(coveringNames[load.room.covering]),
+    floor && locale.quantity(q(floor.spacingCm, 'cm')),
+  ]);
+  return `${facts}\n${terminalsSummary(room, locale)}`.trim();
+}
+
+export function flatSummary({ load, floorTotals, radiatorTotals }: FlatEmitters, { t }: Locale): string {
+  const count = load.layout.rooms.length;
+  return joined([
+    count === 0 ? t(roomsText.noRooms) : t(roomsText.roomCount, { count }),
+    floorTotals.count > 0 && t(roomsText.circuitCount, { count: floorTotals.count }),
+    radiatorTotals.count > 0 && t(roomsText.radiatorCount, { count: radiatorTotals.count }),
+  ]);
+}
