@@ -1,9 +1,10 @@
-import type { PartLine } from '@/core/purchasing/partLine';
+import type { PartLine, Spec } from '@/core/purchasing/partLine';
 import { capacityOf, type Product } from '@/core/purchasing/product';
 import { q } from '@/core/units';
 
 import type { Locale } from './locale';
-import { partNames, partUnitNames } from './text/partNames';
+import { partNames, partUnitNames, specLabels } from './text/partNames';
+import { pipeSeriesNames } from './text/pipes';
 
 export interface PartText {
   /** "Underfloor pump" */
@@ -12,23 +13,45 @@ export interface PartText {
   specs: string;
   /** Name and specs in one. */
   title: string;
+  /** The same in two other halves: "Safety valve DN25" and "3 bar". */
+  sizedName: string;
+  figures: string;
   unit: string;
   /** "4 pcs", "1,250.5 m" */
   quantity: string;
 }
 
-export const SEPARATOR = ' · ';
-
 /** Joins the texts that are there. */
 export function dotted(...texts: (string | false | null | undefined)[]): string {
-  return texts.filter(Boolean).join(SEPARATOR);
+  return texts.filter(Boolean).join(' · ');
+}
+
+function specText(spec: Spec, locale: Locale): string {
+  if (typeof spec === 'string') return spec;
+  return 'label' in spec ? locale.t(specLabels[spec.label], { figure: spec.figure }) : locale.quantity(spec);
 }
 
 export function partText(line: PartLine, locale: Locale): PartText {
-  const name = locale.t(partNames[line.kind], line.params);
-  const specs = dotted(...line.specs.map((spec) => (typeof spec === 'string' ? spec : locale.quantity(spec))));
-  const unit = locale.t(partUnitNames[line.unit]);
-  return { name, specs, title: dotted(name, specs), unit, quantity: `${locale.number(line.quantity, 6)}\u00a0${unit}` };
+  const { t } = locale;
+  const name = t(partNames[line.kind], line.series ? { series: t(pipeSeriesNames[line.series]) } : line.params);
+  const specs = dotted(...line.specs.map((spec) => specText(spec, locale)));
+  const unit = t(partUnitNames[line.unit]);
+  const sizes = line.specs.filter((spec) => typeof spec === 'string');
+  return {
+    name,
+    specs,
+    title: dotted(name, specs),
+    sizedName: [name, ...sizes].join(' '),
+    figures: dotted(...line.specs.map((spec) => typeof spec !== 'string' && specText(spec, locale))),
+    unit,
+    quantity: `${locale.number(line.quantity, 6)}\u00a0${unit}`,
+  };
+}
+
+/** What a product made from the line is called, and what else its supplier must know. Its capacity has its own field. */
+export function productWords(line: PartLine, locale: Locale): Pick<Product, 'name' | 'notes'> {
+  const remarks = line.specs.filter((spec) => typeof spec !== 'string' && 'label' in spec && spec.label !== 'kvs');
+  return { name: partText(line, locale).sizedName, notes: dotted(...remarks.map((spec) => specText(spec, locale))) };
 }
 
 /** Brand and model, where the user gave them. */

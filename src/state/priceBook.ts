@@ -1,8 +1,10 @@
 import { observable, runInAction } from 'mobx';
 
 import type { Project } from '@/core/project/project';
-import { changedBook, EMPTY_BOOK, type Book, type BookChange } from '@/core/purchasing/book';
+import { changedBook, EMPTY_BOOK, findProduct, type Book, type BookChange } from '@/core/purchasing/book';
+import type { Product } from '@/core/purchasing/product';
 import type { ExchangeRate } from '@/core/purchasing/terms';
+import { followProduct, ratedAlike } from '@/core/purchasing/ties';
 import { bookChanges, loadBook, projectsMentioning } from '@/storage/priceBook';
 import type { Change } from '@/storage/storage';
 
@@ -50,6 +52,14 @@ export class PriceBook {
     await this.load();
     await storage.write(...bookChanges(change, now()), ...alongside);
     this.show(changedBook(this.book, change));
+  }
+
+  /** A new capacity also reaches the projects whose lines are tied to the product. */
+  async saveProduct(product: Product): Promise<void> {
+    const previous = findProduct(await this.load(), product.id);
+    const users = previous && !ratedAlike(previous, product) ? await this.projectsUsing(product.id) : [];
+    await this.change({ products: [product] });
+    for (const { id } of users) await this.app.projects.edit(id, followProduct(previous!, product));
   }
 
   async projectsUsing(productId: string): Promise<Project[]> {

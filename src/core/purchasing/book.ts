@@ -51,3 +51,22 @@ export function changedBook(book: Book, change: BookChange): Book {
     quotes: changed(book.quotes, change.quotes, [...(change.deletedQuoteIds ?? []), ...orphans.map(({ id }) => id)]),
   };
 }
+
+/** The change that leads back to `book` after `change`. */
+export function undoOf(book: Book, change: BookChange): BookChange {
+  const after = changedBook(book, change);
+  const difference = <Item extends { id: string }>(before: readonly Item[], now: readonly Item[]) => {
+    const kept = new Set(now);
+    const known = new Set(before.map(({ id }) => id));
+    const addedIds = now.map(({ id }) => id).filter((id) => !known.has(id));
+    return { lost: before.filter((item) => !kept.has(item)), addedIds };
+  };
+  const products = difference(book.products, after.products);
+  const quotes = difference(book.quotes, after.quotes);
+  return {
+    products: products.lost,
+    quotes: quotes.lost,
+    deletedProductIds: products.addedIds,
+    deletedQuoteIds: quotes.addedIds,
+  };
+}

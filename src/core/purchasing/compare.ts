@@ -3,7 +3,7 @@ import { compareTurkish } from '@/core/search';
 import type { Currency } from '@/core/settings';
 
 import { goodsAmount, shippingAmount, withVat } from './cost';
-import { compareMoney, currencyOf, minus, plus, type Money } from './money';
+import { compareMoney, currencyOf, plus, type Money } from './money';
 import type { Quote } from './quote';
 import { exchanged } from './rates';
 import type { ExchangeRate } from './terms';
@@ -16,7 +16,6 @@ export interface RankedQuote {
   total: Money;
   /** The same in the ranking's currency. */
   comparable: Money;
-  aboveCheapest: Money;
 }
 
 export interface Ranking {
@@ -53,7 +52,7 @@ export function rankQuotes(
       const previous = ranked.at(-1);
       const rank =
         previous && compareMoney(previous.comparable, row.comparable) === 0 ? previous.rank : ranked.length + 1;
-      ranked.push({ ...row, rank, aboveCheapest: minus(row.comparable, (ranked[0] ?? row).comparable) });
+      ranked.push({ ...row, rank });
     }
     return { currency, quotes: ranked };
   });

@@ -1,29 +1,155 @@
 import type { Design } from '@/core/design/design';
+import { emitterQuantities } from '@/core/design/emitters/quantities';
+import type { ValveKind } from '@/core/design/network/types';
+import { findEquipment, installedEquipment, type Equipment } from '@/core/design/plant/equipment';
+import { groupsOf, sumOf } from '@/core/lists';
 import type { Project } from '@/core/project/project';
+import { PURCHASING_RULES } from '@/core/project/purchasing';
+import { ceilTolerant } from '@/core/tolerance';
 import { q, type Quantity } from '@/core/units';
 
-import { PART_CATEGORIES, type PartNeed } from './partLine';
+import { PART_CATEGORIES, type PartNeed, type Spec, type SpecLabel } from './partLine';
 
-function units(kind: 'boiler' | 'tank', count: number, size: Quantity): PartNeed {
+type DesignedKind = keyof typeof PART_CATEGORIES;
+
+/** `size` tells lines of one kind apart, and is part of the key. */
+function need(kind: DesignedKind, size: string | number | null, calculated: number, rest: Partial<PartNeed>): PartNeed {
+  const key = size === null ? kind : `${kind}:${size}`;
   const category = PART_CATEGORIES[kind];
-  const equipmentKey = `${kind}:1`;
   return {
-    key: kind,
+    key,
     kind,
     category,
     tag: '',
     params: {},
-    specs: [size],
+    specs: [],
     unit: 'piece',
-    calculated: count,
-    equipmentKey,
+    calculated,
+    equipmentKey: null,
+    ...rest,
   };
 }
 
-/** The lines that follow from the design. */
-export function designedParts(_project: Project, { boilers, tank }: Design): PartNeed[] {
+const labelled = (label: SpecLabel, figure: Quantity | undefined): Spec | undefined => figure && { label, figure };
+
+function specsOf({ type, figures }: Equipment): (Spec | undefined)[] {
+  const dn = figures.dn && `DN${figures.dn.value}`;
+  const regime = (from?: Quantity, to?: Quantity): string | undefined =>
+    from && to && `${Math.round(from.value)}/${Math.round(to.value)}\u00a0°C`;
+  switch (type) {
+    case 'boiler':
+      return [figures.power];
+    case 'tank':
+      return [figures.volume, labelled('coil', figures.coil)];
+    case 'pump':
+      return [figures.flow, figures.head];
+    case 'expansion':
+      return [figures.volume, labelled('precharge', figures.precharge), labelled('standsAtLeast', figures.setting)];
+    case 'separator':
+      return [figures.flow, dn];
+    case 'heatExchanger':
+      return [
+        figures.power,
+        regime(figures.primaryIn, figures.primaryOut),
+        regime(figures.secondaryIn, figures.secondaryOut),
+      ];
+    case 'safetyValve':
+      return [figures.setting, dn, labelled('relieves', figures.heat)];
+    default:
+      return [labelled('kvs', figures.kvs)];
+  }
+}
+
+const isBought = (item: Equipment): item is Equipment & { kind: DesignedKind } => item.kind in PART_CATEGORIES;
+
+/** Equipment that could not be sized keeps its line, without a size, so that it is not forgotten in the price. */
+function plantRoomParts(installed: readonly Equipment[]): PartNeed[] {
+  return installed.filter(isBought).map((item) => {
+    const numbered = item.key !== item.kind && item.count > 1;
+    return need(item.kind, null, Math.max(1, item.count), {
+      tag: numbered ? `${item.tag}–${item.tag.replace(/\d+$/, String(item.count))}` : item.tag,
+      specs: specsOf(item).filter((spec) => spec !== undefined),
+      equipmentKey: item.key,
+    });
+  });
+}
+
+const VALVE_KINDS = {
+  riserShutOff: 'shutOff',
+  flatShutOff: 'shutOff',
+  flatBalancing: 'balancing',
+  strainer: 'strainer',
+  heatMeter: 'heatMeter',
+} as const satisfies Record<ValveKind, DesignedKind>;
+
+const VALVE_ORDER: DesignedKind[] = ['shutOff', 'checkValve', 'balancing', 'strainer', 'heatMeter'];
+
+/** Those of the network, and for each pump a shut-off valve on either side and a check valve, in its pipe's size. */
+function valveParts({ network }: Design, installed: readonly Equipment[]): PartNeed[] {
+  const valves = [
+    ...network.totals().valves.map(({ kind, dn, count }) => ({ kind: VALVE_KINDS[kind], dn, count })),
+    ...installed.flatMap(({ type, figures: { dn }, count }) =>
+      type === 'pump' && dn
+        ? [
+            { kind: 'shutOff' as const, dn: dn.value, count: 2 * count },
+            { kind: 'checkValve' as const, dn: dn.value, count },
+          ]
+        : [],
+    ),
+  ].sort((a, b) => VALVE_ORDER.indexOf(a.kind) - VALVE_ORDER.indexOf(b.kind) || a.dn - b.dn);
+  return [...groupsOf(valves, ({ kind, dn }) => `${kind}:${dn}`).values()].map((alike) => {
+    const { kind, dn } = alike[0]!;
+    const total = sumOf(alike, ({ count }) => count);
+    return need(kind, dn, total, { specs: [`DN${dn}`] });
+  });
+}
+
+function emitterParts({ emitters, network, equipment }: Design): PartNeed[] {
+  const { manifolds, radiators } = emitterQuantities(emitters.flats);
+  const tagOf = (key: string): string => findEquipment(equipment, key)?.tag ?? '';
+  const rating = emitters.basis.radiators && labelled('ratedOutput', q(emitters.basis.radiators.ratedWm, 'Wm'));
   return [
-    units('boiler', boilers.count.value, q(boilers.unitKw.value, 'kW')),
-    ...(tank?.size ? [units('tank', tank.size.count.value, q(tank.size.litres.value, 'L'))] : []),
+    need('radiatorValves', null, emitters.radiators?.terminals ?? 0, { unit: 'set' }),
+    ...manifolds.map(({ ports, count }) =>
+      need('floorManifold', ports, count, { tag: tagOf('manifold:ufh'), params: { ports }, unit: 'set' }),
+    ),
+    ...network
+      .totals()
+      .radiatorManifolds.map(({ ports, count }) =>
+        need('radiatorManifold', ports, count, { params: { ports }, unit: 'set' }),
+      ),
+    ...radiators.map(({ lengthMm, count }) =>
+      need('radiator', lengthMm, count, {
+        tag: tagOf('radiators'),
+        specs: [`${lengthMm}\u00a0mm`, ...(rating ? [rating] : [])],
+      }),
+    ),
   ];
+}
+
+/** With the waste allowance, up to a whole metre. */
+function pipeParts({ purchasing }: Project, { emitters: { ufh }, network }: Design): PartNeed[] {
+  const wastePct = purchasing.wastePct ?? PURCHASING_RULES.wastePct.assumed;
+  const bought = (lengthM: number): number => ceilTolerant(lengthM * (1 + wastePct / 100));
+  const floorPipe = (lengthM: number, { outerMm, wallMm }: { outerMm: number; wallMm: number }): PartNeed =>
+    need('floorPipe', `${outerMm}x${wallMm}`, bought(lengthM), { specs: [`Ø${outerMm}×${wallMm}`], unit: 'm' });
+  return [
+    ...(ufh ? [floorPipe(ufh.lengthM, ufh.pipe)] : []),
+    ...network
+      .totals()
+      .pipes.map(({ size: { id, label, series }, lengthM }) =>
+        need('pipe', id, bought(lengthM), { series, specs: [label], unit: 'm' }),
+      ),
+  ];
+}
+
+/** The lines that follow from the design. */
+export function designedParts(project: Project, design: Design): PartNeed[] {
+  const installed = installedEquipment(design.equipment);
+  return [
+    ...plantRoomParts(installed),
+    ...valveParts(design, installed),
+    ...emitterParts(design),
+    ...pipeParts(project, design),
+  ].filter(({ calculated }) => calculated > 0);
 }

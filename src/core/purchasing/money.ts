@@ -93,3 +93,8 @@ export function minorUnitsOf(digits: string): number | null {
   const significant = fraction.replace(/0+$/, '');
   return significant.length > MINOR_DIGITS ? null : Number(whole + significant.padEnd(MINOR_DIGITS, '0')) + 0;
 }
+
+/** How much of `whole` it is, for drawing a bar. */
+export function shareOf(part: Money, whole: Money): number {
+  return minorOf(whole) === 0n ? 0 : Number(minorOf(part)) / Number(minorOf(whole));
+}

@@ -66,7 +66,7 @@ export interface Comparison {
 }
 
 /** For each supplier, its newest quote for each line. A newer quote replaces an older one, cheaper or not. */
-export function quotesBySupplier(lines: readonly PartLine[], book: Book): Map<string, Map<string, Quote>> {
+function quotesBySupplier(lines: readonly PartLine[], book: Book): Map<string, Map<string, Quote>> {
   const keys = new Map<string, string>();
   const bySupplier = new Map<string, Map<string, Quote>>();
   for (const line of lines) {
@@ -89,7 +89,7 @@ function withPurchases(order: Omit<Order, 'purchases' | 'total'>, purchases: Pur
   return { ...order, purchases, total: purchases.reduce((sum, { cost }) => plus(sum, cost), order.shipping) };
 }
 
-function supplierOffers(
+export function supplierOffers(
   lines: readonly PartLine[],
   book: Book,
   currency: Currency,

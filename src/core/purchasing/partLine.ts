@@ -1,3 +1,4 @@
+import type { PipeSeriesId } from '@/core/data/pipes';
 import type { MessageParams } from '@/core/design/results';
 import type { PartUnit } from '@/core/project/purchasing';
 import type { Quantity } from '@/core/units';
@@ -8,13 +9,45 @@ import type { Category } from './terms';
 export const PART_CATEGORIES = {
   boiler: 'boiler',
   tank: 'tank',
+  'pump:boiler': 'pump',
+  'pump:ufh': 'pump',
+  'pump:radiators': 'pump',
+  'pump:tank': 'pump',
+  'pump:recirculation': 'pump',
+  'expansion:boiler': 'vessel',
+  'expansion:primary': 'vessel',
+  'expansion:main': 'vessel',
+  'expansion:potable': 'vessel',
+  separator: 'separator',
+  heatExchanger: 'exchanger',
+  'safetyValve:boiler': 'valve',
+  'safetyValve:secondary': 'valve',
+  'safetyValve:tank': 'valve',
+  'mixer:ufh': 'valve',
+  'mixer:radiators': 'valve',
+  shutOff: 'valve',
+  checkValve: 'valve',
+  balancing: 'valve',
+  strainer: 'valve',
+  heatMeter: 'valve',
+  radiatorValves: 'valve',
+  floorManifold: 'manifold',
+  radiatorManifold: 'manifold',
+  radiator: 'radiator',
+  floorPipe: 'pipe',
+  pipe: 'pipe',
 } as const satisfies Record<string, Category>;
 
 export type PartKind = keyof typeof PART_CATEGORIES | 'own';
 
+export type SpecLabel = 'kvs' | 'coil' | 'precharge' | 'relieves' | 'standsAtLeast' | 'ratedOutput';
+
+/** A capacity or duty, a size such as "DN50", or a figure that needs a word beside it. */
+export type Spec = Quantity | string | { label: SpecLabel; figure: Quantity };
+
 /** A line as the design or the user first gives it. */
 export interface PartNeed {
-  /** Stable while the design changes: `boiler`, `pump:ufh`, `manifold:8`, `own:o1`. */
+  /** Stable while the design changes: `boiler`, `pump:ufh`, `floorManifold:8`, `own:o1`. */
   key: string;
   kind: PartKind;
   category: Category;
@@ -22,8 +55,10 @@ export interface PartNeed {
   tag: string;
   /** Fills the kind's phrase. */
   params: MessageParams;
-  /** What a supplier needs to know: a capacity, a duty, a size such as "DN50". */
-  specs: (Quantity | string)[];
+  /** What a supplier needs to know. */
+  specs: Spec[];
+  /** Of pipe only. */
+  series?: PipeSeriesId;
   unit: PartUnit;
   /** With the waste allowance, for pipe. */
   calculated: number;

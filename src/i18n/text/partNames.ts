@@ -1,7 +1,9 @@
 import type { PartUnit } from '@/core/project/purchasing';
-import type { PartKind } from '@/core/purchasing/partLine';
+import type { PartKind, SpecLabel } from '@/core/purchasing/partLine';
 import type { Category } from '@/core/purchasing/terms';
 import { phrase, type Phrase, type PhraseTable } from '@/i18n/phrase';
+
+import { equipmentNames } from './equipment';
 
 export const categoryNames: Record<Category, Phrase> = {
   boiler: phrase('Boilers', 'Kazanlar'),
@@ -30,6 +32,25 @@ export const partUnitNames: Record<PartUnit, Phrase> = {
 
 export const partNames: PhraseTable<PartKind> = {
   own: phrase('{name}', '{name}'),
-  boiler: phrase('Boiler', 'Kazan'),
-  tank: phrase('Hot-water tank', 'Boyler'),
+  ...equipmentNames,
+  shutOff: phrase('Shut-off valve', 'Kesme vanası'),
+  checkValve: phrase('Check valve', 'Çekvalf'),
+  balancing: phrase('Balancing valve', 'Balans vanası'),
+  strainer: phrase('Strainer', 'Pislik tutucu'),
+  heatMeter: phrase('Heat meter', 'Kalorimetre'),
+  radiatorValves: phrase('Thermostatic and return valve', 'Termostatik vana ve dönüş vanası'),
+  floorManifold: phrase('Underfloor manifold, {ports} ports', 'Yerden ısıtma kolektörü, {ports} ağızlı'),
+  radiatorManifold: phrase('Radiator manifold, {ports} ports', 'Radyatör kolektörü, {ports} ağızlı'),
+  radiator: phrase('Panel radiator', 'Panel radyatör'),
+  floorPipe: phrase('Underfloor pipe', 'Yerden ısıtma borusu'),
+  pipe: phrase('{series} pipe', '{series} boru'),
+};
+
+export const specLabels: Record<SpecLabel, Phrase<'figure'>> = {
+  kvs: phrase('Kvs {figure}', 'Kvs {figure}'),
+  coil: phrase('coil {figure}', 'serpantin {figure}'),
+  precharge: phrase('pre-charge {figure}', 'ön gaz {figure}'),
+  relieves: phrase('relieves {figure}', 'tahliye {figure}'),
+  standsAtLeast: phrase('rated {figure} or more', 'dayanım en az {figure}'),
+  ratedOutput: phrase('{figure} at 75/65/20 °C', '75/65/20 °C’de {figure}'),
 };

@@ -1,0 +1,138 @@
+import Plus from 'lucide-react-native/icons/plus';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+
+import { findProduct } from '@/core/purchasing/book';
+import { mixesVatBases } from '@/core/purchasing/cost';
+import type { PricedJob } from '@/core/purchasing/job';
+import { fitOf } from '@/core/purchasing/ties';
+import { KnownProducts } from '@/features/parts/KnownProducts';
+import { coverageText, useJob } from '@/features/parts/useJob';
+import { useProject } from '@/features/project/ProjectContext';
+import { ProjectScreen } from '@/features/project/ProjectScreen';
+import { openSection } from '@/features/project/sections';
+import { MoneyPlate } from '@/features/purchasing/MoneyPlate';
+import { BookGate, usePriceBook } from '@/features/purchasing/useBook';
+import { useLocale } from '@/features/shared/contexts';
+import { rateText } from '@/i18n/money';
+import { dotted } from '@/i18n/parts';
+import { sectionText } from '@/i18n/text/common';
+import { offersText } from '@/i18n/text/offers';
+import { compareText } from '@/i18n/text/quotes';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { List } from '@/ui/List';
+import { Notice } from '@/ui/Notice';
+import { Plate } from '@/ui/Plate';
+import { SectionTitle } from '@/ui/Section';
+
+import { BuyingPlan } from './BuyingPlan';
+import { ClientPrice } from './ClientPrice';
+import { JobRates } from './JobRates';
+import { openOffer } from './offerRoute';
+import { lineNames, SupplierRow } from './SupplierRow';
+
+function PricePlate({ job }: { job: PricedJob }): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const { offer, plan } = job;
+  if (plan.orders.length === 0)
+    return <Plate label={t(offersText.clientPrice)} number={null} note={t(offersText.nothingPriced)} />;
+  const note = dotted(
+    coverageText(job, locale),
+    !offer.labour && t(offersText.labourLeftOut),
+    ...offer.rates.map((rate) => rateText(rate, locale)),
+  );
+  return <MoneyPlate label={t(offersText.clientPrice)} amount={offer.total} note={note} />;
+}
+
+/** Whatever would make the total mislead. */
+const Cautions = observer(function Cautions({ job: { plan, comparison } }: { job: PricedJob }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const { project, design } = useProject();
+  const { book } = usePriceBook();
+  const toParts = [{ label: t(sectionText.parts), onPress: () => openSection(project.id, 'parts') }];
+  const wrong = plan.orders
+    .flatMap(({ purchases }) => purchases)
+    .filter(({ line }) => {
+      const product = findProduct(book, line.productId);
+      return product && ['undersized', 'differs'].includes(fitOf(line, product, design));
+    });
+  return (
+    <>
+      {wrong.length > 0 && (
+        <Notice tone="warning" message={t(offersText.wrongProducts, { count: wrong.length })} actions={toParts} />
+      )}
+      {plan.orders.length > 0 && plan.unpriced.length > 0 && (
+        <Notice
+          tone="missing"
+          testID="unpriced"
+          message={t(offersText.noPriceFor, { names: lineNames(plan.unpriced, locale) })}
+          actions={toParts}
+        />
+      )}
+      {mixesVatBases(comparison.offers.flatMap(({ quotes }) => [...quotes.values()])) && (
+        <Notice tone="note" message={t(compareText.mixedVat)} />
+      )}
+    </>
+  );
+});
+
+const Offers = observer(function Offers() {
+  const { t } = useLocale();
+  const { project } = useProject();
+  const job = useJob();
+  const { comparison } = job;
+  const enter = { label: t(offersText.enterOffer), icon: Plus, onPress: () => openOffer(project.id) };
+  const known = <KnownProducts lines={comparison.lines} />;
+  if (comparison.offers.length === 0) {
+    return (
+      <ProjectScreen section="offers">
+        {known}
+        <EmptyState icon={ReceiptText} title={t(offersText.emptyTitle)} message={t(offersText.empty)}>
+          <Button kind="primary" {...enter} />
+        </EmptyState>
+      </ProjectScreen>
+    );
+  }
+  return (
+    <ProjectScreen
+      section="offers"
+      scroll={false}
+      pinned={<PricePlate job={job} />}
+      footer={<Button kind="primary" fill {...enter} />}
+    >
+      <List
+        items={comparison.offers}
+        keyOf={({ key }) => key}
+        row={(offer) => (
+          <SupplierRow offer={offer} comparison={comparison} onOpen={() => openOffer(project.id, offer.supplier)} />
+        )}
+        header={
+          <>
+            {known}
+            <SectionTitle title={t(offersText.suppliers)} />
+          </>
+        }
+        footer={
+          <>
+            <JobRates job={job} />
+            <Cautions job={job} />
+            {job.plan.orders.length > 0 && <BuyingPlan job={job} />}
+            <ClientPrice job={job} />
+          </>
+        }
+      />
+    </ProjectScreen>
+  );
+});
+
+export function OffersScreen(): ReactElement {
+  return (
+    <BookGate>
+      <Offers />
+    </BookGate>
+  );
+}

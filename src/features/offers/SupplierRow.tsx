@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+
+import type { Comparison, Purchase, SupplierOffer } from '@/core/purchasing/offers';
+import type { PartLine } from '@/core/purchasing/partLine';
+import { isExpired } from '@/core/purchasing/quote';
+import type { CalendarDate } from '@/core/purchasing/terms';
+import { DetailRow } from '@/features/purchasing/DetailRow';
+import { differenceBar } from '@/features/purchasing/differenceBar';
+import { useToday } from '@/features/purchasing/useBook';
+import { useLocale } from '@/features/shared/contexts';
+import type { Locale } from '@/i18n/locale';
+import { moneyText } from '@/i18n/money';
+import { dotted, partText } from '@/i18n/parts';
+import { offersText } from '@/i18n/text/offers';
+import { quoteText } from '@/i18n/text/quotes';
+import { Badge } from '@/ui/Notice';
+
+const MAX_NAMED_LINES = 3;
+
+export function lineNames(lines: readonly PartLine[], locale: Locale): string {
+  const names = lines
+    .slice(0, MAX_NAMED_LINES)
+    .map((line) => partText(line, locale).sizedName)
+    .join(', ');
+  const count = lines.length - MAX_NAMED_LINES;
+  return count > 0 ? locale.t(offersText.andMore, { names, count }) : names;
+}
+
+/** A badge for short stock and one for expired prices, where there are any. */
+export function riskBadges(purchases: readonly Purchase[], today: CalendarDate, { t }: Locale): ReactElement[] {
+  const risks = {
+    shortLines: purchases.filter(({ stock }) => stock === 'short').length,
+    expiredLines: purchases.filter(({ quote }) => isExpired(quote, today)).length,
+  };
+  return (['shortLines', 'expiredLines'] as const)
+    .filter((risk) => risks[risk] > 0)
+    .map((risk) => <Badge key={risk} tone="warning" label={t(offersText[risk], { count: risks[risk] })} />);
+}
+
+export interface SupplierRowProps {
+  offer: SupplierOffer;
+  comparison: Comparison;
+  onOpen: () => void;
+}
+
+export function SupplierRow({ offer, comparison, onOpen }: SupplierRowProps): ReactElement {
+  const { offers, bestSingle, currency } = comparison;
+  const locale = useLocale();
+  const { t } = locale;
+  const today = useToday();
+  const { supplier, order, withoutRate, lacking, quotes } = offer;
+  const orders = order ? [order, ...withoutRate] : withoutRate;
+  const purchases = orders.flatMap((one) => one.purchases);
+  // Only totals for the same lines can be held against each other.
+  const rivals = offers.filter(
+    (other) => bestSingle && other.order?.purchases.length === bestSingle.order!.purchases.length,
+  );
+  const ranked = rivals.length > 1 && rivals.includes(offer);
+  const foreign = new Set(order?.purchases.map(({ quote }) => quote.currency).filter((code) => code !== currency));
+  const badges = [
+    offer === bestSingle && offers.length > 1 && <Badge key="best" tone="ok" label={t(offersText.bestSingle)} />,
+    lacking.length > 0 && <Badge key="lacks" tone="missing" label={t(offersText.lacks, { count: lacking.length })} />,
+    withoutRate.length > 0 && <Badge key="rate" tone="missing" label={t(offersText.noRate)} />,
+    ...riskBadges(purchases, today, locale),
+  ].filter(Boolean);
+  return (
+    <DetailRow
+      testID="supplier-offer"
+      title={supplier}
+      value={orders.map(({ total }) => moneyText(total, locale)).join(' + ')}
+      bar={
+        ranked ? differenceBar(order!.total, rivals[0]!.order!.total, rivals.at(-1)!.order!.total, locale) : undefined
+      }
+      caption={dotted(
+        lacking.length === 0
+          ? t(offersText.complete, { count: quotes.size })
+          : t(offersText.noPriceFor, { names: lineNames(lacking, locale) }),
+        t(quoteText.shippingOf, { amount: moneyText(orders[0]!.shipping, locale) }),
+        foreign.size > 0 && t(offersText.quotedIn, { currencies: [...foreign].join(', ') }),
+      )}
+      badges={badges.length > 0 && badges}
+      onPress={onOpen}
+    />
+  );
+}

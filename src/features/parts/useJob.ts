@@ -1,0 +1,20 @@
+import { priceJob, type PricedJob } from '@/core/purchasing/job';
+import { useProject } from '@/features/project/ProjectContext';
+import { usePriceBook } from '@/features/purchasing/useBook';
+import { useApp } from '@/features/shared/contexts';
+import type { Locale } from '@/i18n/locale';
+import { partsText } from '@/i18n/text/parts';
+
+/** The open project, priced. For an `observer` inside a `BookGate`. */
+export function useJob(): PricedJob {
+  const { project, design } = useProject();
+  return priceJob(project, design, usePriceBook().book, useApp().settings.currency);
+}
+
+/** Says how much of the list a total covers. */
+export function coverageText({ plan, comparison: { lines } }: PricedJob, { t }: Locale): string {
+  const count = plan.unpriced.length;
+  return count > 0
+    ? t(partsText.unpriced, { count, total: lines.length })
+    : t(partsText.allPriced, { count: lines.length });
+}

@@ -1,0 +1,84 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
+
+import { quotesFor, type Book } from '@/core/purchasing/book';
+import { searchProducts } from '@/core/purchasing/listing';
+import type { Product } from '@/core/purchasing/product';
+import type { Category } from '@/core/purchasing/terms';
+import { GroupHeading, withHeadings } from '@/features/purchasing/GroupHeading';
+import { useCategoryWords } from '@/features/purchasing/useBook';
+import { useLocale } from '@/features/shared/contexts';
+import { dotted, productMake, productRating } from '@/i18n/parts';
+import { commonText } from '@/i18n/text/common';
+import { productText } from '@/i18n/text/products';
+import { EmptyState } from '@/ui/EmptyState';
+import { List } from '@/ui/List';
+import { ListRow } from '@/ui/rows';
+
+interface ProductRowProps {
+  product: Product;
+  quoteCount: number;
+  selected?: boolean;
+  onOpen: (product: Product) => void;
+}
+
+export const ProductRow = memo(function ProductRow({ product, quoteCount, selected, onOpen }: ProductRowProps) {
+  const locale = useLocale();
+  const quotes =
+    quoteCount > 0 ? locale.t(productText.quoteCount, { count: quoteCount }) : locale.t(productText.noQuotes);
+  return (
+    <ListRow
+      testID="product"
+      title={product.name}
+      subtitle={dotted(productRating(product, locale), productMake(product), quotes)}
+      selected={selected}
+      onPress={() => onOpen(product)}
+    />
+  );
+});
+
+export function NoMatches(): ReactElement {
+  return <EmptyState icon={SearchX} title={useLocale().t(commonText.noMatches)} />;
+}
+
+export interface ProductListProps {
+  book: Book;
+  query: string;
+  selectedId?: string | null;
+  /** A category to show before the others. */
+  first?: Category;
+  header?: ReactNode;
+  onOpen: (product: Product) => void;
+}
+
+export function ProductList({ book, query, selectedId, first, header, onOpen }: ProductListProps): ReactElement {
+  const words = useCategoryWords();
+  const rows = useMemo(() => {
+    const found = searchProducts(book, query, words);
+    const leading = found.filter(({ category }) => category === first);
+    return withHeadings(
+      [...leading, ...found.filter(({ category }) => category !== first)],
+      ({ category }) => category,
+    );
+  }, [book, query, words, first]);
+  return (
+    <List
+      items={rows}
+      header={header}
+      empty={query ? <NoMatches /> : undefined}
+      keyOf={(row) => (typeof row === 'string' ? `:${row}` : row.id)}
+      row={(row) =>
+        typeof row === 'string' ? (
+          <GroupHeading title={words[row]} />
+        ) : (
+          <ProductRow
+            product={row}
+            quoteCount={quotesFor(book, row.id).length}
+            selected={row.id === selectedId}
+            onOpen={onOpen}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { money } from '@/core/purchasing/money';
+import type { Quote } from '@/core/purchasing/quote';
+import { q } from '@/core/units';
+
+import type { Locale } from './locale';
+import { discountChainText, moneyText } from './money';
+import { dotted } from './parts';
+import { quoteText } from './text/quotes';
+
+/** "Discount 40+5 % · + 20 % VAT"; empty for a plain quote. */
+export function priceTermsText(terms: Pick<Quote, 'discountsPct' | 'vatPct' | 'vatIncluded'>, locale: Locale): string {
+  const { discountsPct, vatPct, vatIncluded } = terms;
+  return dotted(
+    discountsPct.length > 0 && locale.t(quoteText.discountOf, { chain: discountChainText(discountsPct, locale) }),
+    vatPct !== null && locale.t(vatIncluded ? quoteText.withVat : quoteText.plusVat, { pct: q(vatPct, 'pct') }),
+  );
+}
+
+export function deliveryTermsText(
+  { validUntil, leadDays }: Pick<Quote, 'validUntil' | 'leadDays'>,
+  locale: Locale,
+): string {
+  return dotted(
+    leadDays !== null && locale.t(quoteText.leadOf, { count: leadDays }),
+    validUntil && locale.t(quoteText.validUntilDate, { date: locale.date(validUntil) }),
+  );
+}
+
+export function shippingText({ shipping, currency }: Quote, locale: Locale): string {
+  if (shipping === 0) return locale.t(quoteText.freeShipping);
+  return locale.t(quoteText.shippingOf, { amount: moneyText(money(shipping, currency), locale) });
+}
+
+export function unitPriceText({ unitPrice, currency }: Quote, locale: Locale): string {
+  return moneyText(money(unitPrice, currency), locale);
+}
