@@ -66,7 +66,11 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ['*.js', 'scripts/**', 'bench/**', 'tests/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['*.js', 'scripts/**', 'bench/**', 'tests/**'],
+    languageOptions: { globals: globals.node },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   // Playwright reads a fixture's needs from its parameter's pattern, also when it has none.
   { files: ['tests/e2e/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
 ]);

@@ -13,6 +13,7 @@ export default defineConfig({
   use: {
     ...PHONE,
     locale: 'en-GB',
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: LAUNCH_OPTIONS,

@@ -157,7 +157,7 @@ export interface ChipProps {
 export function Chip({ label, onPress, action, icon }: ChipProps): ReactElement {
   const style = [styles.chip, { backgroundColor: usePalette().accentSoft }];
   const text = (
-    <Text kind="strong" colour="accent">
+    <Text kind="label" colour="accent">
       {label}
     </Text>
   );
@@ -180,7 +180,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.s,
     overflow: 'hidden',
   },
-  segment: { flexGrow: 1, paddingHorizontal: SPACE.s },
+  segment: { flexGrow: 1, paddingHorizontal: 6 },
   track: { width: 46, padding: 3, borderRadius: 14 },
   thumb: { width: 22, height: 22, borderRadius: 11, alignItems: 'center', justifyContent: 'center' },
   chip: {

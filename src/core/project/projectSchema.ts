@@ -19,7 +19,7 @@ import { networkSettingsSchema } from './network';
 import { plantSettingsSchema } from './plant';
 import { HOT_WATER_MODES, PROJECT_RULES, type Project } from './project';
 import { projectPurchasingSchema } from './purchasing';
-import { emitterSettingsSchema, layoutSchema } from './rooms';
+import { emitterSettingsSchema, layoutRepeatsAnId, layoutSchema } from './rooms';
 
 const toggle = boolean().required();
 const optional = (field: keyof typeof PROJECT_RULES) => optionalNumberSchema(PROJECT_RULES[field]);
@@ -91,6 +91,7 @@ export function inconsistencyOf(project: Project): Inconsistency | null {
   if ((project.indoorTempC ?? PROJECT_RULES.indoorTempC.assumed) <= outdoorC) return 'indoorNotAboveOutdoor';
   const lists: { id: string }[][] = [project.apartments, project.layouts, project.calculations];
   if (lists.some((list) => new Set(list.map(({ id }) => id)).size < list.length)) return 'repeatedId';
+  if (project.layouts.some(layoutRepeatsAnId)) return 'repeatedId';
   const layoutIds = new Set(project.layouts.map(({ id }) => id));
   if (project.apartments.some(({ layoutId }) => layoutId !== null && !layoutIds.has(layoutId))) return 'unknownLayout';
   return isPossibleBuilding(project.apartments) ? null : 'impossibleBuilding';

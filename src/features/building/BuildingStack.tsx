@@ -15,7 +15,7 @@ import { usePalette } from '@/ui/theme';
 
 import { stackOf, type StackCell } from './stackGeometry';
 
-const MAX_WALL_HEIGHT = 240;
+const MAX_WALL_HEIGHT = 176;
 const MAX_FLOOR_HEIGHT = 44;
 const ROOF_HEIGHT = 22;
 const MARGIN = 26;

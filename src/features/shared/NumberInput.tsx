@@ -1,7 +1,7 @@
 import Diff from 'lucide-react-native/icons/diff';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState, type ReactElement, type Ref } from 'react';
+import { Platform, StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 
 import type { NumberRule } from '@/core/numberRule';
 import { q, shownUnit } from '@/core/units';
@@ -44,6 +44,9 @@ export interface NumberInputProps {
   onFocus?: () => void;
   onBlur?: () => void;
   onSubmit?: () => void;
+  /** Makes the keyboard's key lead on to another field. */
+  onNext?: () => void;
+  inputRef?: Ref<TextInput>;
   /** For amounts that are no quantity, such as money: their symbol, and their own reading of the text. */
   custom?: { symbol: string; problem: string | null };
 }
@@ -60,7 +63,7 @@ export function assumptionOf(rule: NumberRule & { assumed?: number }): Fallback 
 const BOX_WIDTH = 136;
 
 /** The app's one number field, as a row of a section. The caller keeps the text; `NumberField` keeps it for a value. */
-export function NumberInput(props: NumberInputProps): ReactElement {
+export function NumberInput({ inputRef, ...props }: NumberInputProps): ReactElement {
   const { label, rule, text, onText, fallback = assumptionOf(rule), hint, custom } = props;
   const locale = useLocale();
   const { t } = locale;
@@ -96,9 +99,11 @@ export function NumberInput(props: NumberInputProps): ReactElement {
           dashed={empty && fallback?.kind === 'assumed'}
           inputMode={rule.whole ? 'numeric' : 'decimal'}
           keyboardType={rule.min < 0 && !needsSign ? 'numeric' : undefined}
-          returnKeyType="done"
+          ref={inputRef}
+          returnKeyType={props.onNext ? 'next' : 'done'}
+          blurOnSubmit={!props.onNext}
           selectTextOnFocus
-          onSubmitEditing={props.onSubmit}
+          onSubmitEditing={props.onNext ?? props.onSubmit}
           autoFocus={props.autoFocus}
           onFocus={() => {
             setVisit('now');
@@ -108,7 +113,7 @@ export function NumberInput(props: NumberInputProps): ReactElement {
             setVisit('past');
             props.onBlur?.();
           }}
-          boxStyle={[styles.box, { width: (BOX_WIDTH + (symbol.length > 4 ? 20 : 0)) * fontScale }]}
+          boxStyle={[styles.box, { width: (BOX_WIDTH + (custom || symbol.length > 4 ? 20 : 0)) * fontScale }]}
           style={[styles.input, !empty && [TYPE.strong, { color: accent }]]}
           start={
             needsSign && (

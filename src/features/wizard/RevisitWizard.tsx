@@ -1,7 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { removedWithOwnData, type Apartment } from '@/core/project/building';
-import { setting, type BuildingFacts } from '@/core/project/project';
+import { assignLayout } from '@/core/project/layoutEdits';
+import type { BuildingFacts } from '@/core/project/project';
 import { useProject } from '@/features/project/ProjectContext';
 import { sectionPath } from '@/features/project/sections';
 import { useLocale } from '@/features/shared/contexts';
@@ -30,7 +31,7 @@ export function RevisitWizard(): ReactElement {
   }, [finished, project.id]);
 
   const apply = (facts: BuildingFacts): void => {
-    if (answers !== initial) edit(setting(facts));
+    if (answers !== initial) edit((current) => assignLayout(null, [])({ ...current, ...facts }));
     setAsking(null);
     setFinished(true);
   };

@@ -1,0 +1,36 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { startApp } from '../support/app';
+import { block } from '../support/projects';
+import { renderApp } from './support/renderApp';
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+test('the wizard makes a project, and a restart finds it', async () => {
+  const { driver } = await renderApp();
+  await press('Create');
+  await type('Project name', 'Işık Sitesi');
+  await press(/Province or district/);
+  await type('Name or plate code', 'ANKARA');
+  await press(/^Ankara/);
+  await press('Next');
+  await type('Number of floors', '3');
+  for (let step = 2; step < 5; step++) await press('Next');
+  await press('Finish');
+
+  expect(await screen.findByText('I understand')).toBeOnTheScreen();
+  const [stored] = (await startApp(driver)).projects.list;
+  expect(stored.name).toBe('Işık Sitesi');
+  expect(stored.loadKw).toBeCloseTo(44.8, 9);
+});
+
+test('the draft follows an override, warns, and undoes it', async () => {
+  await renderApp({ url: '/project/p1/draft', projects: [block()] });
+  await type('Heat load', '70');
+  expect(within(screen.getByTestId('plate')).getByText(/^2 × 45/)).toBeOnTheScreen();
+  await type('Number of boilers', '1');
+  expect(screen.getByText(/10.kW short/)).toBeOnTheScreen();
+  await press('Undo');
+  expect(screen.queryByText(/10.kW short/)).toBeNull();
+});
