@@ -9,6 +9,7 @@ import { NEW_PLANT_SETTINGS, type PlantSettings } from './plant';
 import { NEW_PROJECT_PURCHASING, type ProjectPurchasing } from './purchasing';
 import { NEW_EMITTER_SETTINGS, type EmitterSettings, type Layout } from './rooms';
 
+export const MAX_REVISION_LENGTH = 20;
 export const HOT_WATER_MODES = ['priority', 'parallel'] as const;
 
 /**
@@ -21,6 +22,8 @@ export interface Project {
   client: string;
   address: string;
   notes: string;
+  /** Printed on the documents. */
+  revision: string;
   /** ISO timestamps. */
   createdAt: string;
   updatedAt: string;
@@ -102,6 +105,7 @@ export function newProject(facts: BuildingFacts, start: { id: string; now: strin
     client: '',
     address: '',
     notes: '',
+    revision: '',
     createdAt: start.now,
     updatedAt: start.now,
     disclaimerSeen: false,

@@ -17,7 +17,7 @@ import { calcRecordSchema } from './calculations';
 import { diagramLayoutSchema } from './diagram';
 import { networkSettingsSchema } from './network';
 import { plantSettingsSchema } from './plant';
-import { HOT_WATER_MODES, PROJECT_RULES, type Project } from './project';
+import { HOT_WATER_MODES, MAX_REVISION_LENGTH, PROJECT_RULES, type Project } from './project';
 import { projectPurchasingSchema } from './purchasing';
 import { emitterSettingsSchema, layoutRepeatsAnId, layoutSchema } from './rooms';
 
@@ -31,6 +31,7 @@ export const projectSchema: ObjectSchema<Project> = object({
   client: textSchema(),
   address: textSchema(MAX_NOTES_LENGTH),
   notes: textSchema(MAX_NOTES_LENGTH),
+  revision: textSchema(MAX_REVISION_LENGTH),
   createdAt: timestampSchema(),
   updatedAt: timestampSchema(),
   disclaimerSeen: toggle,

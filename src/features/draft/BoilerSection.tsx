@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { boilerSteps } from '@/core/design/boilers';
 import { loadSteps } from '@/core/design/loads';
-import { statusOf } from '@/core/design/results';
+import { findEquipment } from '@/core/design/plant/equipment';
 import { q } from '@/core/units';
 import { Findings } from '@/features/project/Findings';
 import { useProject } from '@/features/project/ProjectContext';
@@ -23,10 +23,10 @@ import { SizeListRow } from './SizeListRow';
 
 export function BoilerSection(): ReactElement {
   const { project, design } = useProject();
-  const { boilers, loads, climate, tank } = design;
+  const { boilers, loads, climate } = design;
   const locale = useLocale();
   const { t, quantity } = locale;
-  const status = statusOf(true, tank?.size ? [] : (tank?.missing ?? []), boilers.findings);
+  const { status, findings } = findEquipment(design.equipment, 'boiler:1')!;
   const bar = (label: string, powerKw: number) => ({ label, value: powerKw, text: quantity(q(powerKw, 'kW')) });
   const steps = () => [
     ...describeSteps(loads.loadKw.override === null ? loadSteps(project, climate, loads) : [], loadStepTitles, locale),
@@ -59,9 +59,9 @@ export function BoilerSection(): ReactElement {
         label={t(draftText.boilerSize)}
         calculated={boilers.unitKw.calculated}
       />
-      {boilers.findings.length > 0 && (
+      {findings.length > 0 && (
         <Inset>
-          <Findings findings={boilers.findings} here="draft" />
+          <Findings findings={findings} here="draft" />
         </Inset>
       )}
       <SizeListRow list="boilerSizesKw" title={t(draftText.editBoilerList)} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { setting } from '@/core/project/project';
+import { EquipmentList } from '@/features/equipment/EquipmentList';
 import { useProject } from '@/features/project/ProjectContext';
 import { ProjectScreen } from '@/features/project/ProjectScreen';
 import { useLocale } from '@/features/shared/contexts';
@@ -41,6 +42,7 @@ export function DraftScreen(): ReactElement {
       <SystemToggles />
       <BoilerSection />
       {tank && <TankSection tank={tank} />}
+      <EquipmentList />
     </ProjectScreen>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { statusOf } from '@/core/design/results';
+import { findEquipment } from '@/core/design/plant/equipment';
 import { tankSteps, type TankDesign } from '@/core/design/tank';
 import { HOT_WATER_MODES, setting } from '@/core/project/project';
 import { q } from '@/core/units';
@@ -26,14 +26,10 @@ export function TankSection({ tank }: { tank: TankDesign }): ReactElement {
   const { project, design, edit } = useProject();
   const locale = useLocale();
   const { t, quantity } = locale;
-  const { size, missing } = tank;
-  const findings = design.tankFindings;
+  const { size } = tank;
+  const { status, findings, missing } = findEquipment(design.equipment, 'tank:1')!;
   return (
-    <Section
-      title={t(buildingText.tanks)}
-      action={<StatusBadge status={statusOf(true, missing, findings)} />}
-      testID="tanks"
-    >
+    <Section title={t(buildingText.tanks)} action={<StatusBadge status={status} />} testID="tanks">
       <ProjectNumberField field="litresPerPerson" label={t(draftText.litresPerPerson)} hint={t(draftText.at60)} />
       <ProjectNumberField
         field="tankNeedOverrideL"

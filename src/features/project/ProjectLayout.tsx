@@ -14,6 +14,8 @@ import { sectionPath, SECTIONS } from './sections';
 
 /** Routes that take the whole of a tablet too. */
 const FULL_SCREEN_ROUTES = ['diagram-full'];
+/** Routes that belong to another route's section. */
+const SECTION_ABOVE: Record<string, string> = { plant: 'draft', wizard: 'building' };
 
 function SectionMenu({ id, current }: { id: string; current: string }): ReactElement {
   const { t } = useLocale();
@@ -25,7 +27,7 @@ function SectionMenu({ id, current }: { id: string; current: string }): ReactEle
             key={name}
             title={t(sectionText[name])}
             icon={icon}
-            selected={route === current}
+            selected={route === (SECTION_ABOVE[current] ?? current)}
             end={false}
             onPress={() => router.dismissTo(sectionPath(id, name))}
           />
