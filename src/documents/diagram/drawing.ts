@@ -6,6 +6,7 @@ import { memoByIdentity } from '@/core/memo';
 import { shiftOf, type Arrangement } from './arrangement';
 import { boxAround, boxOf, plus, shifted, unionOf, type Box } from './geometry';
 import type { DiagramNode, Label, NoteName, Pipe, Plan } from './graph';
+import { PIPE_STROKES } from './inks';
 import { shrunkTo, text, textBox } from './lettering';
 import { badge, badgePoint, greyed, halo } from './marks';
 import { pipePen } from './pipework';
@@ -15,8 +16,8 @@ import { rounded } from './shapes';
 export interface Caption {
   status: Status;
   tag: string;
-  /** The tag, with the name where the symbol has room for it. */
-  heading: string;
+  /** Null where the symbol says it. */
+  name: string | null;
   figures: readonly string[];
   /** All of it in one line, with its name and status, for a screen reader. */
   spoken: string;
@@ -39,6 +40,7 @@ export interface Selection {
 export const EVERYTHING: Selection = { node: () => true, pipe: () => true, marked: () => true };
 
 const LINE_HEIGHT = 16;
+const JUNCTION_RADIUS = 3.6;
 
 function labelLines(label: Label, words: Words): Text[] {
   const { subject, at, anchor } = label;
@@ -46,13 +48,10 @@ function labelLines(label: Label, words: Words): Text[] {
     const note = words.noteOf(subject.note);
     return note === null ? [] : [text(note, at, { anchor, size: 12, ink: 'muted' })];
   }
-  const { status, tag, heading, figures } = words.captionOf(subject.key);
+  const { status, tag, name, figures } = words.captionOf(subject.key);
   const ink = status === 'disabled' ? 'muted' : 'ink';
-  if (subject.tagOnly) return [text(tag, at, { anchor, bold: true, size: 14, ink })];
-  return [
-    text(heading, at, { anchor, bold: true, size: 14, ink }),
-    ...figures.map((line) => text(line, at, { anchor, ink })),
-  ];
+  const rest = subject.tagOnly ? [] : [...(name ? [name] : []), ...figures];
+  return [text(tag, at, { anchor, bold: true, size: 14, ink }), ...rest.map((line) => text(line, at, { anchor, ink }))];
 }
 
 export function lettered(label: Label, words: Words): Text[] {
@@ -63,13 +62,13 @@ export function lettered(label: Label, words: Words): Text[] {
   );
 }
 
-/** A dot says that pipes are joined. It has the colour of the pipe that runs through. */
+/** A dot says that pipes are joined, in the colour of the one that runs through. At a mere corner it only fills the bend. */
 const junctionsOf = memoByIdentity(({ pipes }: Plan) => {
   const ends = pipes.flatMap((pipe) => [pipe.from, pipe.to].map(({ part }) => ({ part, medium: pipe.medium })));
   return [...groupsOf(ends, ({ part }) => part)].flatMap(([part, meeting]) => {
-    if (part.symbol !== 'tee' || meeting.length < 3) return [];
-    const through = [...groupsOf(meeting, ({ medium }) => medium)].find(([, group]) => group.length > 1)!;
-    return [{ part, medium: through[0] }];
+    if (part.symbol !== 'tee') return [];
+    const [medium] = [...groupsOf(meeting, (end) => end.medium)].find(([, group]) => group.length > 1)!;
+    return [{ part, medium, radius: meeting.length > 2 ? JUNCTION_RADIUS : PIPE_STROKES[medium].width / 2 }];
   });
 });
 
@@ -94,8 +93,8 @@ export function drawPlant({ plan, moved, routes }: Arrangement, words: Words, se
     .filter(({ pipe }) => selection.pipe(pipe));
   const pen = pipePen(routed);
   for (const one of routed) entries.push([one.pipe.medium, pen(one)]);
-  for (const { part, medium } of junctionsOf(plan)) {
-    add('symbols', part.node, () => [{ kind: 'circle', centre: part.at, radius: 3.6, fill: medium }]);
+  for (const { part, medium, radius } of junctionsOf(plan)) {
+    add('symbols', part.node, () => [{ kind: 'circle', centre: part.at, radius, fill: medium }]);
   }
   for (const { node, primitives } of plan.parts)
     add('symbols', node, () => (node?.off ? primitives.map(greyed) : primitives));

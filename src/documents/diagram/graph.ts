@@ -44,6 +44,7 @@ export interface Pipe {
 export type NoteName =
   | 'flue' | 'condensate' | 'controller' | 'mains' | 'fill' | 'taps' | 'spare'
   | 'primaryHeader' | 'secondaryHeader' | 'boilerCount' | 'tankCount' | 'size:tank'
+  | `${'primary' | 'secondary'}${'In' | 'Out'}`
   | `${'flats' | 'size' | 'bypass'}:${CircuitName}`;
 
 export type CircuitName = 'ufh' | 'radiators';
@@ -125,7 +126,7 @@ export class PlanBuilder {
 
   switchedOff(key: EquipmentKey, symbol: SymbolName, x: number, y: number): void {
     const part = this.asNode(key, this.place(symbol, x, y, 'right', GREYED_SCALE), true);
-    this.caption(part, slot(x, part.box.bottom + 28, 'middle', 130));
+    this.caption(part, slot(x, part.box.bottom + 28, 'middle', 136));
   }
 
   caption(part: Part, where: Slot, tagOnly = false): void {

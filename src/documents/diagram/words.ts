@@ -1,43 +1,63 @@
 import type { Design } from '@/core/design/design';
-import { findEquipment, type Equipment, type EquipmentType } from '@/core/design/plant/equipment';
+import { findEquipment, type Equipment, type EquipmentType, type Figures } from '@/core/design/plant/equipment';
 import { placeName, placeOf } from '@/core/data/places';
 import { buildingTotals } from '@/core/project/building';
 import type { Project } from '@/core/project/project';
-import { q } from '@/core/units';
-import { equipmentLabel, equipmentName } from '@/i18n/equipment';
+import { q, type Quantity } from '@/core/units';
+import { equipmentLabel, equipmentName, tagRange } from '@/i18n/equipment';
 import type { Locale } from '@/i18n/locale';
 import { sectionText, statusText } from '@/i18n/text/common';
 import { drawingText } from '@/i18n/text/drawing';
 
 import type { Caption, Words } from './drawing';
 import type { CircuitName, NoteName } from './graph';
+import { MAX_DRAWN } from './layout/outline';
 import type { TitleBlock } from './sheet';
 
 /** The others are plain from their symbol and the legend. */
 const NAMED: readonly EquipmentType[] = ['gas', 'separator', 'heatExchanger', 'manifold', 'radiators'];
 
+/** Figures that stand at their own pipe, and so not in the label too. */
+const AT_PIPES: Partial<Record<EquipmentType, Figures>> = {
+  heatExchanger: { primaryIn: undefined, secondaryOut: undefined },
+  manifold: { dn: undefined },
+  radiators: { dn: undefined },
+};
+
+function figuresOf(item: Equipment, locale: Locale): string[] {
+  const lines = equipmentLabel({ ...item, figures: { ...item.figures, ...AT_PIPES[item.type] } }, locale);
+  // A bare pressure on a vessel would be read as its rating.
+  const precharge = item.figures.precharge && locale.quantity(item.figures.precharge);
+  return lines.map((line) => (line === precharge ? `p0\u00a0${line}` : line));
+}
+
 function captionOf(item: Equipment, locale: Locale): Caption {
-  const { status, tag } = item;
+  const { status, type, count } = item;
+  const tag = count > MAX_DRAWN[type === 'tank' ? 'tanks' : 'boilers'] ? tagRange(item) : item.tag;
   const [name, state] = [equipmentName(item, locale), locale.t(statusText[status])];
-  const title = `${tag} ${name}`;
-  if (status === 'disabled') return { status, tag, heading: name, figures: [state], spoken: `${title}, ${state}` };
-  const figures = equipmentLabel(item, locale);
-  const heading = NAMED.includes(item.type) ? title : tag;
-  return { status, tag, heading, figures, spoken: [title, ...figures, state].join(', ') };
+  const off = status === 'disabled';
+  return {
+    status,
+    tag,
+    name: off || NAMED.includes(type) ? name : null,
+    figures: off ? [state] : figuresOf(item, locale),
+    spoken: [`${tag} ${name}`, ...equipmentLabel(item, locale), state].join(', '),
+  };
 }
 
 export function wordsOf(project: Project, design: Design, locale: Locale): Words {
   const { t } = locale;
   const { equipment, network, plant } = design;
   const nominal = (dn: number | null | undefined): string | null => (dn ? `DN${dn}` : null);
+  const figure = (given: Quantity | undefined): string | null => (given ? locale.quantity(given) : null);
+  const exchanger = findEquipment(equipment, 'heatExchanger')!.figures;
   const typicalFlat = buildingTotals(project.apartments).shops > 0 ? drawingText.typicalUnit : drawingText.typicalFlat;
   const circuitNotes = (name: CircuitName) => {
     const circuit = network[name];
-    const bypassFlow = findEquipment(equipment, `mixer:${name}`)?.figures.bypassFlow;
     return {
       flats: circuit && t(typicalFlat, { count: circuit.flatCount }),
       size: nominal(circuit?.mainSize.dn),
-      bypass: bypassFlow ? locale.quantity(bypassFlow) : null,
+      bypass: figure(findEquipment(equipment, `mixer:${name}`)!.figures.bypassFlow),
     };
   };
   const [ufh, radiators] = [circuitNotes('ufh'), circuitNotes('radiators')];
@@ -51,6 +71,10 @@ export function wordsOf(project: Project, design: Design, locale: Locale): Words
     spare: t(drawingText.spare),
     primaryHeader: nominal(plant.header.primaryDn),
     secondaryHeader: nominal(plant.header.secondaryDn),
+    primaryIn: figure(exchanger.primaryIn),
+    primaryOut: figure(exchanger.primaryOut),
+    secondaryIn: figure(exchanger.secondaryIn),
+    secondaryOut: figure(exchanger.secondaryOut),
     boilerCount: t(drawingText.typical, { count: design.boilers.count.value }),
     tankCount: t(drawingText.typical, { count: findEquipment(equipment, 'tank:1')!.count }),
     'size:tank': nominal(plant.tankCircuit?.dn),

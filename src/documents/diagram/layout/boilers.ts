@@ -36,7 +36,7 @@ function addBay(sheet: PlanBuilder, index: number, last: boolean): Bay {
   const back = sheet.tee(returnX, RETURN_Y);
   const vesselTee = own.tee(returnX, 300);
   const vessel = own.equipment('expansion:boiler', 'smallVessel', x + 50, 334, 'down');
-  own.caption(vessel, last ? slot(x + 72, 338, 'start', 62, 'around') : slot(x + 52, 366, 'middle', 44), !last);
+  own.caption(vessel, last ? slot(x + 72, 338, 'start', 72, 'around') : slot(x + 52, 366, 'middle', 44), !last);
   own.branch('return', vesselTee, vessel);
   const pump = own.equipment('pump:boiler', 'pump', returnX, 254, 'up');
   own.caption(pump, slot(x + 44, 258, 'start', last ? 84 : 24, 'around'), !last);
@@ -84,8 +84,8 @@ export function addBoilers(sheet: PlanBuilder, outline: PlantOutline): { takeoff
   });
   addServices(sheet, [...bays].reverse());
   if (outline.boilers > count) {
-    sheet.with(last).typical({ left: -88, top: 58, right: 138, bottom: 396 });
-    sheet.with(last).note('boilerCount', slot(131, 78, 'end', 100));
+    sheet.with(last).typical({ left: -88, top: 58, right: 150, bottom: 396 });
+    sheet.with(last).note('boilerCount', slot(142, 78, 'end', 100));
   }
   if (outline.switchedOff.includes('boiler:2')) sheet.switchedOff('boiler:2', 'boiler', SERVICES_X - 76, BOILER_Y);
   return { takeoffs: bays, last };

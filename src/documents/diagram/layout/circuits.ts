@@ -79,7 +79,7 @@ function addCircuit(sheet: PlanBuilder, outline: PlantOutline, circuit: Circuit,
     const mixer = sheet.equipment(`mixer:${name}`, 'mixer', x, MIXER_Y);
     const bypass = sheet.tee(backX, MIXER_Y);
     sheet.caption(mixer, slot(x - 38, MIXER_Y + 8, 'end', 76, 'around'));
-    sheet.note(`bypass:${name}`, slot(x + GAUGE / 2 + 3, MIXER_Y + 18, 'middle', 54));
+    sheet.note(`bypass:${name}`, slot(x + GAUGE / 2 + 1, MIXER_Y + 23, 'middle', 56));
     sheet.join('flow', takeoff.flow, inlet, port(mixer, 'A'));
     sheet.join('flow', port(mixer, 'AB'), pump);
     sheet.join('return', bypass, port(mixer, 'B'));

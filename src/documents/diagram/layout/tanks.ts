@@ -67,7 +67,7 @@ function addRecirculation(sheet: PlanBuilder, bays: readonly Bay[], farthestTap:
   const x = bays[0]!.tank.at.x;
   const pump = sheet.equipment('pump:recirculation', 'pump', x + 168, RECIRCULATION_Y, 'left');
   const set = sheet.with(pump);
-  sheet.caption(pump, slot(x + 168, RECIRCULATION_Y - 26, 'middle', 110, 'up'));
+  sheet.caption(pump, slot(x + 168, RECIRCULATION_Y - 28, 'middle', 110, 'up'));
   const inlet = set.place('valve', x + 206, RECIRCULATION_Y, 'left');
   const discharge = [
     set.place('checkValve', x + 132, RECIRCULATION_Y, 'left'),

@@ -51,7 +51,7 @@ function addSeparator(sheet: PlanBuilder, x: number): Part {
   const own = sheet.with(unit);
   own.branch('flow', port(unit, 'vent'), own.place('airVent', x, MIDDLE_Y - 90, 'up'));
   own.branch('drain', port(unit, 'drain'), own.place('shutValve', x, 548, 'down'), own.place('drain', x, 578, 'down'));
-  own.caption(unit, slot(x, CAPTION_Y - 18, 'middle', 124));
+  own.caption(unit, slot(x, CAPTION_Y - 18, 'middle', 128));
   return unit;
 }
 
@@ -63,15 +63,19 @@ export function addTransfer(sheet: PlanBuilder, outline: PlantOutline, boiler: P
   const dirtSeparator = sheet.place('dirtSeparator', x + 198, RETURN_Y, 'left');
   const secondaryReturn = [dirtSeparator, fill, addVessel(sheet, 'expansion:main', x + 104)];
   if (!exchanger) {
-    if (outline.switchedOff.includes('heatExchanger')) sheet.switchedOff('heatExchanger', 'exchanger', x + 36, 228);
+    if (outline.switchedOff.includes('heatExchanger')) sheet.switchedOff('heatExchanger', 'exchanger', x + 30, 222);
     const unit = addSeparator(sheet, x);
     return { unit, primaryFlow: [], primaryReturn: [], secondaryFlow: [sensorTee], secondaryReturn, fillTees: [fill] };
   }
 
-  if (outline.switchedOff.includes('separator')) sheet.switchedOff('separator', 'separator', x + 20, 220);
+  if (outline.switchedOff.includes('separator')) sheet.switchedOff('separator', 'separator', x - 8, 216);
   const unit = sheet.equipment('heatExchanger', 'exchanger', x, MIDDLE_Y);
   const own = sheet.with(unit);
   own.caption(unit, slot(x, 544, 'middle', 128));
+  own.note('primaryIn', slot(x - 36, FLOW_Y + 25, 'end', 48));
+  own.note('primaryOut', slot(x - 36, RETURN_Y - 14, 'end', 48));
+  own.note('secondaryOut', slot(x + 36, FLOW_Y + 25, 'start', 48));
+  own.note('secondaryIn', slot(x + 36, RETURN_Y - 14, 'start', 48));
   const safetyTee = own.tee(x + 64, FLOW_Y);
   const safetyValve = own.equipment('safetyValve:secondary', 'safetyValve', x + 64, FLOW_Y - 28);
   own.caption(safetyValve, slot(x + 72, FLOW_Y - 60, 'middle', 70, 'up'));

@@ -1,0 +1,1 @@
+export { FullScreenDiagram as default } from '@/features/diagram/routes';

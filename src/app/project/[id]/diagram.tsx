@@ -1,0 +1,1 @@
+export { DiagramSection as default } from '@/features/diagram/routes';
