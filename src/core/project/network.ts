@@ -8,6 +8,8 @@ import { MAX_UNITS_PER_FLOOR } from './building';
 import type { ProjectEdit } from './project';
 
 export const PLANT_ROOMS = ['basement', 'roof'] as const;
+export const SERIES_SETTINGS = ['riserSeries', 'branchSeries', 'leadSeries'] as const;
+export type SeriesSetting = (typeof SERIES_SETTINGS)[number];
 
 /** Lengths are one way: each is laid twice, as supply and return. */
 export const NETWORK_RULES = {

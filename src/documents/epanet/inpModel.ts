@@ -39,8 +39,6 @@ export interface InpCircuit {
 /** A place that has a supply node and a return node. */
 type Point = InpNode;
 
-/** Stands for parts without length; EPANET refuses 0. */
-const STUB_M = 0.001;
 /** The map is a schematic: risers side by side, each with its flats to its right. */
 const MAP = { flat: 4, manifold: 0.5, returnOffset: 0.4, margin: 12 };
 
@@ -95,7 +93,7 @@ export function inpCircuit(network: CircuitNetwork, headM: number, loopBore: Bor
     from: back(plant.id),
     to: vessel.id,
     bore: mainSize,
-    lengthM: STUB_M,
+    lengthM: 0,
     zeta: zetaOfDrop(plantRoomKpa, flowM3h, mainSize, fluid.densityKgM3),
     flowM3h,
   });

@@ -1,22 +1,19 @@
-import type { Emitters } from '@/core/design/emitters/types';
-import { CIRCUIT_KEYS, type CircuitKey, type Network } from '@/core/design/network/types';
+import type { Design } from '@/core/design/design';
+import { CIRCUIT_KEYS } from '@/core/design/network/types';
 import type { FluidProperties } from '@/core/formulas/fluid';
 import { gradientPaM } from '@/core/formulas/friction';
 import type { Project } from '@/core/project/project';
 
-import { inpCircuit, type InpCircuit, type InpNode, type InpPipe } from './inpModel';
-
-/** The parts of a design that the file is written from. */
-export interface InpDesign {
-  emitters: Emitters;
-  network: Network;
-  plant: { circuits: Record<CircuitKey, { pump: { headM: number } } | null> };
-}
+import { inpCircuit, type InpCircuit, type InpPipe } from './inpModel';
 
 /** EPANET states viscosity as a multiple of 1.1e-5 ft²/s. */
 const EPANET_VISCOSITY_M2S = 1.1e-5 * 0.3048 ** 2;
 /** Above the highest node, so that the solver meets no negative pressure. */
 const VESSEL_MARGIN_M = 10;
+/** EPANET refuses a pipe without length. */
+const SHORTEST_M = 0.001;
+/** Accuracy is relative to all flows together, so by itself it stops before a tiny one has settled. */
+const FLOW_CHANGE_SHARE = 0.01;
 const CIRCUIT_GAP = 20;
 const TITLE_LENGTH = 60;
 
@@ -48,14 +45,21 @@ function pipeLine(pipe: InpPipe, fluid: FluidProperties, fileFluid: FluidPropert
   const solvedLengthM = (lengthM * gradientPaM(flowM3h, bore, fluid)) / gradientPaM(flowM3h, bore, solved);
   const zeta = (pipe.zeta * fluid.densityKgM3) / 1000;
   const comment = `;L=${figure(lengthM)} Q=${figure(flowM3h)}${kv === undefined ? '' : ` Kv=${figure(kv)}`}`;
-  return line(id, from, to, solvedLengthM, bore.boreMm, bore.roughnessMm, zeta, 'Open', comment);
+  return line(id, from, to, Math.max(solvedLengthM, SHORTEST_M), bore.boreMm, bore.roughnessMm, zeta, 'Open', comment);
 }
 
-function highest(nodes: readonly InpNode[], valueOf: (node: InpNode) => number): number {
-  return nodes.reduce((most, node) => Math.max(most, valueOf(node)), -Infinity);
+function highest<Item>(items: readonly Item[], valueOf: (item: Item) => number): number {
+  return items.reduce((most, item) => Math.max(most, valueOf(item)), -Infinity);
 }
 
-function circuitsOf({ network, emitters, plant }: InpDesign): InpCircuit[] {
+function smallestFlowM3h(circuits: readonly InpCircuit[]): number {
+  return -highest(
+    circuits.flatMap(({ pipes }) => pipes),
+    ({ flowM3h }) => -flowM3h,
+  );
+}
+
+function circuitsOf({ network, emitters, plant }: Design): InpCircuit[] {
   const circuits: InpCircuit[] = [];
   for (const key of CIRCUIT_KEYS) {
     const circuit = network[key];
@@ -68,7 +72,7 @@ function circuitsOf({ network, emitters, plant }: InpDesign): InpCircuit[] {
 }
 
 /** The balanced network as an EPANET input file; null for a project without a loop or a radiator. */
-export function writeInp(project: Project, design: InpDesign): string | null {
+export function writeInp(project: Project, design: Design): string | null {
   const circuits = circuitsOf(design);
   const fileFluid = circuits[0]?.network.fluid;
   if (!fileFluid) return null;
@@ -97,6 +101,7 @@ export function writeInp(project: Project, design: InpDesign): string | null {
       line('Viscosity', kinematicViscosity(fileFluid) / EPANET_VISCOSITY_M2S),
       line('Trials', 200),
       line('Accuracy', 0.00001),
+      line('FlowChange', smallestFlowM3h(circuits) * FLOW_CHANGE_SHARE),
       '',
     ].join('\n'),
     `[TIMES]\n${line('Duration', 0)}\n`,

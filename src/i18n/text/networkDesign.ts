@@ -24,6 +24,10 @@ export const networkFindingText: PhraseTable<NetworkFindingCode> = {
     'The balancing valve of the easiest flat has to take {drop}. Above about {limit} a plain valve can be noisy: consider differential pressure controllers.',
     'En avantajlı dairenin balans vanası {drop} düşürmek zorunda. Yaklaşık {limit} üzerinde statik vana ses yapabilir; fark basınç kontrol vanası düşünün.',
   ),
+  presetsTooFine: phrase(
+    'The smallest radiators need a preset as low as Kv {kv}. Few valves go below about {limit}: use the lowest step there and let the thermostatic head do the rest.',
+    'En küçük radyatörlerde ön ayar Kv {kv} değerine kadar iniyor. Çoğu vana yaklaşık {limit} altına inmez; bunlarda en düşük kademeyi kullanın, gerisini termostatik başlık ayarlar.',
+  ),
   pprTooHot: phrase(
     'The supply is {supply}, and PPR pipe ages quickly above about {limit}. Check the maker’s rating or use steel.',
     'Gidiş suyu {supply}; PPR boru yaklaşık {limit} üzerinde hızla yaşlanır. Üreticinin sınırını kontrol edin ya da çelik boru kullanın.',

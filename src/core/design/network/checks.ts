@@ -1,6 +1,14 @@
 import { PIPE_SERIES, type PipeSeriesId } from '@/core/data/pipes';
 import { velocityMs } from '@/core/formulas/friction';
-import { editNetwork, NETWORK_RULES, networkValue, setPipeSizes, type NetworkSettings } from '@/core/project/network';
+import {
+  editNetwork,
+  NETWORK_RULES,
+  networkValue,
+  SERIES_SETTINGS,
+  setPipeSizes,
+  type NetworkSettings,
+  type SeriesSetting,
+} from '@/core/project/network';
 import { atLeast, exceeds } from '@/core/tolerance';
 import { q } from '@/core/units';
 
@@ -13,11 +21,10 @@ import { typedSizesOf } from './typedSizes';
 import type { NetworkCureCode, NetworkFinding } from './types';
 
 /** Assumptions, each named in docs/methods/network.md. */
-export const HIGH_DROP_KPA = 200;
-export const HARD_THROTTLE_KPA = 50;
-export const PPR_MAX_C = 80;
-
-type SeriesSetting = 'riserSeries' | 'branchSeries' | 'leadSeries';
+const HIGH_DROP_KPA = 200;
+const HARD_THROTTLE_KPA = 50;
+const FINEST_PRESET_KV = 0.03;
+const PPR_MAX_C = 80;
 
 const at = (field: keyof NetworkSettings): FieldRef => ({ screen: 'network', field });
 
@@ -139,8 +146,8 @@ function widerTrunkCure({ trunk, placement, criticalFlat, dropKpa, settings }: S
   return [cure('lowerGradient', { gradient: q(gradientPaM, 'PaM') }, editNetwork({ riserGradientPaM: gradientPaM }))];
 }
 
-function checkPressures(solution: Solution): NetworkFinding[] {
-  const { dropKpa, hardestValveKpa } = solution;
+function checkValvesAndDrop(solution: Solution): NetworkFinding[] {
+  const { key, dropKpa, hardestValveKpa, finestKv } = solution;
   const findings: NetworkFinding[] = [];
   if (exceeds(dropKpa, HIGH_DROP_KPA)) {
     const params = { drop: q(dropKpa, 'kPa'), limit: q(HIGH_DROP_KPA, 'kPa') };
@@ -149,17 +156,19 @@ function checkPressures(solution: Solution): NetworkFinding[] {
   if (exceeds(hardestValveKpa, HARD_THROTTLE_KPA)) {
     findings.push(note('valvesThrottleHard', { drop: q(hardestValveKpa, 'kPa'), limit: q(HARD_THROTTLE_KPA, 'kPa') }));
   }
+  if (key === 'radiators' && exceeds(FINEST_PRESET_KV, finestKv)) {
+    findings.push(note('presetsTooFine', { kv: finestKv, limit: FINEST_PRESET_KV }));
+  }
   return findings;
 }
 
-function checkPlastic({ key, settings }: Solution, supplyC: number): NetworkFinding[] {
-  const used: SeriesSetting[] = key === 'ufh' ? [] : ['riserSeries', 'branchSeries', 'leadSeries'];
-  const plastic = used.filter((name) => settings[name] === 'ppr');
+function checkPlastic({ settings }: Solution, supplyC: number): NetworkFinding[] {
+  const plastic = SERIES_SETTINGS.filter((name) => settings[name] === 'ppr');
   if (plastic.length === 0 || !exceeds(supplyC, PPR_MAX_C)) return [];
   const params = { supply: q(supplyC, 'C'), limit: q(PPR_MAX_C, 'C') };
   return [warning('pprTooHot', params, steelCure(settings, plastic), at(plastic[0]!))];
 }
 
 export function checkCircuit(solution: Solution, supplyC: number): NetworkFinding[] {
-  return [...checkSizes(solution), ...checkPlastic(solution, supplyC), ...checkPressures(solution)];
+  return [...checkSizes(solution), ...checkPlastic(solution, supplyC), ...checkValvesAndDrop(solution)];
 }

@@ -15,6 +15,7 @@ import type { CircuitKey } from './types';
 export interface Solution {
   key: CircuitKey;
   apartments: readonly Apartment[];
+  emitters: readonly FlatEmitters[];
   settings: NetworkSettings;
   rules: FlatRules;
   placement: Placement;
@@ -30,6 +31,8 @@ export interface Solution {
   criticalFlat: number;
   /** The most that any flat's valve has to take. */
   hardestValveKpa: number;
+  /** The smallest setting of any loop's or radiator's valve. */
+  finestKv: number;
   anyOverLimits: boolean;
 }
 
@@ -100,6 +103,7 @@ export function circuitSolver(key: CircuitKey): SolveCircuit {
     let flowM3h = 0;
     let volumeL = 0;
     let flatCount = 0;
+    let finestKv = Infinity;
     let anyOverLimits = false;
     for (let index = 0; index < count; index++) {
       const typedHere = anyTyped && typed.flat.get(apartments[index]!.id);
@@ -110,6 +114,7 @@ export function circuitSolver(key: CircuitKey): SolveCircuit {
       flowM3h += flat.branch.flowM3h;
       volumeL += flat.volumeL;
       anyOverLimits ||= flat.anyOverLimits;
+      if (flat.finestKv < finestKv) finestKv = flat.finestKv;
       flatCount++;
     }
 
@@ -141,6 +146,7 @@ export function circuitSolver(key: CircuitKey): SolveCircuit {
     return {
       key,
       apartments,
+      emitters,
       settings,
       rules,
       placement,
@@ -153,6 +159,7 @@ export function circuitSolver(key: CircuitKey): SolveCircuit {
       flatCount,
       criticalFlat,
       hardestValveKpa: dropKpa - easiestKpa,
+      finestKv,
       anyOverLimits: anyOverLimits || trunk.anyOverLimits,
     };
   };

@@ -25,14 +25,19 @@ export interface CriticalPath {
   parts: { part: PathPart; dropKpa: number }[];
 }
 
+/** From the plant room to the foot of a riser that carries water. */
+export function mainsTo(solution: Solution, riser: number): Segment[] {
+  const mains: Segment[] = [];
+  for (let at = riser; mains[0]?.sizer.kind !== 'mainStart'; at--) mains.unshift(mainSegment(solution, at)!);
+  return mains;
+}
+
 /** From the plant room to a flat's tee. */
 export function trunkPathTo(solution: Solution, flat: number): { mains: Segment[]; riser: Segment[] } {
   const { riser, floor } = teeOf(solution, flat);
-  const mains: Segment[] = [];
-  for (let at = riser; mains[0]?.sizer.kind !== 'mainStart'; at--) mains.unshift(mainSegment(solution, at)!);
   const whole = riserSegments(solution, riser);
   const last = whole.findIndex(({ place }) => place.kind === 'riser' && place.floor === floor);
-  return { mains, riser: whole.slice(0, last + 1) };
+  return { mains: mainsTo(solution, riser), riser: whole.slice(0, last + 1) };
 }
 
 export function dropOf(segments: readonly Segment[]): number {

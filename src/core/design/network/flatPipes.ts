@@ -1,5 +1,5 @@
 import type { PipeSeriesId, PipeSize } from '@/core/data/pipes';
-import type { FlatEmitters, Loop, Radiator, Terminal } from '@/core/design/emitters/types';
+import type { FlatEmitters, Loop, ManifoldGroup, Radiator, Terminal } from '@/core/design/emitters/types';
 import type { FluidProperties } from '@/core/formulas/fluid';
 import { manifoldGroups } from '@/core/formulas/loops';
 import { kvFor, valveDropKpa } from '@/core/formulas/valve';
@@ -45,9 +45,8 @@ export function flatRulesOf(facts: FlatFacts): FlatRules {
 
 export interface ManifoldPipes {
   id: string;
-  /** Within its flat and circuit, from 1. */
-  number: number;
-  name: string;
+  /** The underfloor manifold as the rooms have it; null for radiators, whose id is their number. */
+  group: ManifoldGroup | null;
   storey: number;
   /** Never empty. */
   terminals: readonly Terminal[];
@@ -61,6 +60,7 @@ export interface FlatPipes {
   manifolds: ManifoldPipes[];
   /** The setting of each loop's or radiator's valve. */
   valveKv: number[];
+  finestKv: number;
   /** Empty for loops. */
   leadSizes: PipeSize[];
   /** The terminal whose valve is the least throttled. */
@@ -73,8 +73,9 @@ export interface FlatPipes {
 
 function loopManifolds(flat: FlatEmitters): ManifoldPipes[] {
   const manifolds: ManifoldPipes[] = [];
-  for (const { id, number, name, storey, loops } of flat.manifolds) {
-    if (loops.length > 0) manifolds.push({ id, number, name, storey, terminals: loops, feed: null });
+  for (const group of flat.manifolds) {
+    const { id, storey, loops } = group;
+    if (loops.length > 0) manifolds.push({ id, group, storey, terminals: loops, feed: null });
   }
   return manifolds;
 }
@@ -85,9 +86,8 @@ function radiatorManifolds(radiators: readonly Radiator[]): ManifoldPipes[] {
   for (const [storey, onStorey] of groupsOf(radiators, (radiator) => radiator.storey)) {
     let first = 0;
     for (const count of manifoldGroups(onStorey.length)) {
-      const number = manifolds.length + 1;
       const terminals = onStorey.slice(first, (first += count));
-      manifolds.push({ id: String(number), number, name: '', storey, terminals, feed: null });
+      manifolds.push({ id: String(manifolds.length + 1), group: null, storey, terminals, feed: null });
     }
   }
   return manifolds;
@@ -148,10 +148,12 @@ export function solveFlat(flat: FlatEmitters, rules: FlatRules, typed?: SizesByP
   }
 
   let index = 0;
+  let finestKv = Infinity;
   for (const { terminals } of manifolds) {
     for (const { flowLh } of terminals) {
-      valveKv[index] = kvFor(flowLh / 1000, worstKpa - valveKv[index]!, densityKgM3);
-      index++;
+      const kv = kvFor(flowLh / 1000, worstKpa - valveKv[index]!, densityKgM3);
+      valveKv[index++] = kv;
+      if (kv < finestKv) finestKv = kv;
     }
   }
 
@@ -160,6 +162,7 @@ export function solveFlat(flat: FlatEmitters, rules: FlatRules, typed?: SizesByP
     branch,
     manifolds,
     valveKv,
+    finestKv,
     leadSizes,
     criticalTerminal,
     dropKpa: branch.dropKpa + rules.heatMeterKpa + worstKpa,

@@ -8,7 +8,13 @@ export const CIRCUIT_KEYS = ['ufh', 'radiators'] as const;
 export type CircuitKey = (typeof CIRCUIT_KEYS)[number];
 
 export type NetworkFindingCode =
-  'trunkBeyondSeries' | 'flatPipeBeyondSeries' | 'typedPipesTooSmall' | 'highDrop' | 'valvesThrottleHard' | 'pprTooHot';
+  | 'trunkBeyondSeries'
+  | 'flatPipeBeyondSeries'
+  | 'typedPipesTooSmall'
+  | 'highDrop'
+  | 'valvesThrottleHard'
+  | 'presetsTooFine'
+  | 'pprTooHot';
 
 export type NetworkCureCode = 'setMains' | 'setRisersAndMains' | 'useSteel' | 'resetSizes' | 'lowerGradient';
 
@@ -24,8 +30,9 @@ export interface CircuitNetwork {
   volumeL: number;
   /** Carries the whole flow: the size of the circuit's pipe in the plant room. */
   mainSize: PipeSize;
+  /** The water temperature at which friction is taken. */
   meanC: number;
-  /** At the mean temperature. */
+  /** At that temperature. */
   fluid: FluidProperties;
   /** Flats that it serves. Each has a shut-off pair and a strainer, and unless it is a house a heat meter and a balancing valve. */
   flatCount: number;

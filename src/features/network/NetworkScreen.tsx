@@ -1,0 +1,137 @@
+import GitFork from 'lucide-react-native/icons/git-fork';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+
+import { criticalPath, type CriticalPath } from '@/core/design/network/criticalPath';
+import type { Segment } from '@/core/design/network/detail';
+import { CIRCUIT_KEYS, type CircuitKey, type CircuitNetwork } from '@/core/design/network/types';
+import { q } from '@/core/units';
+import { Findings } from '@/features/project/Findings';
+import { useProject } from '@/features/project/ProjectContext';
+import { ProjectScreen } from '@/features/project/ProjectScreen';
+import { openSection } from '@/features/project/sections';
+import { useLocale } from '@/features/shared/contexts';
+import { useLinkTarget } from '@/features/shared/fieldLinks';
+import { unitName } from '@/i18n/names';
+import { terminalName } from '@/i18n/network';
+import { commonText, sectionText } from '@/i18n/text/common';
+import { networkCircuitNames, networkText } from '@/i18n/text/network';
+import { Button } from '@/ui/Button';
+import { Segmented } from '@/ui/choices';
+import { EmptyState } from '@/ui/EmptyState';
+import { Plate } from '@/ui/Plate';
+
+import { Assumptions } from './Assumptions';
+import { BalancingView } from './BalancingView';
+import { FlatSheet } from './FlatSettings';
+import { PathView } from './PathView';
+import { RiserView } from './RiserView';
+import { SegmentSheet } from './SegmentSheet';
+
+const TABS = {
+  risers: networkText.risersTab,
+  path: networkText.pathTab,
+  balancing: networkText.balancingTab,
+  assumptions: commonText.assumptions,
+};
+type Tab = keyof typeof TABS;
+
+/** What each of the circuit's views is given. */
+export interface CircuitViewProps {
+  circuit: CircuitNetwork;
+  path: CriticalPath;
+  /** Scrolls above the view's own content. */
+  header: ReactNode;
+  onSegment: (segment: Segment) => void;
+  onFlat: (flat: number) => void;
+}
+
+const VIEWS = { risers: RiserView, path: PathView, balancing: BalancingView };
+
+function CircuitPlate({ circuit, path }: Pick<CircuitViewProps, 'circuit' | 'path'>): ReactElement {
+  const locale = useLocale();
+  const { t, quantity } = locale;
+  const { solution, criticalFlat } = circuit;
+  const flat = unitName(solution.apartments[criticalFlat]!, locale);
+  return (
+    <Plate
+      label={t(networkText.plate, { circuit: t(networkCircuitNames[circuit.key]) })}
+      {...locale.parts(q(circuit.dropKpa, 'kPa'))}
+      note={`${flat} · ${terminalName(solution, criticalFlat, path.terminal.terminal, locale)}`}
+      figures={[
+        { label: t(networkText.flow), value: quantity(q(circuit.flowM3h, 'm3h')) },
+        { label: t(networkText.main), value: circuit.mainSize.label },
+        { label: t(networkText.pipeWater), value: locale.unconverted(q(circuit.volumeL, 'L'), 0) },
+      ]}
+    />
+  );
+}
+
+function NoTerminals({ projectId }: { projectId: string }): ReactElement {
+  const { t } = useLocale();
+  return (
+    <EmptyState icon={GitFork} title={t(networkText.noTerminals)} message={t(networkText.noTerminalsHelp)}>
+      <Button kind="primary" label={t(sectionText.rooms)} onPress={() => openSection(projectId, 'rooms')} />
+    </EmptyState>
+  );
+}
+
+export function NetworkScreen(): ReactElement {
+  const { project, design } = useProject();
+  const { t } = useLocale();
+  const { field } = useLinkTarget();
+  const [tab, setTab] = useState<Tab>(field === undefined || field === 'sizes' ? 'risers' : 'assumptions');
+  const [wanted, setWanted] = useState<CircuitKey>('ufh');
+  const [segment, setSegment] = useState<Segment | null>(null);
+  const [flat, setFlat] = useState<number | null>(null);
+  const { network } = design;
+  const circuit = network[wanted] ?? network.ufh ?? network.radiators;
+  const path = useMemo(() => circuit && criticalPath(circuit.solution), [circuit]);
+
+  if (!circuit || !path) {
+    return (
+      <ProjectScreen section="network">
+        <NoTerminals projectId={project.id} />
+        <Assumptions />
+      </ProjectScreen>
+    );
+  }
+
+  const header = (
+    <>
+      {network.ufh && network.radiators && (
+        <Segmented
+          label={t(networkText.circuit)}
+          options={CIRCUIT_KEYS.map((value) => ({ value, label: t(networkCircuitNames[value]) }))}
+          value={circuit.key}
+          onChange={setWanted}
+        />
+      )}
+      <Findings findings={network.findings} here="network" />
+    </>
+  );
+  const tabs = (Object.keys(TABS) as Tab[]).map((value) => ({ value, label: t(TABS[value]) }));
+  const View = tab === 'assumptions' ? null : VIEWS[tab];
+  return (
+    <ProjectScreen
+      section="network"
+      scroll={!View}
+      pinned={
+        <>
+          <CircuitPlate circuit={circuit} path={path} />
+          <Segmented label={t(networkText.view)} options={tabs} value={tab} onChange={setTab} />
+        </>
+      }
+    >
+      {View ? (
+        <View circuit={circuit} path={path} header={header} onSegment={setSegment} onFlat={setFlat} />
+      ) : (
+        <>
+          {header}
+          <Assumptions />
+        </>
+      )}
+      {segment && <SegmentSheet solution={circuit.solution} opened={segment} onClose={() => setSegment(null)} />}
+      {flat !== null && <FlatSheet solution={circuit.solution} flat={flat} onClose={() => setFlat(null)} />}
+    </ProjectScreen>
+  );
+}

@@ -1,0 +1,65 @@
+import { useMemo, useState, type ReactElement } from 'react';
+
+import { q } from '@/core/units';
+import { useLocale } from '@/features/shared/contexts';
+import { networkText, segmentText } from '@/i18n/text/network';
+import { Segmented } from '@/ui/choices';
+import { Column, Panel } from '@/ui/layout';
+import { List } from '@/ui/List';
+import { SelectRow } from '@/ui/SelectRow';
+import { Text } from '@/ui/Text';
+
+import type { CircuitViewProps } from './NetworkScreen';
+import { Legend } from './pipeDrawing';
+import { riserRows } from './riserRows';
+import { PlantRoomRow, StretchRow } from './StretchRow';
+
+const SEGMENTED_UP_TO = 4;
+
+/** One riser at a time, as it stands in the building. It opens on the one that holds the critical path. */
+export function RiserView({ circuit, path, header, onSegment, onFlat }: CircuitViewProps): ReactElement {
+  const { t, quantity } = useLocale();
+  const { solution } = circuit;
+  const flows = solution.trunk.riserFlowsM3h;
+  const [chosen, setChosen] = useState<number | null>(null);
+  const riser = chosen !== null && flows[chosen] ? chosen : path.flat.riser;
+  const rows = useMemo(() => riserRows(solution, riser, path), [solution, riser, path]);
+
+  const options = flows.flatMap((flowM3h, value) => {
+    const description = value === path.flat.riser ? t(networkText.pathTab) : undefined;
+    const label = t(segmentText.riser, { number: value + 1 });
+    return flowM3h > 0 ? [{ value, label, description, figure: quantity(q(flowM3h, 'm3h')) }] : [];
+  });
+  const choice = { label: t(networkText.riser), options, value: riser, onChange: setChosen };
+  return (
+    <List
+      items={rows}
+      keyOf={({ key }) => key}
+      row={(row) =>
+        row.segment ? (
+          <StretchRow solution={solution} row={row} onSegment={onSegment} onFlat={onFlat} />
+        ) : (
+          <PlantRoomRow circuit={circuit} />
+        )
+      }
+      header={
+        <>
+          {header}
+          <Column gap="$s">
+            {options.length > SEGMENTED_UP_TO ? (
+              <Panel>
+                <SelectRow {...choice} />
+              </Panel>
+            ) : (
+              options.length > 1 && <Segmented {...choice} />
+            )}
+            <Column paddingHorizontal="$xs" gap="$xs">
+              <Legend />
+              <Text kind="caption">{t(networkText.tapHint)}</Text>
+            </Column>
+          </Column>
+        </>
+      }
+    />
+  );
+}
