@@ -1,0 +1,35 @@
+import { phrase } from '@/i18n/phrase';
+import { fluidNames } from '@/i18n/text/pipes';
+
+export const fluidLabels = {
+  fluid: phrase('Fluid', 'Akışkan'),
+  glycolPct: phrase('Glycol, by mass', 'Glikol oranı (kütlece)'),
+  ...fluidNames,
+};
+
+export const label = {
+  loadKw: phrase('Heat load', 'Isı yükü'),
+  deltaTK: phrase('Temperature difference (ΔT)', 'Sıcaklık farkı (ΔT)'),
+  flow: phrase('Flow', 'Debi'),
+  tempC: phrase('Mean water temperature', 'Ortalama su sıcaklığı'),
+  supplyC: phrase('Supply temperature', 'Gidiş sıcaklığı'),
+  returnC: phrase('Return temperature', 'Dönüş sıcaklığı'),
+  roomC: phrase('Room temperature', 'Oda sıcaklığı'),
+  excessK: phrase('Water above the room', 'Su ile oda arası fark'),
+  velocityMs: phrase('Velocity', 'Su hızı'),
+  contentL: phrase('Water content', 'Su hacmi'),
+  staticHeightM: phrase('Static height', 'Statik yükseklik'),
+  flats: phrase('Flats', 'Daire sayısı'),
+  personsPerFlat: phrase('Persons in each flat', 'Daire başına kişi'),
+  dailyUseL: phrase('Daily use per person', 'Kişi başı günlük tüketim'),
+  underfloor: phrase('Underfloor', 'Yerden ısıtma'),
+};
+
+export const fixtureLabels = {
+  basins: phrase('Basins', 'Lavabo'),
+  showers: phrase('Showers', 'Duş'),
+  baths: phrase('Baths', 'Küvet'),
+  sinks: phrase('Kitchen sinks', 'Evye'),
+  washers: phrase('Washing machines', 'Çamaşır makinesi'),
+  dishwashers: phrase('Dishwashers', 'Bulaşık makinesi'),
+};
