@@ -32,15 +32,16 @@ function need(kind: DesignedKind, size: string | number | null, calculated: numb
 
 const labelled = (label: SpecLabel, figure: Quantity | undefined): Spec | undefined => figure && { label, figure };
 
-function specsOf({ type, figures }: Equipment): (Spec | undefined)[] {
+function specsOf({ type, figures }: Equipment, installed: readonly Equipment[]): (Spec | undefined)[] {
+  const ratedFor = (valveKey: string) => labelled('standsAtLeast', findEquipment(installed, valveKey)?.figures.setting);
   const dn = figures.dn && `DN${figures.dn.value}`;
   const regime = (from?: Quantity, to?: Quantity): string | undefined =>
     from && to && `${Math.round(from.value)}/${Math.round(to.value)}\u00a0°C`;
   switch (type) {
     case 'boiler':
-      return [figures.power];
+      return [figures.power, ratedFor('safetyValve:boiler')];
     case 'tank':
-      return [figures.volume, labelled('coil', figures.coil)];
+      return [figures.volume, labelled('coil', figures.coil), ratedFor('safetyValve:tank')];
     case 'pump':
       return [figures.flow, figures.head];
     case 'expansion':
@@ -68,7 +69,7 @@ function plantRoomParts(installed: readonly Equipment[]): PartNeed[] {
     const numbered = item.key !== item.kind && item.count > 1;
     return need(item.kind, null, Math.max(1, item.count), {
       tag: numbered ? `${item.tag}–${item.tag.replace(/\d+$/, String(item.count))}` : item.tag,
-      specs: specsOf(item).filter((spec) => spec !== undefined),
+      specs: specsOf(item, installed).filter((spec) => spec !== undefined),
       equipmentKey: item.key,
     });
   });
