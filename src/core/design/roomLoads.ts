@@ -1,6 +1,16 @@
 import { envelopePreset, type EnvelopePreset } from '@/core/data/envelopePresets';
-import { leakM3h, outerLossW, roomAirM3h, shelteredLossW, ventilationLossW } from '@/core/formulas/roomLoss';
+import {
+  dwellingShareM3h,
+  heightFactor,
+  infiltrationM3h,
+  leakM3h,
+  outerLossW,
+  roomAirM3h,
+  shelteredLossW,
+  ventilationLossW,
+} from '@/core/formulas/roomLoss';
 import { sumOf } from '@/core/lists';
+import { floorCount } from '@/core/project/building';
 import { emitterValue } from '@/core/project/emitterSettings';
 import type { Project } from '@/core/project/project';
 import type { Above, Below, Covering, Envelope, Room, RoomKind } from '@/core/project/rooms';
@@ -19,12 +29,16 @@ export interface LossBasis extends EnvelopePreset {
   unheatedFactor: number;
   groundFactor: number;
   permeabilityM3hM2: number;
+  /** Where the user has a blower-door result. All rooms take the wind at the top of the building. */
+  blowerDoor: { n50PerH: number; shielding: number; forHeight: number } | null;
   warmUpWm2: number;
   restCovering: Covering;
 }
 
-export function lossBasisOf({ emitters, insulation }: Project, climate: Climate): LossBasis {
+export function lossBasisOf({ emitters, insulation, apartments }: Project, climate: Climate): LossBasis {
   const preset = envelopePreset(insulation, climate.place.zone);
+  const roomHeightM = emitterValue(emitters, 'roomHeightM');
+  const { n50PerH } = emitters;
   return {
     effectiveWm2: climate.effectiveWm2,
     indoorC: climate.indoorC,
@@ -34,13 +48,21 @@ export function lossBasisOf({ emitters, insulation }: Project, climate: Climate)
     floorUWm2K: emitters.floorUWm2K ?? preset.floorUWm2K,
     windowUWm2K: emitters.windowUWm2K ?? preset.windowUWm2K,
     airChangesPerH: emitters.airChangesPerH ?? preset.airChangesPerH,
-    roomHeightM: emitterValue(emitters, 'roomHeightM'),
+    roomHeightM,
     coldWallUWm2K: emitterValue(emitters, 'coldWallUWm2K'),
     bridgeWm2K: emitterValue(emitters, 'bridgeWm2K'),
     atticFactor: emitterValue(emitters, 'atticFactor'),
     unheatedFactor: emitterValue(emitters, 'unheatedFactor'),
     groundFactor: emitterValue(emitters, 'groundFactor'),
     permeabilityM3hM2: emitterValue(emitters, 'permeabilityM3hM2'),
+    blowerDoor:
+      n50PerH === null
+        ? null
+        : {
+            n50PerH,
+            shielding: emitterValue(emitters, 'shielding'),
+            forHeight: heightFactor(floorCount(apartments) * roomHeightM),
+          },
     warmUpWm2: emitterValue(emitters, 'warmUpWm2'),
     restCovering: emitters.restCovering,
   };
@@ -127,6 +149,8 @@ export interface CalculatedLoss {
   /** Infinite unless every room of the flat is calculated. */
   dwellingLeakM3h: number;
   airM3h: number;
+  /** Its part in what the whole flat's air takes at one time. Shown, but not used: the load is the sum of the rooms. */
+  dwellingAirW: number;
   partsW: Record<LossPart, number>;
   lossW: number;
 }
@@ -140,8 +164,15 @@ export function calculateLoss(
 ): CalculatedLoss {
   const deltaTK = Math.max(tempC - basis.outdoorC, 0);
   const airChangesPerH = room.envelope?.airChangesPerH ?? basis.airChangesPerH;
-  const freshAirM3h = airChangesPerH * room.areaM2 * basis.roomHeightM;
-  const airM3h = roomAirM3h(leakM3h(outerAreaM2(surfaces), basis.permeabilityM3hM2), freshAirM3h, dwellingLeakM3h);
+  const volumeM3 = room.areaM2 * basis.roomHeightM;
+  const freshAirM3h = airChangesPerH * volumeM3;
+  const outerM2 = outerAreaM2(surfaces);
+  const door = outerM2 > 0 ? basis.blowerDoor : null;
+  const ownLeakM3h = door
+    ? infiltrationM3h(volumeM3, door.n50PerH, door.shielding, door.forHeight) / 2
+    : leakM3h(outerM2, basis.permeabilityM3hM2);
+  const airM3h = roomAirM3h(ownLeakM3h, freshAirM3h, door ? Infinity : dwellingLeakM3h);
+  const dwellingAirW = ventilationLossW(dwellingShareM3h(ownLeakM3h, freshAirM3h), deltaTK);
   const air = ventilationLossW(airM3h, deltaTK);
   const partsW = { walls: 0, windows: 0, coldWalls: 0, roof: 0, floor: 0, air, warmUp: room.areaM2 * basis.warmUpWm2 };
   for (const { part, areaM2, uWm2K, factor } of surfaces) {
@@ -151,5 +182,5 @@ export function calculateLoss(
         : shelteredLossW(areaM2, uWm2K, factor, deltaTK);
   }
   const lossW = sumOf(LOSS_PARTS, (part) => partsW[part]);
-  return { surfaces, deltaTK, airChangesPerH, dwellingLeakM3h, airM3h, partsW, lossW };
+  return { surfaces, deltaTK, airChangesPerH, dwellingLeakM3h, airM3h, dwellingAirW, partsW, lossW };
 }

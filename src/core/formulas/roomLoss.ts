@@ -31,3 +31,21 @@ export function leakM3h(outerAreaM2: number, permeabilityM3hM2: number): number 
 export function roomAirM3h(roomLeakM3h: number, freshAirM3h: number, dwellingLeakM3h = Infinity): number {
   return Math.max(Math.min(2 * roomLeakM3h, dwellingLeakM3h), freshAirM3h);
 }
+
+/** A room's part in the whole dwelling's air: wind that blows into one room blows out of another, so it is less. */
+export function dwellingShareM3h(roomLeakM3h: number, freshAirM3h: number): number {
+  return Math.max(roomLeakM3h, freshAirM3h / 2);
+}
+
+const HEIGHT_FACTORS = [1, 1.2, 1.5, 1.7, 2, 2.1, 2.3, 2.4, 2.6, 2.8];
+const HEIGHT_BAND_M = 10;
+
+/** The 2003 edition's allowance for stronger wind higher up. Its table ends at 100 m. */
+export function heightFactor(heightM: number): number {
+  return HEIGHT_FACTORS[Math.min(Math.max(Math.ceil(heightM / HEIGHT_BAND_M) - 1, 0), HEIGHT_FACTORS.length - 1)]!;
+}
+
+/** Leakage from a blower-door result, by the 2003 edition: 2 × V × n50 × e × ε, with e for shelter and ε for height. */
+export function infiltrationM3h(volumeM3: number, n50PerH: number, shielding: number, forHeight: number): number {
+  return 2 * volumeM3 * n50PerH * shielding * forHeight;
+}

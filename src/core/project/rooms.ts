@@ -151,6 +151,9 @@ export const EMITTER_RULES = {
   groundFactor: factorRule(0.3),
   airChangesPerH: ENVELOPE_RULES.airChangesPerH,
   permeabilityM3hM2: { unit: 'none', min: 0, max: 30, assumed: 6 },
+  /** A blower-door result, which replaces the permeability. */
+  n50PerH: { unit: 'perH', min: 0.1, max: 20 },
+  shielding: { unit: 'none', min: 0, max: 0.1, assumed: 0.03 },
   warmUpWm2: { unit: 'Wm2', min: 0, max: 100, assumed: 0 },
 
   floorSupplyC: { unit: 'C', min: 25, max: 55 },

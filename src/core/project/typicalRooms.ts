@@ -4,7 +4,7 @@ import type { Apartment } from './building';
 import { assignLayout, type LayoutEdit } from './layoutEdits';
 import { newRoom } from './newRoom';
 import type { Project, ProjectEdit } from './project';
-import { ROOM_RULES, type Envelope, type Layout, type Room, type RoomKind } from './rooms';
+import { type Envelope, type Layout, type Room, type RoomKind } from './rooms';
 
 /** Bedrooms + living room, as Turkish flats are named. */
 export const FLAT_TYPES = ['1+1', '2+1', '3+1', '4+1'] as const;
@@ -23,6 +23,8 @@ const PLANS: Record<FlatType, Plan> = {
     ['bathroom', 6], ['bathroom', 4], ['hall', 18],
   ],
 };
+
+const SMALLEST_ROOM_M2 = 0.5;
 
 const planM2 = (plan: Plan) => sumOf(plan, ([, areaM2]) => areaM2);
 const tenths = (value: number) => Math.round(value * 10) / 10;
@@ -48,7 +50,7 @@ function scaled(plan: Plan, areaM2: number): Plan {
   const others = plan
     .slice(1)
     .map(([kind, planned]): Plan[number] => [kind, tenths((planned * areaM2) / planM2(plan))]);
-  const kept = others.filter(([, roomM2]) => roomM2 >= ROOM_RULES.areaM2.min);
+  const kept = others.filter(([, roomM2]) => roomM2 >= SMALLEST_ROOM_M2);
   return [[plan[0]![0], Number((areaM2 - planM2(kept)).toPrecision(13))], ...kept];
 }
 

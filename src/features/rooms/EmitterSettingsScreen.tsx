@@ -137,15 +137,9 @@ function LossSettings(): ReactElement {
       ))}
       <Setting field="roomHeightM" />
       <Disclosure title={t(text.moreAboutLosses)}>
-        {settings(
-          'bridgeWm2K',
-          'permeabilityM3hM2',
-          'coldWallUWm2K',
-          'unheatedFactor',
-          'atticFactor',
-          'groundFactor',
-          'warmUpWm2',
-        )}
+        {settings('bridgeWm2K', 'coldWallUWm2K', 'unheatedFactor', 'atticFactor', 'groundFactor', 'warmUpWm2')}
+        <Setting field="n50PerH" hint={t(text.n50Hint)} />
+        {settings(project.emitters.n50PerH === null ? 'permeabilityM3hM2' : 'shielding')}
       </Disclosure>
     </Section>
   );

@@ -6,6 +6,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { isWarning } from '@/core/design/emitters/findings';
 import type { RoomEmitters } from '@/core/design/emitters/types';
+import { sumOf } from '@/core/lists';
 import { replaceRooms } from '@/core/project/layoutEdits';
 import { MAX_ROOMS } from '@/core/project/rooms';
 import { calculateEstimatedRooms, typicalRooms, type FlatType } from '@/core/project/typicalRooms';
@@ -102,7 +103,15 @@ export function RoomList({ header }: { header: ReactNode }): ReactElement {
         <Text kind="caption">{t(roomsText.roomLimit, { count })}</Text>
       )}
       {own.some(({ calculation }) => calculation) && (
-        <Section title={t(roomsText.heatGoes)}>
+        <Section
+          title={t(roomsText.heatGoes)}
+          footnote={t(roomsText.airAtOnce, {
+            heat: q(
+              sumOf(own, ({ calculation }) => calculation?.dwellingAirW ?? 0),
+              'W',
+            ),
+          })}
+        >
           <Inset>
             <LossBars rooms={flat.load.rooms} />
           </Inset>

@@ -32,6 +32,7 @@ export const emitterSettingsText = {
     'For rooms that are calculated from their walls. The assumed U-values go with the project’s climate zone and insulation.',
     'Duvarlardan hesaplanan odalar içindir. Kabul edilen U değerleri projenin iklim bölgesine ve yalıtımına göre seçilir.',
   ),
+  n50Hint: phrase('Optional: from a blower-door test', 'İsteğe bağlı: sızdırmazlık testinden'),
   moreAboutLosses: phrase('Bridges, leakage and unheated spaces', 'Isı köprüsü, sızıntı ve ısıtılmayan mahaller'),
 };
 
@@ -48,6 +49,8 @@ export const emitterNumberNames: Record<EmitterNumber, Phrase> = {
   groundFactor: phrase('Share of ΔT to the ground', 'Toprak için ΔT çarpanı'),
   airChangesPerH: phrase('Air changes', 'Hava değişimi'),
   permeabilityM3hM2: phrase('Leakage at 50 Pa (m³/h·m²)', '50 Pa’da hava sızıntısı (m³/h·m²)'),
+  n50PerH: phrase('Measured air changes at 50 Pa (n50)', 'Ölçülen n50 değeri (50 Pa)'),
+  shielding: phrase('Wind shelter coefficient (e)', 'Rüzgârdan korunma katsayısı (e)'),
   warmUpWm2: phrase('Warm-up allowance', 'Isınma payı'),
   floorSupplyC: phrase('Floor supply', 'Yerden ısıtma gidişi'),
   floorMaxSupplyC: phrase('Highest floor supply', 'En yüksek gidiş sıcaklığı'),

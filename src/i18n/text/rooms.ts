@@ -113,6 +113,10 @@ export const roomsText = {
     'Isıtıcının gücünü değiştirir, bu kaybı değil',
   ),
   heatGoes: phrase('Where the heat goes', 'Isı nereye gidiyor?'),
+  airAtOnce: phrase(
+    'Wind does not blow into every room at once, so the calculated rooms’ air takes {heat} at one time. The load keeps their sum, on the safe side.',
+    'Rüzgâr bütün odalara aynı anda girmez; hesaplanan odaların hava kaybı aynı anda {heat} olur. Isı yükünde, güvenli tarafta kalmak için odaların toplamı alındı.',
+  ),
   notCalculated: phrase('Estimated or typed rooms', 'Tahmini ya da elle girilen odalar'),
 
   heatedBy: phrase('Heated by', 'Isıtma şekli'),

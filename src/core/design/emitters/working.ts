@@ -34,6 +34,22 @@ export type RoomStepCode =
   | 'neededOutput'
   | 'terminalFlow';
 
+function airFlowStep(areaM2: number, loss: CalculatedLoss, basis: LossBasis): Step<LossStepCode> {
+  const fresh = { n: q(loss.airChangesPerH, 'perH'), A: q(areaM2, 'm2'), h: q(basis.roomHeightM, 'm') };
+  const against = (leak: string, terms: Step['terms']) =>
+    step('airFlow', `max(${leak}; {n} × {A} × {h})`, { ...terms, ...fresh }, q(loss.airM3h, 'airM3h'));
+  const outerM2 = outerAreaM2(loss.surfaces);
+  if (basis.blowerDoor && outerM2 > 0) {
+    const { n50PerH, shielding, forHeight } = basis.blowerDoor;
+    return against('2 × {A} × {h} × {n50} × {e} × {ε}', { n50: q(n50PerH, 'perH'), e: q(shielding), ε: q(forHeight) });
+  }
+  const leak = `2 × ${LEAK_SHARE} × {q50} × {Ae}`;
+  const terms = { q50: q(basis.permeabilityM3hM2), Ae: q(outerM2, 'm2') };
+  return Number.isFinite(loss.dwellingLeakM3h)
+    ? against(`min(${leak}; {ΣV})`, { ...terms, ΣV: q(loss.dwellingLeakM3h, 'airM3h') })
+    : against(leak, terms);
+}
+
 function calculatedLossSteps({ room }: RoomLoad, loss: CalculatedLoss, basis: LossBasis): Step<LossStepCode>[] {
   const ΔT = q(loss.deltaTK, 'K');
   const floorArea = q(room.areaM2, 'm2');
@@ -45,18 +61,8 @@ function calculatedLossSteps({ room }: RoomLoad, loss: CalculatedLoss, basis: Lo
         ? step(part, '{A} × ({U} + {ΔU}) × {ΔT}', { A, U, ΔU: q(basis.bridgeWm2K, 'Wm2K'), ΔT }, result)
         : step(part, '{A} × {U} × {f} × {ΔT}', { A, U, f: q(factor), ΔT }, result);
     });
-  const bounded = Number.isFinite(loss.dwellingLeakM3h);
-  const leak = `2 × ${LEAK_SHARE} × {q50} × {Ae}`;
-  const V = q(loss.airM3h, 'airM3h');
-  const airTerms = {
-    q50: q(basis.permeabilityM3hM2),
-    Ae: q(outerAreaM2(loss.surfaces), 'm2'),
-    ...(bounded && { ΣV: q(loss.dwellingLeakM3h, 'airM3h') }),
-    n: q(loss.airChangesPerH, 'perH'),
-    A: floorArea,
-    h: q(basis.roomHeightM, 'm'),
-  };
-  const airFlow = step('airFlow', `max(${bounded ? `min(${leak}; {ΣV})` : leak}; {n} × {A} × {h})`, airTerms, V);
+  const airFlow = airFlowStep(room.areaM2, loss, basis);
+  const V = airFlow.result;
   const others: Step<LossPart>[] = [step('air', `${AIR_WH_M3K} × {V} × {ΔT}`, { V, ΔT }, q(loss.partsW.air, 'W'))];
   if (basis.warmUpWm2 > 0) {
     others.push(
