@@ -44,7 +44,7 @@ export function partText(line: PartLine, locale: Locale): PartText {
     sizedName: [name, ...sizes].join(' '),
     figures: dotted(...line.specs.map((spec) => typeof spec !== 'string' && specText(spec, locale))),
     unit,
-    quantity: `${locale.number(line.quantity, 6)}\u00a0${unit}`,
+    quantity: `${locale.number(line.quantity, 6)}\u00a0${t<string>(partUnitNames[line.unit], { count: line.quantity })}`,
   };
 }
 

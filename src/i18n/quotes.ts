@@ -1,4 +1,4 @@
-import { money } from '@/core/purchasing/money';
+import { minorOf, money, type Money } from '@/core/purchasing/money';
 import type { Quote } from '@/core/purchasing/quote';
 import { q } from '@/core/units';
 
@@ -7,7 +7,7 @@ import { discountChainText, moneyText } from './money';
 import { dotted } from './parts';
 import { quoteText } from './text/quotes';
 
-/** "Discount 40+5 % · + 20 % VAT"; empty for a plain quote. */
+/** "Discount 40+5 % · VAT 20 % on top"; empty for a plain quote. */
 export function priceTermsText(terms: Pick<Quote, 'discountsPct' | 'vatPct' | 'vatIncluded'>, locale: Locale): string {
   const { discountsPct, vatPct, vatIncluded } = terms;
   return dotted(
@@ -26,9 +26,9 @@ export function deliveryTermsText(
   );
 }
 
-export function shippingText({ shipping, currency }: Quote, locale: Locale): string {
-  if (shipping === 0) return locale.t(quoteText.freeShipping);
-  return locale.t(quoteText.shippingOf, { amount: moneyText(money(shipping, currency), locale) });
+export function shippingText(shipping: Money, locale: Locale): string {
+  if (minorOf(shipping) === 0n) return locale.t(quoteText.freeShipping);
+  return locale.t(quoteText.shippingOf, { amount: moneyText(shipping, locale) });
 }
 
 export function unitPriceText({ unitPrice, currency }: Quote, locale: Locale): string {

@@ -52,7 +52,7 @@ export function changedBook(book: Book, change: BookChange): Book {
   };
 }
 
-/** The change that leads back to `book` after `change`. */
+/** The change that leads back to `book` after `change`. Added products stay, since lines may be tied to them. */
 export function undoOf(book: Book, change: BookChange): BookChange {
   const after = changedBook(book, change);
   const difference = <Item extends { id: string }>(before: readonly Item[], now: readonly Item[]) => {
@@ -61,12 +61,10 @@ export function undoOf(book: Book, change: BookChange): BookChange {
     const addedIds = now.map(({ id }) => id).filter((id) => !known.has(id));
     return { lost: before.filter((item) => !kept.has(item)), addedIds };
   };
-  const products = difference(book.products, after.products);
   const quotes = difference(book.quotes, after.quotes);
   return {
-    products: products.lost,
+    products: difference(book.products, after.products).lost,
     quotes: quotes.lost,
-    deletedProductIds: products.addedIds,
     deletedQuoteIds: quotes.addedIds,
   };
 }

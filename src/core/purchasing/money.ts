@@ -83,8 +83,9 @@ export function inverse({ over, under }: Ratio): Ratio {
 }
 
 /** The one place where money is rounded: once, half up. With `into`, the ratio is an exchange rate. */
-export function scaled(amount: Money, { over, under }: Ratio, into: Currency = currencyOf(amount)): Money {
-  return money(halfUp(minorOf(amount) * over, under, calculator), into);
+export function scaled(amount: Money, { over, under }: Ratio, into?: Currency): Money {
+  const { amount: minorUnits, currency: own } = amount.toJSON();
+  return money(halfUp(minorUnits * over, under, calculator), into ?? own.code);
 }
 
 /** From plain decimal text, with no floating point on the way. Null where it has parts of a minor unit. */

@@ -20,6 +20,7 @@ export function amountSchema(rule: NumberRule): NumberSchema<number> {
 }
 
 export const QUANTITY_RULE: NumberRule = { unit: 'none', min: 0.01, max: MAX_QUANTITY };
+export const COUNT_RULE = wholeNumber(1, MAX_QUANTITY);
 export const VAT_RULE: NumberRule = { unit: 'pct', min: 0, max: 100 };
 /** Türkiye's standard rate since 10 July 2023. */
 export const STANDARD_VAT_PCT = 20;

@@ -103,8 +103,7 @@ const OfferForm = observer(function OfferForm({ rows, stored, offerOf, onSwitch 
     task.run(async () => {
       for (const quote of priced) quoteSchema.validateSync(quote, { strict: true });
       const saved = offerChange(reading, rows, stored, priceBook.book);
-      // Undoing a first offer would delete the products that lines have just been tied to.
-      if (saved.ties.length > 0) await priceBook.change(saved.change);
+      if (isNew) await priceBook.change(saved.change);
       else await write(saved.change, t(offerText.saved));
       edit(tie(...saved.ties));
       setStage('done');

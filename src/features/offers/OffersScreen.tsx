@@ -1,14 +1,14 @@
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { observer } from 'mobx-react-lite';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { findProduct } from '@/core/purchasing/book';
 import { mixesVatBases } from '@/core/purchasing/cost';
 import type { PricedJob } from '@/core/purchasing/job';
 import { fitOf } from '@/core/purchasing/ties';
 import { KnownProducts } from '@/features/parts/KnownProducts';
-import { coverageText, useJob } from '@/features/parts/useJob';
+import { coverageText, totalLabel, useJob } from '@/features/parts/useJob';
 import { useProject } from '@/features/project/ProjectContext';
 import { ProjectScreen } from '@/features/project/ProjectScreen';
 import { openSection } from '@/features/project/sections';
@@ -31,6 +31,7 @@ import { BuyingPlan } from './BuyingPlan';
 import { ClientPrice } from './ClientPrice';
 import { JobRates } from './JobRates';
 import { openOffer } from './offerRoute';
+import { OrderSheet } from './OrderSheet';
 import { lineNames, SupplierRow } from './SupplierRow';
 
 function PricePlate({ job }: { job: PricedJob }): ReactElement {
@@ -41,10 +42,11 @@ function PricePlate({ job }: { job: PricedJob }): ReactElement {
     return <Plate label={t(offersText.clientPrice)} number={null} note={t(offersText.nothingPriced)} />;
   const note = dotted(
     coverageText(job, locale),
+    job.comparison.offers.some(({ withoutRate }) => withoutRate.length > 0) && t(offersText.offersLeftOut),
     !offer.labour && t(offersText.labourLeftOut),
     ...offer.rates.map((rate) => rateText(rate, locale)),
   );
-  return <MoneyPlate label={t(offersText.clientPrice)} amount={offer.total} note={note} />;
+  return <MoneyPlate label={totalLabel(offersText.clientPrice, job, locale)} amount={offer.total} note={note} />;
 }
 
 /** Whatever would make the total mislead. */
@@ -85,6 +87,8 @@ const Offers = observer(function Offers() {
   const { project } = useProject();
   const job = useJob();
   const { comparison } = job;
+  const [orderKey, setOrderKey] = useState<string | null>(null);
+  const order = job.plan.orders.find(({ key }) => key === orderKey);
   const enter = { label: t(offersText.enterOffer), icon: Plus, onPress: () => openOffer(project.id) };
   const known = <KnownProducts lines={comparison.lines} />;
   if (comparison.offers.length === 0) {
@@ -120,11 +124,12 @@ const Offers = observer(function Offers() {
           <>
             <JobRates job={job} />
             <Cautions job={job} />
-            {job.plan.orders.length > 0 && <BuyingPlan job={job} />}
+            {job.plan.orders.length > 0 && <BuyingPlan job={job} onOpen={({ key }) => setOrderKey(key)} />}
             <ClientPrice job={job} />
           </>
         }
       />
+      {order && <OrderSheet order={order} onClose={() => setOrderKey(null)} />}
     </ProjectScreen>
   );
 });

@@ -4,18 +4,20 @@ import type { TextInput } from 'react-native';
 import { QUOTE_RULES } from '@/core/purchasing/quote';
 import type { Currency } from '@/core/settings';
 import { AmountInput } from '@/features/purchasing/AmountInput';
+import { MarkedTitle } from '@/features/purchasing/DetailRow';
 import { useLocale } from '@/features/shared/contexts';
 import { NumberInput } from '@/features/shared/NumberInput';
 import type { Locale } from '@/i18n/locale';
 import { dotted, partText, productMake, productRating } from '@/i18n/parts';
-import { offerText } from '@/i18n/text/offers';
+import { quoteText } from '@/i18n/text/quotes';
 import { Column } from '@/ui/layout';
+import { Text } from '@/ui/Text';
 
 import type { OfferRow } from './offerDraft';
 
 /** The product's own name and rating, since the price is for the product even where the design has moved on. */
 export function rowLabel({ line, product }: OfferRow, locale: Locale): string {
-  return dotted(line.tag, product.name, productRating(product, locale), productMake(product));
+  return dotted(line.tag, product.name, productRating(product, locale));
 }
 
 export interface PriceRowProps {
@@ -36,27 +38,36 @@ export interface PriceRowProps {
 export const PriceRow = memo(function PriceRow(props: PriceRowProps) {
   const { row, index, price, stock, currency, ownTerms, tried, onText, onInput, onNext } = props;
   const locale = useLocale();
-  const label = rowLabel(row, locale);
-  const chain = { inputRef: (input: TextInput | null) => onInput(index, input), onNext: () => onNext(index) };
+  const { line, product } = row;
+  const details = dotted(productRating(product, locale), productMake(product), product.notes);
   return (
-    <Column testID={`price-${row.line.key}`}>
+    <Column testID={`price-${line.key}`} role="group" aria-label={rowLabel(row, locale)}>
+      <Column paddingHorizontal="$l" paddingTop="$m">
+        <MarkedTitle mark={line.tag} title={product.name} />
+        {!!details && (
+          <Text kind="caption" numberOfLines={2}>
+            {details}
+          </Text>
+        )}
+      </Column>
       <AmountInput
-        label={label}
-        times={partText(row.line, locale).quantity}
-        hint={dotted(row.product.notes.slice(0, 80), ownTerms)}
+        label={locale.t(quoteText.unitPrice)}
+        times={partText(line, locale).quantity}
+        hint={ownTerms}
         rule={QUOTE_RULES.unitPrice}
         currency={currency}
         insist={tried}
         text={price}
-        onText={(text) => onText('prices', row.product.id, text)}
-        {...chain}
+        onText={(text) => onText('prices', product.id, text)}
+        inputRef={(input) => onInput(index, input)}
+        onNext={() => onNext(index)}
       />
       {stock !== null && (
         <NumberInput
-          label={locale.t(offerText.stockFor, { name: row.product.name })}
+          label={locale.t(quoteText.stockQty)}
           rule={QUOTE_RULES.stockQty}
           text={stock}
-          onText={(text) => onText('stocks', row.product.id, text)}
+          onText={(text) => onText('stocks', product.id, text)}
         />
       )}
     </Column>

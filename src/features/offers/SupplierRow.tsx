@@ -11,8 +11,8 @@ import { useLocale } from '@/features/shared/contexts';
 import type { Locale } from '@/i18n/locale';
 import { moneyText } from '@/i18n/money';
 import { dotted, partText } from '@/i18n/parts';
+import { shippingText } from '@/i18n/quotes';
 import { offersText } from '@/i18n/text/offers';
-import { quoteText } from '@/i18n/text/quotes';
 import { Badge } from '@/ui/Notice';
 
 const MAX_NAMED_LINES = 3;
@@ -56,6 +56,8 @@ export function SupplierRow({ offer, comparison, onOpen }: SupplierRowProps): Re
     (other) => bestSingle && other.order?.purchases.length === bestSingle.order!.purchases.length,
   );
   const ranked = rivals.length > 1 && rivals.includes(offer);
+  // Lines that nobody prices are named once, below the list.
+  const gaps = lacking.filter(({ key }) => offers.some((other) => other.quotes.has(key)));
   const foreign = new Set(order?.purchases.map(({ quote }) => quote.currency).filter((code) => code !== currency));
   const badges = [
     offer === bestSingle && offers.length > 1 && <Badge key="best" tone="ok" label={t(offersText.bestSingle)} />,
@@ -72,11 +74,10 @@ export function SupplierRow({ offer, comparison, onOpen }: SupplierRowProps): Re
         ranked ? differenceBar(order!.total, rivals[0]!.order!.total, rivals.at(-1)!.order!.total, locale) : undefined
       }
       caption={dotted(
-        lacking.length === 0
-          ? t(offersText.complete, { count: quotes.size })
-          : t(offersText.noPriceFor, { names: lineNames(lacking, locale) }),
-        t(quoteText.shippingOf, { amount: moneyText(orders[0]!.shipping, locale) }),
+        t(lacking.length === 0 ? offersText.complete : offersText.lines, { count: quotes.size }),
+        shippingText(orders[0]!.shipping, locale),
         foreign.size > 0 && t(offersText.quotedIn, { currencies: [...foreign].join(', ') }),
+        gaps.length > 0 && t(offersText.lacksNamed, { names: lineNames(gaps, locale) }),
       )}
       badges={badges.length > 0 && badges}
       onPress={onOpen}

@@ -7,7 +7,7 @@ import type { OwnLine } from '@/core/project/purchasing';
 import { addOwnLine, editLine, updateOwnLine, removeOwnLine } from '@/core/purchasing/edits';
 import type { PartLine } from '@/core/purchasing/partLine';
 import { ownLineKey } from '@/core/purchasing/parts';
-import { QUANTITY_RULE } from '@/core/purchasing/terms';
+import { COUNT_RULE, QUANTITY_RULE } from '@/core/purchasing/terms';
 import { Findings } from '@/features/project/Findings';
 import { useProject } from '@/features/project/ProjectContext';
 import { useLocale } from '@/features/shared/contexts';
@@ -62,6 +62,7 @@ export function LineSheet({ line, onClose }: { line: PartLine; onClose: () => vo
         ) : (
           <NumberField
             {...quantity}
+            rule={line.unit === 'm' ? QUANTITY_RULE : COUNT_RULE}
             fallback={{ kind: 'calculated', value: line.calculated }}
             value={line.typedQuantity}
             onChange={(value, options) => edit(editLine(line.key, { quantity: value }), options)}

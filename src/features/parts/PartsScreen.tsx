@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
@@ -37,7 +38,7 @@ import { Section } from '@/ui/Section';
 import { KnownProducts } from './KnownProducts';
 import { LineSheet } from './LineSheet';
 import { OwnLineSheet } from './OwnLineSheet';
-import { coverageText, useJob } from './useJob';
+import { coverageText, totalLabel, useJob } from './useJob';
 
 type Flag = { tone: Tone; label: string };
 
@@ -93,7 +94,13 @@ function Total({ job }: { job: PricedJob }): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   if (job.plan.orders.length > 0) {
-    return <MoneyPlate label={t(partsText.materials)} amount={job.plan.total} note={coverageText(job, locale)} />;
+    return (
+      <MoneyPlate
+        label={totalLabel(offersText.youPay, job, locale)}
+        amount={job.plan.total}
+        note={coverageText(job, locale)}
+      />
+    );
   }
   return (
     <Plate
@@ -111,7 +118,9 @@ const Parts = observer(function Parts() {
   const { book } = usePriceBook();
   const words = useCategoryWords();
   const job = useJob();
-  const [openKey, setOpenKey] = useState<string | null>(null);
+  // A piece of equipment links straight to its line.
+  const { line: linkedKey = null } = useLocalSearchParams<{ line?: string }>();
+  const [openKey, setOpenKey] = useState(linkedKey);
   const [adding, setAdding] = useState(false);
   const lines = allPartsOf(project, design);
   const opened = lines.find(({ key }) => key === openKey);

@@ -3,6 +3,7 @@ import { useProject } from '@/features/project/ProjectContext';
 import { usePriceBook } from '@/features/purchasing/useBook';
 import { useApp } from '@/features/shared/contexts';
 import type { Locale } from '@/i18n/locale';
+import type { Phrase } from '@/i18n/phrase';
 import { partsText } from '@/i18n/text/parts';
 
 /** The open project, priced. For an `observer` inside a `BookGate`. */
@@ -17,4 +18,9 @@ export function coverageText({ plan, comparison: { lines } }: PricedJob, { t }: 
   return count > 0
     ? t(partsText.unpriced, { count, total: lines.length })
     : t(partsText.allPriced, { count: lines.length });
+}
+
+/** The label itself says that lines are missing, since a plate drops its note when the screen is low. */
+export function totalLabel(label: Phrase, { plan }: PricedJob, { t }: Locale): string {
+  return plan.unpriced.length > 0 ? t(partsText.incomplete, { label: t(label) }) : t(label);
 }

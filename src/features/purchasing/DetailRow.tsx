@@ -22,29 +22,38 @@ export interface DetailRowProps {
   testID?: string;
 }
 
+const strikeIf = (struck?: boolean) => (struck ? { colour: 'muted' as const, style: styles.struck } : {});
+
+export function MarkedTitle({ mark, title, struck }: Pick<DetailRowProps, 'mark' | 'title' | 'struck'>): ReactElement {
+  const { enamel } = usePalette();
+  return (
+    <View style={styles.name}>
+      {!!mark && (
+        <View style={[styles.mark, { backgroundColor: enamel }]}>
+          <Text kind="label" colour="onEnamel" align="center">
+            {mark}
+          </Text>
+        </View>
+      )}
+      <Text kind="strong" numberOfLines={3} {...strikeIf(struck)}>
+        {title}
+      </Text>
+    </View>
+  );
+}
+
 /** A row for things with a price: name and figure on one line, and the full width below for all that qualifies them. */
 export function DetailRow(props: DetailRowProps): ReactElement {
   const { mark, title, value, caption, bar, badges, struck, ...touch } = props;
-  const { enamel } = usePalette();
-  const strike = struck ? { colour: 'muted' as const, style: styles.struck } : {};
   const Frame = touch.onPress ? Touchable : View;
   return (
     <Frame {...touch} style={styles.row}>
       <View style={rowStyles.words}>
-        <View style={[rowStyles.label, styles.name]}>
-          {!!mark && (
-            <View style={[styles.mark, { backgroundColor: enamel }]}>
-              <Text kind="label" colour="onEnamel" align="center">
-                {mark}
-              </Text>
-            </View>
-          )}
-          <Text kind="strong" numberOfLines={3} {...strike}>
-            {title}
-          </Text>
+        <View style={rowStyles.label}>
+          <MarkedTitle mark={mark} title={title} struck={struck} />
         </View>
         {!!value && (
-          <Text kind="figure" {...strike}>
+          <Text kind="figure" {...strikeIf(struck)}>
             {value}
           </Text>
         )}

@@ -6,7 +6,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { ruleBreach } from '@/core/numberRule';
 import { findProduct, quotesFor } from '@/core/purchasing/book';
 import { commonCurrency, rankQuotes, type RankedQuote, type Ranking } from '@/core/purchasing/compare';
-import { mixesVatBases } from '@/core/purchasing/cost';
+import { mixesVatBases, shippingAmount } from '@/core/purchasing/cost';
 import type { Product } from '@/core/purchasing/product';
 import { isExpired, stockOf, type Quote } from '@/core/purchasing/quote';
 import { rateBetween } from '@/core/purchasing/rates';
@@ -60,10 +60,18 @@ interface RankedRowProps {
   ranked: RankedQuote;
   ranking: Ranking;
   quantity: number;
+  /** Other quotes state their VAT. */
+  vatMatters: boolean;
   onOpen: (quote: Quote) => void;
 }
 
-function RankedRow({ ranked, ranking: { quotes, currency }, quantity, onOpen }: RankedRowProps): ReactElement {
+function RankedRow({
+  ranked,
+  ranking: { quotes, currency },
+  quantity,
+  vatMatters,
+  onOpen,
+}: RankedRowProps): ReactElement {
   const locale = useLocale();
   const { quote, rank, total, comparable } = ranked;
   const expired = isExpired(quote, useToday());
@@ -78,8 +86,9 @@ function RankedRow({ ranked, ranking: { quotes, currency }, quantity, onOpen }: 
       caption={dotted(
         `${locale.number(quantity, 6)} × ${unitPriceText(quote, locale)}`,
         priceTermsText(quote, locale),
-        shippingText(quote, locale),
-        quote.currency !== currency && `= ${moneyText(total, locale)}`,
+        vatMatters && quote.vatPct === null && locale.t(compareText.vatNotStated),
+        shippingText(shippingAmount(quote), locale),
+        quote.currency !== currency && locale.t(compareText.ownTotal, { amount: moneyText(total, locale) }),
         deliveryTermsText(expired ? { ...quote, validUntil: null } : quote, locale),
       )}
       badges={
@@ -114,30 +123,28 @@ export const Compare = observer(function Compare({ product, initialQuantity = 1,
     { ranking, ranked: null },
     ...ranking.quotes.map((ranked) => ({ ranking, ranked })),
   ]);
+  const mixedVat = mixesVatBases(quotes);
   const ratesInUse = foreign.flatMap((currency) => rateBetween(rates, currency, home) ?? []);
 
   const inputs = (
-    <>
-      <Section>
-        <NumberField
-          label={t(compareText.needed)}
-          rule={QUANTITY_RULE}
-          required
-          value={quantity}
-          onChange={(value) => value !== null && setQuantity(value)}
+    <Section>
+      <NumberField
+        label={t(compareText.needed)}
+        rule={QUANTITY_RULE}
+        required
+        value={quantity}
+        onChange={(value) => value !== null && setQuantity(value)}
+      />
+      {foreign.map((currency) => (
+        <RateField
+          key={currency}
+          foreign={currency}
+          home={home}
+          rates={rates}
+          onChange={(typed) => preferences.set(EXCHANGE_RATES, typed)}
         />
-        {foreign.map((currency) => (
-          <RateField
-            key={currency}
-            foreign={currency}
-            home={home}
-            rates={rates}
-            onChange={(typed) => preferences.set(EXCHANGE_RATES, typed)}
-          />
-        ))}
-      </Section>
-      {mixesVatBases(quotes) && <Notice tone="note" message={t(compareText.mixedVat)} />}
-    </>
+      ))}
+    </Section>
   );
   return (
     <Screen
@@ -151,10 +158,17 @@ export const Compare = observer(function Compare({ product, initialQuantity = 1,
       <List
         items={rows}
         header={inputs}
+        footer={mixedVat && <Notice tone="note" message={t(compareText.mixedVat)} />}
         keyOf={({ ranking, ranked }) => ranked?.quote.id ?? `:${ranking.currency}`}
         row={({ ranking, ranked }) =>
           ranked ? (
-            <RankedRow ranked={ranked} ranking={ranking} quantity={quantity} onOpen={setEditing} />
+            <RankedRow
+              ranked={ranked}
+              ranking={ranking}
+              quantity={quantity}
+              vatMatters={mixedVat}
+              onOpen={setEditing}
+            />
           ) : (
             <GroupHeading title={t(compareText.rankingIn, { currency: ranking.currency })} />
           )

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 
+import { shippingAmount } from '@/core/purchasing/cost';
 import { isExpired, type Quote, type Stock } from '@/core/purchasing/quote';
 import { useToday } from '@/features/purchasing/useBook';
 import { useLocale } from '@/features/shared/contexts';
@@ -31,7 +32,12 @@ export const QuoteRow = memo(function QuoteRow({ quote, onOpen }: { quote: Quote
       testID="quote"
       title={quote.supplier}
       value={unitPriceText(quote, locale)}
-      caption={dotted(priceTermsText(quote, locale), shippingText(quote, locale), stock, locale.date(quote.createdAt))}
+      caption={dotted(
+        priceTermsText(quote, locale),
+        shippingText(shippingAmount(quote), locale),
+        stock,
+        locale.date(quote.createdAt),
+      )}
       badges={isExpired(quote, useToday()) && <ExpiredBadge quote={quote} />}
       onPress={() => onOpen(quote)}
     />

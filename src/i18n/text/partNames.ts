@@ -22,10 +22,10 @@ export const categoryNames: Record<Category, Phrase> = {
 };
 
 export const partUnitNames: Record<PartUnit, Phrase> = {
-  piece: phrase('pcs', 'adet'),
+  piece: phrase('pcs', 'adet', 'pc'),
   m: phrase('m', 'm'),
   m2: phrase('m²', 'm²'),
-  set: phrase('set', 'takım'),
+  set: phrase('sets', 'takım', 'set'),
   kg: phrase('kg', 'kg'),
   L: phrase('L', 'L'),
 };

@@ -6,10 +6,11 @@ export const partsText = {
   lineUnit: phrase('lines', 'kalem'),
   noPricesYet: phrase('No prices yet. Enter a supplier’s offer.', 'Henüz fiyat yok. Tedarikçi teklifi girin.'),
   unpriced: phrase(
-    'Incomplete: {count} of {total} lines have no price',
-    'Eksik: {total} kalemden {count} kalemin fiyatı yok',
-    'Incomplete: 1 of {total} lines has no price',
+    '{count} of {total} lines have no price',
+    '{total} kalemden {count} kalemin fiyatı yok',
+    '1 of {total} lines has no price',
   ),
+  incomplete: phrase('{label} (incomplete)', '{label} (eksik)'),
   allPriced: phrase('All {count} lines priced', '{count} kalemin tamamı fiyatlı', 'Its one line is priced'),
   waste: phrase('Pipe waste allowance', 'Boru fire payı'),
   notListed: phrase(
