@@ -117,8 +117,16 @@ export class CalculatorWords {
     const shown = new Map(outputsIn(mode, calculation));
     const name = answer.find((candidate) => shown.has(candidate));
     if (name === undefined) {
-      const note = calculation.refusal ? this.locale.t(calculationText.noResult) : this.toEnter(calculation);
-      return { label: this.title, number: null, unit: '', note, figures: [] };
+      const { refusal } = calculation;
+      const check = refusal?.at ? this.locale.t(calculationText.check, { label: this.label(refusal.at) }) : '';
+      const note = refusal ? `${this.locale.t(calculationText.noResult)} ${check}`.trim() : this.toEnter(calculation);
+      return {
+        label: this.calculator.digits ? this.title : this.label(answer[0]!),
+        number: null,
+        unit: '',
+        note,
+        figures: [],
+      };
     }
     const value = shown.get(name)!;
     const unit = units[name]!;

@@ -1,5 +1,5 @@
 import { ruleBreach } from '@/core/numberRule';
-import { BASIS_RULES, DEFAULT_BASIS, MAX_LISTED_SIZES } from '@/core/project/basis';
+import { BASIS_RULES, DEFAULT_BASIS, MAX_LISTED_SIZES, type Basis } from '@/core/project/basis';
 import type { CalcMode, GivenInputs, InputValue } from '@/core/project/calculations';
 import { atLeast } from '@/core/tolerance';
 import { q } from '@/core/units';
@@ -44,8 +44,8 @@ function isAllowed(value: InputValue, spec: InputSpec): boolean {
   return typeof value === 'number' && !ruleBreach(value, spec) && !(value && Math.abs(value) < SMALLEST_MAGNITUDE);
 }
 
-function assumptionFor(spec: InputSpec, known: Known): InputValue | undefined {
-  if (isSizes(spec)) return DEFAULT_BASIS[spec.list];
+function assumptionFor(spec: InputSpec, known: Known, basis = DEFAULT_BASIS): InputValue | undefined {
+  if (isSizes(spec)) return basis[spec.list];
   return typeof spec.assumed === 'function' ? spec.assumed(known) : spec.assumed;
 }
 
@@ -69,7 +69,7 @@ export function refused(
 }
 
 /** Runs a calculator. It has no modes: whatever is given takes effect, and the rest takes its assumption. */
-export function evaluate(calculator: Calculator, given: GivenInputs): Calculation {
+export function evaluate(calculator: Calculator, given: GivenInputs, basis = DEFAULT_BASIS): Calculation {
   const sheet = new Worksheet(calculator.outputs, given);
   const known: Record<string, InputValue | undefined> = { ...given };
   const inputs: ResolvedInput[] = [];
@@ -77,7 +77,7 @@ export function evaluate(calculator: Calculator, given: GivenInputs): Calculatio
 
   for (const [name, spec] of Object.entries(calculator.inputs)) {
     const value = given[name];
-    const assumed = assumptionFor(spec, known);
+    const assumed = assumptionFor(spec, known, basis);
     if (spec.applies?.(known) === false) {
       if (value !== undefined) unused.push(name);
       // A choice that a typed figure has replaced still says what that figure would be reset to.
@@ -135,6 +135,28 @@ export function numericOutputs({ outputs }: Calculation): Record<string, number>
   const numbers: Record<string, number> = {};
   for (const [name, value] of Object.entries(outputs)) if (typeof value === 'number') numbers[name] = value;
   return numbers;
+}
+
+/** Null goes back to the assumption. A choice is set to it outright, since hidden figures could imply another. */
+export function withInput(
+  calculator: Calculator,
+  given: GivenInputs,
+  name: string,
+  value: InputValue | null,
+): GivenInputs {
+  const spec = calculator.inputs[name]!;
+  const { [name]: _replaced, ...others } = given;
+  const next = value ?? (isChoice(spec) ? assumptionFor(spec, {}) : undefined);
+  return next === undefined ? others : { ...others, [name]: next };
+}
+
+/** Writes the capacity lists in force into the inputs, so that the result never depends on Settings again. */
+export function withLists({ inputs }: Calculator, given: GivenInputs, basis: Basis): GivenInputs {
+  const lists: GivenInputs = {};
+  for (const [name, spec] of Object.entries(inputs)) {
+    if (isSizes(spec) && String(basis[spec.list]) !== String(DEFAULT_BASIS[spec.list])) lists[name] = basis[spec.list];
+  }
+  return { ...lists, ...given };
 }
 
 /** What a calculator first opens with. */

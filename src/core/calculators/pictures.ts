@@ -1,3 +1,4 @@
+import type { ExchangerTemperatures } from '@/core/formulas/exchanger';
 import type { Quantity, Unit } from '@/core/units';
 
 export interface DutyPoint {
@@ -38,4 +39,20 @@ export interface ResultTable {
   first: string;
   columns: { name: string; unit: Unit }[];
   rows: { name: string | Quantity; cells: number[]; marked: boolean }[];
+}
+
+const PROFILE_POINTS = 21;
+
+/** Along the area the difference changes by a constant ratio, and each side's temperature follows the heat passed. */
+export function temperatureProfile({ hotInC, hotOutC, coldInC, coldOutC }: ExchangerTemperatures): Picture {
+  const growth = Math.log((hotOutC - coldInC) / (hotInC - coldOutC));
+  const heatShares = Array.from({ length: PROFILE_POINTS }, (_, index) => {
+    const areaShare = index / (PROFILE_POINTS - 1);
+    return growth === 0 ? areaShare : Math.expm1(growth * areaShare) / Math.expm1(growth);
+  });
+  return {
+    kind: 'temperatureProfile',
+    hotC: heatShares.map((share) => hotInC - share * (hotInC - hotOutC)),
+    coldC: heatShares.map((share) => coldOutC - share * (coldOutC - coldInC)),
+  };
 }

@@ -1,10 +1,4 @@
-import {
-  exchangerAreaStep,
-  exchangerFault,
-  lmtdK,
-  lmtdSteps,
-  type ExchangerTemperatures,
-} from '@/core/formulas/exchanger';
+import { exchangerAreaStep, exchangerFault, lmtdK, lmtdSteps } from '@/core/formulas/exchanger';
 import { WATER } from '@/core/formulas/fluid';
 import { flowStep } from '@/core/formulas/pump';
 import { positive } from '@/core/numberRule';
@@ -12,9 +6,8 @@ import { q } from '@/core/units';
 
 import { acceptsFluid, flowFactorOf, FLUID_INPUTS, fluidOf, LOAD_KW, TEMPERATURE_C } from './commonInputs';
 import { calculator, sharing } from './declaration';
-import type { Picture } from './pictures';
+import { temperatureProfile } from './pictures';
 
-const PROFILE_POINTS = 21;
 /** With less between the two sides at one end, the area grows out of proportion. */
 const CLOSEST_USUAL_K = 1;
 
@@ -26,20 +19,6 @@ const FAULTY_INPUT = {
   hotEndCrosses: 'coldOutC',
   coldEndCrosses: 'coldInC',
 } as const;
-
-/** Along the area the difference changes by a constant ratio, and each side's temperature follows the heat passed. */
-function profileOf({ hotInC, hotOutC, coldInC, coldOutC }: ExchangerTemperatures): Picture {
-  const growth = Math.log((hotOutC - coldInC) / (hotInC - coldOutC));
-  const heatShares = Array.from({ length: PROFILE_POINTS }, (_, index) => {
-    const areaShare = index / (PROFILE_POINTS - 1);
-    return growth === 0 ? areaShare : Math.expm1(growth * areaShare) / Math.expm1(growth);
-  });
-  return {
-    kind: 'temperatureProfile',
-    hotC: heatShares.map((share) => hotInC - share * (hotInC - hotOutC)),
-    coldC: heatShares.map((share) => coldOutC - share * (coldOutC - coldInC)),
-  };
-}
 
 export const plateHx = calculator({
   inputs: {
@@ -94,7 +73,7 @@ export const plateHx = calculator({
     if (approachK < CLOSEST_USUAL_K) sheet.warn('closeApproach', { approach: q(approachK, 'K') });
 
     sheet.beginDetail();
-    sheet.picture = profileOf(temperatures);
+    sheet.picture = temperatureProfile(temperatures);
     sheet.work(
       'effectivenessPct',
       'max({ΔTh}; {ΔTc}) / ({T1} − {T3}) × 100',

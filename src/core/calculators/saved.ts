@@ -1,8 +1,9 @@
 import type { Design } from '@/core/design/design';
+import type { Basis } from '@/core/project/basis';
 import type { CalcMode, CalcRecord, CalculatorId, GivenInputs, InputValue } from '@/core/project/calculations';
 import type { Project } from '@/core/project/project';
 
-import type { InputGroup } from './declaration';
+import { isChoice, type InputGroup } from './declaration';
 import { evaluate, numericOutputs, type Calculation } from './evaluate';
 import { projectSource, projectSources, type ProjectSource } from './projectSources';
 import { CALCULATORS } from './registry';
@@ -23,17 +24,16 @@ function valuesInForce({ inputs }: Calculation): Record<string, InputValue | und
 const KEPT_GROUPS: readonly (InputGroup | undefined)[] = ['layers', 'fixtures', 'pumpCurve', 'pumpSet'];
 
 /** The form after "Fill from project". A figure that equals its assumption stays an assumption. */
-export function filledInputs(id: CalculatorId, source: GivenInputs, before: GivenInputs): GivenInputs {
+export function filledInputs(id: CalculatorId, source: GivenInputs, before: GivenInputs, basis: Basis): GivenInputs {
   const calculator = CALCULATORS[id];
   const kept = Object.entries(before).filter(([name]) => KEPT_GROUPS.includes(calculator.inputs[name]?.group));
   const filled = { ...Object.fromEntries(kept), ...source };
-  const { inputs, unused } = evaluate(calculator, filled);
+  const { inputs, unused } = evaluate(calculator, filled, basis);
   for (const { name, spec, value, fallback } of inputs) {
-    // Lists are kept, since left out they would follow Settings and not the project.
-    if (name in source && 'unit' in spec && fallback?.kind === 'assumed' && value === fallback.value)
+    if (name in source && !isChoice(spec) && fallback?.kind === 'assumed' && isSame(value, fallback.value))
       delete filled[name];
   }
-  for (const name of unused) if ('unit' in calculator.inputs[name]!) delete filled[name];
+  for (const name of unused) if (name in source && !isChoice(calculator.inputs[name]!)) delete filled[name];
   return filled;
 }
 

@@ -1,0 +1,1 @@
+export { ProjectCalculationScreen as default } from '@/features/calculators/ProjectCalculationScreen';
