@@ -9,6 +9,8 @@ const FILE_TYPES = {
   inp: { mimeType: 'application/octet-stream', UTI: 'public.data' },
   txt: { mimeType: 'text/plain', UTI: 'public.plain-text' },
   json: { mimeType: 'application/json', UTI: 'public.json' },
+  zip: { mimeType: 'application/zip', UTI: 'public.zip-archive' },
+  db: { mimeType: 'application/octet-stream', UTI: 'public.data' },
 };
 
 export type FileType = keyof typeof FILE_TYPES;
