@@ -1,7 +1,7 @@
 import type { Design } from '@/core/design/design';
 import { CIRCUIT_KEYS } from '@/core/design/network/types';
 import { withOneBoilerOut } from '@/core/design/plant/boilerRoom';
-import { findEquipment, installedEquipment, type Equipment } from '@/core/design/plant/equipment';
+import { findEquipment, installedEquipment, systemVessels, type Equipment } from '@/core/design/plant/equipment';
 import type { Project } from '@/core/project/project';
 import { partsOf } from '@/core/purchasing/parts';
 import { equipmentName, equipmentSteps } from '@/i18n/equipment';
@@ -42,18 +42,16 @@ function pumpsJson(installed: Equipment[]): object[] {
 
 /** One for each body of heating water. `nominalL` is what is installed, and null where no vessel can work. */
 function vesselsJson(installed: Equipment[]): object[] {
-  return installed
-    .filter(({ key }) => key === 'expansion:main' || key === 'expansion:primary')
-    .map(({ key, count, need, figures }) => ({
-      key,
-      systemVolumeL: figures.systemVolume?.value ?? null,
-      nominalL: figures.volume ? figures.volume.value * count : null,
-      prechargeBar: figures.precharge?.value ?? null,
-      safetyValveBar: figures.setting?.value ?? null,
-      needL: need?.value ?? null,
-      fillBar: figures.fill?.value ?? null,
-      count,
-    }));
+  return systemVessels(installed).map(({ key, count, need, figures }) => ({
+    key,
+    systemVolumeL: figures.systemVolume?.value ?? null,
+    nominalL: figures.volume ? figures.volume.value * count : null,
+    prechargeBar: figures.precharge?.value ?? null,
+    safetyValveBar: figures.setting?.value ?? null,
+    needL: need?.value ?? null,
+    fillBar: figures.fill?.value ?? null,
+    count,
+  }));
 }
 
 function circuitsJson({ emitters, network, plant }: Design): object[] {

@@ -2,10 +2,10 @@ import { placeName } from '@/core/data/places';
 import type { Design } from '@/core/design/design';
 import { CIRCUIT_KEYS } from '@/core/design/network/types';
 import { withOneBoilerOut } from '@/core/design/plant/boilerRoom';
-import { installedEquipment } from '@/core/design/plant/equipment';
+import { installedEquipment, systemVessels, tagRange } from '@/core/design/plant/equipment';
 import type { Project } from '@/core/project/project';
 import { q } from '@/core/units';
-import { equipmentName, equipmentSteps, equipmentSummary, tagRange } from '@/i18n/equipment';
+import { equipmentName, equipmentSteps, equipmentSummary } from '@/i18n/equipment';
 import { cureText, findingText, missingText } from '@/i18n/findings';
 import { buildingSummary, countTimes } from '@/i18n/names';
 import { statusText } from '@/i18n/text/common';
@@ -68,8 +68,7 @@ function pressures({ equipment }: Design): string[] {
     rating: 'parts rated for',
   } as const;
   return table(
-    installedEquipment(equipment).flatMap(({ key, tag, figures }) => {
-      if (key !== 'expansion:main' && key !== 'expansion:primary') return [];
+    systemVessels(equipment).flatMap(({ tag, figures }) => {
       const parts = Object.entries(stated).flatMap(([code, name]) => {
         const figure = figures[code as keyof typeof stated];
         return figure ? `${name} ${quantity(figure)}` : [];

@@ -5,7 +5,7 @@ import type { Quantity } from '@/core/units';
 import type { Locale } from './locale';
 import type { Phrase } from './phrase';
 import { draftStepTitles } from './text/draftDesign';
-import { equipmentNames, equipmentReasons, figureNames, plantStepTitles } from './text/equipment';
+import { equipmentNames, equipmentReasons, figureNames, plantStepTitles, regimeNames } from './text/equipment';
 import { networkStepTitles } from './text/networkDesign';
 import { pipeStepTitles } from './text/pipes';
 import { plantFormulaTitles } from './text/plantFormulas';
@@ -20,40 +20,55 @@ export function equipmentReason({ kind }: Pick<Equipment, 'kind'>, { t }: Locale
   return t(equipmentReasons[kind]);
 }
 
-/** "K1–K4" for all the boilers or tanks; the tag itself for everything else. */
-export function tagRange({ kind, tag, count }: Equipment): string {
-  const letters = tag.replace(/\d+$/, '');
-  return (kind === 'boiler' || kind === 'tank') && count > 1 ? `${letters}1–${letters}${count}` : tag;
-}
-
 export function figureText(code: FigureCode, figure: Quantity, locale: Locale): string {
   if (code === 'dn') return `DN${figure.value}`;
   return code === 'kvs' ? `Kvs\u00a0${locale.number(figure.value)}` : locale.quantity(figure);
 }
 
-/** A pair is a temperature regime: 80/60 °C. */
-const LABELS: Record<EquipmentType, (FigureCode | [FigureCode, FigureCode])[]> = {
-  boiler: ['power', ['supply', 'return']],
+type Regime = keyof typeof regimeNames;
+
+/** Two temperatures that are written as one: 80/60 °C. */
+const REGIMES: Record<Regime, [FigureCode, FigureCode]> = {
+  regime: ['supply', 'return'],
+  primary: ['primaryIn', 'primaryOut'],
+  secondary: ['secondaryOut', 'secondaryIn'],
+};
+const isRegime = (line: FigureCode | Regime): line is Regime => line in REGIMES;
+
+const LABELS: Record<EquipmentType, (FigureCode | Regime)[]> = {
+  boiler: ['power', 'regime'],
   pump: ['flow', 'head'],
   expansion: ['volume', 'precharge'],
   safetyValve: ['setting', 'dn'],
   gas: ['gasFlow'],
   separator: ['flow', 'dn'],
-  heatExchanger: ['power', ['primaryIn', 'primaryOut'], ['secondaryOut', 'secondaryIn']],
+  heatExchanger: ['power', 'primary', 'secondary'],
   mixer: ['kvs'],
-  manifold: ['heat', ['supply', 'return'], 'dn'],
-  radiators: ['heat', ['supply', 'return'], 'dn'],
+  manifold: ['heat', 'regime', 'dn'],
+  radiators: ['heat', 'regime', 'dn'],
   tank: ['volume', 'coil'],
 };
 
-/** What one unit is ordered by, in up to three short lines. Empty where it is not sized. */
-export function equipmentLabel({ type, figures, capacities, need }: Equipment, locale: Locale): string[] {
+/** What one unit is ordered by: up to three figures, the main one first. Empty where it is not sized. */
+export function equipmentRatings(
+  { type, figures, capacities, need }: Equipment,
+  locale: Locale,
+): { label: string; value: string }[] {
   if (capacities.length === 0 && need === null) return [];
   return LABELS[type].flatMap((line) => {
-    if (typeof line === 'string') return figures[line] ? figureText(line, figures[line], locale) : [];
-    const [hot, cool] = line.map((code) => figures[code]);
-    return hot && cool ? `${locale.number(hot.value, 1)}/${locale.quantity(cool)}` : [];
+    if (!isRegime(line)) {
+      const figure = figures[line];
+      return figure ? { label: locale.t(figureNames[line]), value: figureText(line, figure, locale) } : [];
+    }
+    const [hot, cool] = REGIMES[line].map((code) => figures[code]);
+    if (!hot || !cool) return [];
+    return { label: locale.t(regimeNames[line]), value: `${locale.number(hot.value, 1)}/${locale.quantity(cool)}` };
   });
+}
+
+/** The ratings alone, as the short lines of a label. */
+export function equipmentLabel(equipment: Equipment, locale: Locale): string[] {
+  return equipmentRatings(equipment, locale).map(({ value }) => value);
 }
 
 /** "4 × 60 kW · 80/60 °C" */
@@ -85,3 +100,5 @@ const STEP_TITLES: Record<EquipmentStepCode, Phrase> = {
 export function equipmentSteps(equipment: Equipment, locale: Locale): WorkedStep[] {
   return describeSteps(equipment.steps(), STEP_TITLES, locale);
 }
+
+export { tagRange } from '@/core/design/plant/equipment';

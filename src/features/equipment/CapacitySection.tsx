@@ -1,3 +1,4 @@
+import PackageSearch from 'lucide-react-native/icons/package-search';
 import type { ReactElement } from 'react';
 
 import type { Capacity, Equipment } from '@/core/design/plant/equipment';
@@ -10,7 +11,9 @@ import { figureNames } from '@/i18n/text/equipment';
 import { equipmentText } from '@/i18n/text/plantSettings';
 import { Bars } from '@/ui/Bars';
 import { Column, Inset } from '@/ui/layout';
-import { Section } from '@/ui/Section';
+import { Disclosure, Section } from '@/ui/Section';
+
+import { OwnProduct } from './OwnProduct';
 
 function CapacityField({ capacity }: { capacity: Capacity }): ReactElement {
   const { edit } = useProject();
@@ -41,13 +44,19 @@ function CapacityField({ capacity }: { capacity: Capacity }): ReactElement {
 }
 
 /** What one unit is bought for, against what it needs. */
-export function CapacitySection({ equipment: { capacities, count } }: { equipment: Equipment }): ReactElement {
+export function CapacitySection({ equipment, onLeave }: { equipment: Equipment; onLeave?: () => void }): ReactElement {
+  const { kind, capacities, count } = equipment;
   const { t } = useLocale();
   return (
     <Section title={t(equipmentText.assigned)} footnote={count > 1 ? t(equipmentText.each, { count }) : undefined}>
       {capacities.map((capacity) => (
         <CapacityField key={capacity.code} capacity={capacity} />
       ))}
+      {kind !== 'gas' && (
+        <Disclosure icon={PackageSearch} title={t(equipmentText.ownProduct)}>
+          <OwnProduct kind={kind} onLeave={() => onLeave?.()} />
+        </Disclosure>
+      )}
     </Section>
   );
 }

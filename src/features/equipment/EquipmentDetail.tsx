@@ -1,6 +1,6 @@
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { isInUse, RESTS_ON } from '@/core/design/plant/assumptions';
 import { findEquipment, type Equipment } from '@/core/design/plant/equipment';
@@ -11,36 +11,35 @@ import { useLocale } from '@/features/shared/contexts';
 import { goToField } from '@/features/shared/fieldLinks';
 import { StatusBadge } from '@/features/shared/StatusBadge';
 import { Working } from '@/features/shared/Working';
-import { equipmentFigures, equipmentLabel, equipmentReason, equipmentSteps, tagRange } from '@/i18n/equipment';
+import { equipmentFigures, equipmentReason, equipmentSteps } from '@/i18n/equipment';
 import { commonText, sectionText, statusText } from '@/i18n/text/common';
 import { equipmentText } from '@/i18n/text/plantSettings';
 import { Column, Inset } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
-import { Plate } from '@/ui/Plate';
 import { ListRow, ValueRow } from '@/ui/rows';
 import { Disclosure, Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 
 import { CapacitySection } from './CapacitySection';
 import { PlantNumberField } from './PlantNumberField';
+import { RatingPlate } from './RatingPlate';
 
-function RatingPlate({ equipment }: { equipment: Equipment }): ReactElement {
+interface Leaving {
+  /** The screen that this is on: a link to it would lead nowhere new. */
+  here?: FieldRef['screen'];
+  /** Called before a link is followed, for a sheet to close itself. */
+  onLeave?: () => void;
+}
+
+function Reason({ equipment }: { equipment: Equipment }): ReactElement {
   const locale = useLocale();
-  const { t } = locale;
-  const { count, need, status } = equipment;
-  const [first, ...rest] = equipmentLabel(equipment, locale);
-  // A label's unit follows a no-break space; Kvs comes before its number, and stays with it.
-  const [, number = first, unit] = first?.match(/^([\d.,]+)\u00a0(.+)$/) ?? [];
-  const note = status === 'missing' ? t(equipmentText.provisional) : rest.join(' · ');
+  const badge = !equipment.switchOn && <StatusBadge status={equipment.status} />;
   return (
-    <Plate
-      testID="equipment-plate"
-      label={tagRange(equipment)}
-      number={number === undefined ? null : count > 1 ? `${locale.number(count)} × ${number}` : number}
-      unit={unit}
-      note={number === undefined ? t(equipmentText.notSized) : note}
-      figures={need ? [{ label: t(equipmentText.need), value: locale.quantity(need) }] : []}
-    />
+    <Section title={locale.t(equipmentText.why)} action={badge}>
+      <Inset>
+        <Text>{equipmentReason(equipment, locale)}</Text>
+      </Inset>
+    </Section>
   );
 }
 
@@ -77,42 +76,45 @@ function DesignData({ equipment, here, onLeave }: { equipment: Equipment } & Lea
   );
 }
 
-interface Leaving {
-  /** The screen that this is on: a link to it would lead nowhere new. */
-  here?: FieldRef['screen'];
-  /** Called before a link is followed, for a sheet to close itself. */
-  onLeave?: () => void;
+function Installed({ equipment, ...leaving }: { equipment: Equipment } & Leaving): ReactElement {
+  const { findings, missing } = equipment;
+  // What typing brings about appears under the fields, so that they stay where the finger is.
+  const [atOpening] = useState(() => new Set(findings.map(({ code }) => code)));
+  return (
+    <>
+      <RatingPlate equipment={equipment} />
+      <Findings findings={findings.filter(({ code }) => atOpening.has(code))} missing={missing} {...leaving} />
+      <Reason equipment={equipment} />
+      {equipment.capacities.length > 0 && <CapacitySection equipment={equipment} onLeave={leaving.onLeave} />}
+      <Findings findings={findings.filter(({ code }) => !atOpening.has(code))} {...leaving} />
+      <DesignData equipment={equipment} {...leaving} />
+    </>
+  );
 }
 
 /** One piece of equipment in full. Its title and scrolling are the caller's. */
 export function EquipmentDetail({ equipmentKey, ...leaving }: { equipmentKey: string } & Leaving): ReactElement | null {
   const { design, edit } = useProject();
-  const locale = useLocale();
-  const { t } = locale;
+  const { t } = useLocale();
   const equipment = findEquipment(design.equipment, equipmentKey);
   if (!equipment) return null;
-  const { switchOn, findings, missing, status } = equipment;
+  const { switchOn } = equipment;
   return (
     // The key keeps half-typed text from passing on to the next piece.
     <Column key={equipment.kind} gap="$l" testID="equipment-detail">
       {switchOn ? (
-        <Notice
-          tone="disabled"
-          title={t(statusText.disabled)}
-          message={t(equipmentText.off)}
-          actions={[{ label: t(equipmentText.switchOn), onPress: () => edit(switchOn) }]}
-        />
+        <>
+          <Notice
+            tone="disabled"
+            title={t(statusText.disabled)}
+            message={t(equipmentText.off)}
+            actions={[{ label: t(equipmentText.switchOn), onPress: () => edit(switchOn) }]}
+          />
+          <Reason equipment={equipment} />
+        </>
       ) : (
-        <RatingPlate equipment={equipment} />
+        <Installed equipment={equipment} {...leaving} />
       )}
-      <Findings findings={findings} missing={missing} {...leaving} />
-      <Section title={t(equipmentText.why)} action={!switchOn && <StatusBadge status={status} />}>
-        <Inset>
-          <Text>{equipmentReason(equipment, locale)}</Text>
-        </Inset>
-      </Section>
-      {equipment.capacities.length > 0 && <CapacitySection equipment={equipment} />}
-      {!switchOn && <DesignData equipment={equipment} {...leaving} />}
     </Column>
   );
 }

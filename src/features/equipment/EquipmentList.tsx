@@ -4,7 +4,13 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import { useState, type ReactElement } from 'react';
 
-import { findEquipment, installedEquipment, type Equipment, type EquipmentKind } from '@/core/design/plant/equipment';
+import {
+  findEquipment,
+  installedEquipment,
+  tagRange,
+  type Equipment,
+  type EquipmentKind,
+} from '@/core/design/plant/equipment';
 import { groupsOf } from '@/core/lists';
 import { useProject } from '@/features/project/ProjectContext';
 import { useLocale } from '@/features/shared/contexts';
@@ -63,7 +69,7 @@ export function EquipmentList(): ReactElement {
     <EquipmentRow
       key={item.key}
       equipmentKey={item.key}
-      tag={item.tag}
+      tag={tagRange(item)}
       name={equipmentName(item, locale)}
       summary={equipmentSummary(item, locale)}
       status={item.status}

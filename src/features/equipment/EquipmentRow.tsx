@@ -37,7 +37,9 @@ export const EquipmentRow = memo(function EquipmentRow(props: EquipmentRowProps)
         <Text kind="strong">{name}</Text>
         <View style={styles.under}>
           {!!summary && <Text colour="muted">{summary}</Text>}
-          <StatusBadge status={status} />
+          <View style={styles.status}>
+            <StatusBadge status={status} />
+          </View>
         </View>
       </View>
     </Touchable>
@@ -46,13 +48,13 @@ export const EquipmentRow = memo(function EquipmentRow(props: EquipmentRowProps)
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACE.m },
-  tag: { minWidth: 42, alignItems: 'center', borderRadius: RADIUS.s, padding: SPACE.xs },
+  tag: { minWidth: 48, alignItems: 'center', borderRadius: RADIUS.s, padding: SPACE.xs },
   words: { flex: 1 },
+  status: { marginLeft: 'auto' },
   under: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: SPACE.s,
   },
 });

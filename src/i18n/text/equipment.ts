@@ -120,7 +120,7 @@ export const figureNames: Record<FigureCode, Phrase> = {
   oneOutPower: phrase('With one boiler out', 'Bir kazan devre dışıyken'),
   oneOutShare: phrase('Heating load that this covers', 'Bunun karşıladığı ısıtma yükü'),
   reserve: phrase('Reserve', 'Emniyet payı'),
-  coil: phrase('Coil power of each tank', 'Boyler başına serpantin gücü'),
+  coil: phrase('Coil power', 'Serpantin gücü'),
   reheatPower: phrase('Reheat power', 'Boyler ısıtma gücü'),
   supply: phrase('Supply', 'Gidiş'),
   return: phrase('Return', 'Dönüş'),
@@ -150,13 +150,19 @@ export const figureNames: Record<FigureCode, Phrase> = {
   setting: phrase('Valve setting', 'Ventil açma basıncı'),
   rating: phrase('Rating that the parts need', 'Gereken basınç sınıfı'),
   coldWater: phrase('Cold-water pressure', 'Soğuk su basıncı'),
-  dn: phrase('Connection size', 'Bağlantı çapı'),
+  dn: phrase('Connection', 'Bağlantı'),
   bodyBore: phrase('Least bore of the body', 'En küçük gövde iç çapı'),
   manifolds: phrase('Manifolds', 'Kolektör sayısı'),
   loops: phrase('Loops', 'Devre sayısı'),
   radiators: phrase('Radiators', 'Radyatör sayısı'),
   length: phrase('Total length', 'Toplam uzunluk'),
   output: phrase('The most that they can give', 'Verebilecekleri en yüksek güç'),
+};
+
+export const regimeNames = {
+  regime: phrase('Water', 'Rejim'),
+  primary: phrase('Primary', 'Primer'),
+  secondary: phrase('Secondary', 'Sekonder'),
 };
 
 export const plantStepTitles: Record<PlantStepCode, Phrase> = {
@@ -178,6 +184,7 @@ export const plantStepTitles: Record<PlantStepCode, Phrase> = {
     'Flow on the building’s side: floor (f), radiators (r), tank (w)',
     'Sekonder debi: yerden ısıtma (f), radyatör (r), boyler (w)',
   ),
+  flowAtDuty: phrase('That flow at the full duty', 'Bu debinin tam yükteki karşılığı'),
   secondaryReturn: phrase('The building’s return', 'Tesisat dönüş sıcaklığı'),
   separatorFlow: phrase('The larger of the two flows', 'İki debiden büyük olanı'),
   exchangerDuty: phrase('Duty: floor (f), radiators (r), tank (w)', 'Yük: yerden ısıtma (f), radyatör (r), boyler (w)'),
@@ -191,7 +198,11 @@ export const plantStepTitles: Record<PlantStepCode, Phrase> = {
   extraWater: phrase('Further water, Vx', 'Ek su hacmi, Vx'),
   systemVolume: phrase('System water volume', 'Sistem su hacmi'),
   hottestWater: phrase('Highest water temperature', 'En yüksek su sıcaklığı'),
-  chosenVessel: phrase('Installed vessel volume', 'Seçilen tank hacmi'),
+  chosenVessel: phrase(
+    'Installed volume; the suggestion leaves room to set the fill pressure',
+    'Seçilen hacim; öneri, dolum basıncına ayar payı bırakır',
+  ),
+  chosenTapVessel: phrase('Installed volume', 'Seçilen hacim'),
   chosenSetting: phrase('Valve setting', 'Seçilen ventil açma basıncı'),
   chosenKvs: phrase('Kvs of the valve', 'Seçilen vananın Kvs değeri'),
   lowestPressure: phrase('Pressure that the lowest parts must stand', 'En alttaki parçaların dayanacağı basınç'),

@@ -22,9 +22,9 @@ export type PlantFormulaStepCode =
 // prettier-ignore
 export type PlantStepCode =
   | 'oneBoilerOut' | 'oneOutShare' | 'components' | 'circuitFlow' | 'plantRoomDrop' | 'circuitHead'
-  | 'circuitHeat' | 'primaryFlow' | 'secondaryFlow' | 'secondaryReturn' | 'separatorFlow' | 'exchangerDuty'
+  | 'circuitHeat' | 'primaryFlow' | 'secondaryFlow' | 'flowAtDuty' | 'secondaryReturn' | 'separatorFlow' | 'exchangerDuty'
   | 'exchangerWithMargin' | 'pipeWater' | 'loopWater' | 'radiatorWater' | 'extraWater' | 'boilerWater' | 'headerWater' | 'coilWater' | 'systemVolume' | 'hottestWater' | 'chosenVessel'
-  | 'chosenSetting' | 'chosenKvs' | 'lowestPressure' | 'coldWaterPressure';
+  | 'chosenTapVessel' | 'chosenSetting' | 'chosenKvs' | 'lowestPressure' | 'coldWaterPressure';
 
 export type EquipmentStepCode =
   BoilerStepCode | TankStepCode | PlantFormulaStepCode | ValveStepCode | NetworkStepCode | PlantStepCode;

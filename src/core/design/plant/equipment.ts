@@ -97,3 +97,15 @@ export function findEquipment(equipment: readonly Equipment[], key: string): Equ
 export function installedEquipment(equipment: readonly Equipment[]): Equipment[] {
   return equipment.filter(({ number, status }) => number === 1 && status !== 'disabled');
 }
+
+/** The vessel of each body of heating water, the building's first. */
+export function systemVessels(equipment: readonly Equipment[]): Equipment[] {
+  const installed = installedEquipment(equipment);
+  return ['expansion:main', 'expansion:primary'].flatMap((key) => installed.filter((item) => item.key === key));
+}
+
+/** "K1–K4" for all the boilers or tanks; the tag itself for everything else. */
+export function tagRange({ kind, tag, count }: Equipment): string {
+  const letters = tag.replace(/\d+$/, '');
+  return (kind === 'boiler' || kind === 'tank') && count > 1 ? `${letters}1–${letters}${count}` : tag;
+}

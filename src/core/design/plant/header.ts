@@ -84,8 +84,8 @@ function sizeSeparator(inputs: PlantInputs, water: Water): Sizing {
 }
 
 /**
- * Rated at the load that needs the most plates. That is not always the largest: the tank's coil sends back warmer
- * water than a floor does.
+ * Rated for the largest load, at the temperatures of the one that needs the most plates. The two can differ: the
+ * tank's coil sends back warmer water than a floor does.
  */
 function sizeExchanger(inputs: PlantInputs, water: Water): Sizing {
   const { project } = inputs;
@@ -95,14 +95,17 @@ function sizeExchanger(inputs: PlantInputs, water: Water): Sizing {
     coldInC: returnC,
     coldOutC: water.headerC,
   });
-  const load = greatest(water.loads, (each) => each.heatKw / lmtdK(endsOf(each))!);
-  const ends = endsOf(load);
+  const load = greatest(water.loads, ({ heatKw }) => heatKw);
+  const hardest = greatest(water.loads, (each) => each.heatKw / lmtdK(endsOf(each))!);
+  const ends = endsOf(hardest);
+  const secondaryM3h = hardest.flowM3h * (load.heatKw / hardest.heatKw);
   const meanK = lmtdK(ends)!;
   const primary = boilerFlow(inputs, water, load.heatKw)!;
   const suggested = roundUp(load.heatKw * RESERVE_FACTOR);
   const power = assign(project, 'heatExchanger', 'power', { need: load.heatKw, suggested });
   const uWm2K = plantValue(project.plant, 'exchangerUWm2K');
   const Q = q(load.heatKw, 'kW');
+  const scaling = { V: q(hardest.flowM3h, 'm3h'), Q, Q2: q(hardest.heatKw, 'kW') };
   return {
     figures: {
       power: q(power.value, 'kW'),
@@ -111,7 +114,7 @@ function sizeExchanger(inputs: PlantInputs, water: Water): Sizing {
       secondaryIn: q(ends.coldInC, 'C'),
       secondaryOut: q(ends.coldOutC, 'C'),
       primaryFlow: q(primary.flowM3h, 'm3h'),
-      secondaryFlow: q(load.flowM3h, 'm3h'),
+      secondaryFlow: q(secondaryM3h, 'm3h'),
       lmtd: q(meanK, 'K'),
       area: q(exchangerAreaM2(power.value, uWm2K, meanK), 'm2'),
     },
@@ -126,8 +129,9 @@ function sizeExchanger(inputs: PlantInputs, water: Water): Sizing {
       ),
       step('exchangerWithMargin', `{Q} × ${RESERVE_FACTOR}`, { Q }, q(load.heatKw * RESERVE_FACTOR, 'kW')),
       { ...primary.step(), code: 'primaryFlow' },
-      secondaryFlowStep(load),
-      mixedReturnStep(load),
+      secondaryFlowStep(hardest),
+      ...(hardest === load ? [] : [step('flowAtDuty', '{V} × {Q} / {Q2}', scaling, q(secondaryM3h, 'm3h'))]),
+      mixedReturnStep(hardest),
       ...lmtdSteps(ends),
       exchangerAreaStep(power.value, uWm2K, meanK),
     ],

@@ -110,7 +110,7 @@ export function tapPressureEquipment(inputs: PlantInputs, tank: TankSize): Equip
       coldWaterStep(inputs, supply),
       expansionRatioStep(densityAt(COLD_WATER_C), densityAt(STORE_C)),
       ...potableVesselSteps(input, vesselNeed),
-      step('chosenVessel', null, {}, q(vessels.count * volume.value, 'L')),
+      step('chosenTapVessel', null, {}, q(vessels.count * volume.value, 'L')),
     ],
   });
   return [vessel, safetyValve];

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import { tagRange, type Equipment } from '@/core/design/plant/equipment';
+import { useLocale } from '@/features/shared/contexts';
+import { equipmentRatings } from '@/i18n/equipment';
+import { equipmentText } from '@/i18n/text/plantSettings';
+import { Plate } from '@/ui/Plate';
+
+/** "60 kW" as number and unit. "Kvs 25" has no unit, and stays whole. */
+function splitUnit(text: string): { number: string; unit?: string } {
+  const [, number = text, unit] = text.match(/^([\d.,]+)\u00a0(.+)$/) ?? [];
+  return { number, unit };
+}
+
+export function RatingPlate({ equipment }: { equipment: Equipment }): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const { count, need, status, type, capacities } = equipment;
+  const [main, ...others] = equipmentRatings(equipment, locale);
+  const tag = tagRange(equipment);
+  if (!main) return <Plate testID="equipment-plate" label={tag} number={null} note={t(equipmentText.notSized)} />;
+
+  const { number, unit } = splitUnit(main.value);
+  // A valve's need is a setting, which does not add up. Without a capacity, or for gas, the need is the main figure.
+  const summed = count > 1 && type !== 'safetyValve';
+  const needs =
+    need && capacities.length > 0 && type !== 'gas'
+      ? [{ label: t(summed ? equipmentText.totalNeed : equipmentText.needShort), value: locale.quantity(need) }]
+      : [];
+  return (
+    <Plate
+      testID="equipment-plate"
+      label={`${tag} · ${main.label}`}
+      number={count > 1 ? `${locale.number(count)} × ${number}` : number}
+      unit={unit}
+      note={status === 'missing' ? t(equipmentText.provisional) : undefined}
+      figures={[...needs, ...others]}
+    />
+  );
+}
