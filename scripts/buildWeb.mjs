@@ -32,5 +32,7 @@ const stamp = hash.digest('hex');
 if (!existsSync(OUTPUT) || !existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== stamp) {
   rmSync(STAMP, { force: true });
   runExpo(['export', '--platform', 'web', '--output-dir', OUTPUT]);
+  const { writeServiceWorker } = await import('./serviceWorker.mjs');
+  await writeServiceWorker(OUTPUT);
   writeFileSync(STAMP, stamp);
 }

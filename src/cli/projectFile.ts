@@ -1,20 +1,33 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 
-import { readProjectFile } from '@/core/project/file';
+import { checkFileSize } from '@/core/files/envelope';
+import { RefusedFile } from '@/core/files/problems';
+import { finish } from '@/core/files/steps';
+import { checkProjectFile, type ProjectFile } from '@/core/project/file';
 import type { Project } from '@/core/project/project';
 import { fileProblemText } from '@/i18n/text/fileProblems';
 
 import { english, InputError } from './input';
 
+function bytesOf(path: string): Uint8Array {
+  if (path === '-') return readFileSync(0);
+  const stats = statSync(path);
+  if (stats.isFile()) checkFileSize(stats.size);
+  return readFileSync(path);
+}
+
 /** `-` is standard input. */
-export function loadProject(path: string): Project {
-  let bytes: Buffer;
+export function loadProjectFile(path: string): ProjectFile {
   try {
-    bytes = readFileSync(path === '-' ? 0 : path);
+    return finish(checkProjectFile(bytesOf(path)));
   } catch (error) {
+    if (error instanceof RefusedFile) {
+      throw new InputError(`${path}: ${english.t(fileProblemText[error.problem.code], error.problem)}`);
+    }
     throw new InputError(`cannot read ${path}: ${(error as Error).message}`);
   }
-  const reading = readProjectFile(new TextDecoder().decode(bytes));
-  if ('project' in reading) return reading.project;
-  throw new InputError(`${path}: ${english.t(fileProblemText[reading.problem.code], reading.problem)}`);
+}
+
+export function loadProject(path: string): Project {
+  return loadProjectFile(path).project;
 }

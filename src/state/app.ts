@@ -1,11 +1,14 @@
+import { observable, runInAction } from 'mobx';
+
 import type { Settings } from '@/core/settings';
 import type { SqlDriver } from '@/storage/driver';
+import { openStorage } from '@/storage/open';
 import { loadPreferences } from '@/storage/preferences';
 import { listProjects } from '@/storage/projects';
-import { Storage } from '@/storage/storage';
+import type { Storage } from '@/storage/storage';
 
 import { Preferences, SETTINGS } from './preferences';
-import { Projects } from './projects';
+import { Projects, summaryOf } from './projects';
 import { SaveQueue } from './saveQueue';
 
 /** What the core may not do for itself. */
@@ -22,6 +25,7 @@ export interface Services extends Environment {
 
 export class App {
   private readonly parts = new Map<unknown, unknown>();
+  private readonly successor = observable.box<App | null>(null, { deep: false });
 
   private constructor(
     readonly services: Services,
@@ -30,10 +34,28 @@ export class App {
   ) {}
 
   static async start(driver: SqlDriver, environment: Environment): Promise<App> {
-    const storage = await Storage.open(driver);
-    const services = { ...environment, storage, saves: new SaveQueue() };
-    const [preferences, projects] = await Promise.all([loadPreferences(storage), listProjects(storage)]);
-    return new App(services, new Preferences(preferences, storage, services.saves), new Projects(projects, services));
+    const storage = await openStorage(driver, { now: environment.now, summaryOf });
+    return App.load(storage, { ...environment, storage, saves: new SaveQueue() });
+  }
+
+  private static async load(from: Storage, services: Services): Promise<App> {
+    const preferences = new Preferences(await loadPreferences(from), services.storage, services.saves);
+    return new App(services, preferences, new Projects(await listProjects(from), services));
+  }
+
+  /** This app, or the one that took its place when its data was replaced. */
+  get latest(): App {
+    return this.successor.get()?.latest ?? this;
+  }
+
+  /** Replaces what is stored, all or nothing. New stores then take over, so that nothing old stays in memory. */
+  async replaceData(replace: (storage: Storage) => Promise<void>): Promise<void> {
+    await this.services.saves.finish();
+    const next = await this.services.storage.atomically(async (storage) => {
+      await replace(storage);
+      return App.load(storage, this.services);
+    });
+    runInAction(() => this.successor.set(next));
   }
 
   get settings(): Settings {

@@ -1,5 +1,6 @@
 import { observable, runInAction, type IObservableValue } from 'mobx';
 
+import { outgrowsFile } from '@/core/project/limits';
 import type { Project, ProjectEdit } from '@/core/project/project';
 
 const MAX_UNDO_STEPS = 100;
@@ -19,14 +20,19 @@ export interface EditOptions {
   abandon?: boolean;
 }
 
+interface Owner {
+  now: () => string;
+  onChange: (project: Project) => void;
+  onTooLarge: () => void;
+}
+
 /** A project being worked on, with its undo history. */
 export class OpenProject {
   private readonly history: IObservableValue<History>;
 
   constructor(
     project: Project,
-    private readonly now: () => string,
-    private readonly onChange: (project: Project) => void,
+    private readonly owner: Owner,
   ) {
     this.history = observable.box<History>({ past: [], present: project, future: [], run: undefined }, { deep: false });
   }
@@ -49,6 +55,7 @@ export class OpenProject {
     if (abandon && sameRun) return this.moveTo(past.at(-1)!, { past: past.slice(0, -1), future: [], run: undefined });
     const edited = change(present);
     if (edited === present) return;
+    if (outgrowsFile(present, edited)) return this.owner.onTooLarge();
     this.moveTo(edited, { past: sameRun ? past : [...past.slice(1 - MAX_UNDO_STEPS), present], future: [], run });
   };
 
@@ -70,13 +77,13 @@ export class OpenProject {
 
   private moveTo(project: Project, rest: Omit<History, 'present'>): void {
     const { disclaimerSeen } = this.project;
-    this.publish({ ...rest, present: { ...project, disclaimerSeen, updatedAt: this.now() } });
+    this.publish({ ...rest, present: { ...project, disclaimerSeen, updatedAt: this.owner.now() } });
   }
 
   private publish(history: History): void {
     runInAction(() => {
       this.history.set(history);
-      this.onChange(history.present);
+      this.owner.onChange(history.present);
     });
   }
 }

@@ -5,6 +5,7 @@ import { designLoads } from '@/core/design/loads';
 import { copyProject, type Project, type ProjectEdit } from '@/core/project/project';
 import { summarise, type ProjectSummary } from '@/core/project/summary';
 import { loadProject, putProject, setProjectDeletedAt } from '@/storage/projects';
+import type { Change } from '@/storage/storage';
 
 import type { Services } from './app';
 import { OpenProject } from './openProject';
@@ -14,6 +15,8 @@ interface Held {
   holders: number;
 }
 
+export const saveKeyOf = (projectId: string): string => `project:${projectId}`;
+
 export function summaryOf(project: Project): ProjectSummary {
   return summarise(project, designLoads(project, designClimate(project)).loadKw.value);
 }
@@ -21,6 +24,7 @@ export function summaryOf(project: Project): ProjectSummary {
 /** The list of projects, and those that are open. Adding and deleting show on screen only once they are on disk. */
 export class Projects {
   private readonly summaries: ObservableMap<string, ProjectSummary>;
+  private readonly tooLarge = observable.box(false);
   private readonly held = new Map<string, Held>();
   private readonly newestFirst = computed(() =>
     [...this.summaries.values()].sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1)),
@@ -36,6 +40,13 @@ export class Projects {
   get list(): readonly ProjectSummary[] {
     return this.newestFirst.get();
   }
+
+  /** An edit was left out, because its project would no longer fit in a file. */
+  get refusedAnEdit(): boolean {
+    return this.tooLarge.get();
+  }
+
+  dismissRefusal = (): void => runInAction(() => this.tooLarge.set(false));
 
   has(id: string): boolean {
     return this.summaries.has(id);
@@ -64,9 +75,10 @@ export class Projects {
     return this.using(id, (open) => open.edit(change));
   }
 
-  async add(project: Project): Promise<void> {
+  /** `write` lets the caller put more into the same transaction. */
+  async add(project: Project, write = (changes: Change[]) => this.services.storage.write(...changes)): Promise<void> {
     const summary = summaryOf(project);
-    await this.services.storage.write(...putProject(project, summary, null));
+    await write(putProject(project, summary, null));
     this.show(summary);
   }
 
@@ -107,13 +119,14 @@ export class Projects {
       throw error;
     });
     if (!stored) return null;
-    return new OpenProject(stored, now, (project) => {
+    const onChange = (project: Project): void => {
       const summary = summaryOf(project);
       if (this.has(id)) this.show(summary);
-      saves.add(`project:${id}`, async () => {
+      saves.add(saveKeyOf(id), async () => {
         await storage.write(...putProject(project, summary, stored));
         stored = project;
       });
-    });
+    };
+    return new OpenProject(stored, { now, onChange, onTooLarge: () => runInAction(() => this.tooLarge.set(true)) });
   }
 }

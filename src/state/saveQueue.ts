@@ -26,6 +26,16 @@ export class SaveQueue {
     return this.draining;
   }
 
+  /** For a record that is gone for good, which a late write would bring back in part. */
+  forget(key: string): void {
+    if (this.waiting.delete(key)) void this.flush();
+  }
+
+  /** For work that must not go on while an edit is unsaved. */
+  async finish(): Promise<void> {
+    if (!(await this.flush())) throw new Error('An edit could not be saved');
+  }
+
   private async drain(): Promise<boolean> {
     const failed = new Set<() => Promise<void>>();
     for (;;) {

@@ -7,3 +7,6 @@ import { App } from './app';
 export async function startOnDevice(): Promise<App> {
   return App.start(await openExpoDriver(), { now: () => new Date().toISOString(), newId: randomUUID });
 }
+
+export { DATABASE_NAME } from '@/storage/expoDriver';
+export { NewerDatabaseError } from '@/storage/open';

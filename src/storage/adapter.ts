@@ -4,7 +4,7 @@ import encodeQuery from '@nozbe/watermelondb/adapters/sqlite/encodeQuery';
 import type { DatabaseAdapter } from '@nozbe/watermelondb/adapters/type';
 import { fromPromise } from '@nozbe/watermelondb/utils/fp/Result';
 
-import { inTransaction, type SqlDriver, type SqlValue } from './driver';
+import type { SqlDriver, SqlValue } from './driver';
 
 /** SQLite's limit on the parameters of one statement. */
 const MAX_PARAMS = 32_766;
@@ -25,7 +25,7 @@ function unsupported(): never {
 
 /**
  * WatermelonDB over one real SQLite on every platform. Its own adapters lose writes on the web, wipe a database that
- * they cannot migrate, and do not run in Expo Go.
+ * they cannot migrate, and do not run in Expo Go. The caller holds the transaction.
  */
 export function createAdapter(driver: SqlDriver, schema: AppSchema): DatabaseAdapter {
   // WatermelonDB wants a bare id for a record that it already holds.
@@ -38,6 +38,11 @@ export function createAdapter(driver: SqlDriver, schema: AppSchema): DatabaseAda
   };
   const select: (query: Parameters<typeof encodeQuery>[0]) => Promise<RawRecord[]> = (query) =>
     driver.all(...encodeQuery(query));
+  const runBatch = async (operations: Parameters<typeof encodeBatch>[0]): Promise<void> => {
+    for (const [, , sql, paramLists] of encodeBatch(operations, schema)) {
+      await (sql.startsWith('insert') ? insertRows(driver, sql, paramLists) : driver.runMany(sql, paramLists));
+    }
+  };
 
   return {
     schema,
@@ -65,15 +70,7 @@ export function createAdapter(driver: SqlDriver, schema: AppSchema): DatabaseAda
         driver.all<{ count: number }>(...encodeQuery(query, true)).then(([row]) => row?.count ?? 0),
         done,
       ),
-    batch: (operations, done) =>
-      fromPromise(
-        inTransaction(driver, async () => {
-          for (const [, , sql, paramLists] of encodeBatch(operations, schema)) {
-            await (sql.startsWith('insert') ? insertRows(driver, sql, paramLists) : driver.runMany(sql, paramLists));
-          }
-        }),
-        done,
-      ),
+    batch: (operations, done) => fromPromise(runBatch(operations), done),
     getDeletedRecords: unsupported,
     destroyDeletedRecords: unsupported,
     unsafeLoadFromSync: unsupported,

@@ -8,11 +8,12 @@ export interface SqlDriver {
   runMany(sql: string, paramLists: SqlValue[][]): Promise<void>;
 }
 
-export async function inTransaction(driver: SqlDriver, work: () => Promise<void>): Promise<void> {
+export async function inTransaction<Result>(driver: SqlDriver, work: () => Promise<Result>): Promise<Result> {
   await driver.exec('begin immediate');
   try {
-    await work();
+    const result = await work();
     await driver.exec('commit');
+    return result;
   } catch (error) {
     // On a full disk SQLite has already rolled back, and says so; the first error is the one to report.
     await driver.exec('rollback').catch(() => undefined);

@@ -2,7 +2,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { SqlDriver } from './driver';
 
-const DATABASE_NAME = 'plumbcalc.db';
+export const DATABASE_NAME = 'plumbcalc.db';
 
 /** Only the asynchronous API: on the web the other one needs isolation headers. */
 export async function openExpoDriver(): Promise<SqlDriver> {

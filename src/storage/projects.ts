@@ -22,6 +22,14 @@ export async function listProjects(storage: Storage): Promise<ProjectSummary[]> 
   return rows.map(({ data }) => JSON.parse(data));
 }
 
+/** Those in the bin too. */
+export async function listAllProjects(
+  storage: Storage,
+): Promise<{ summary: ProjectSummary; deletedAt: string | null }[]> {
+  const rows = await storage.rows<{ id: string; data: string; deleted_at: string | null }>('projects');
+  return rows.map((row) => ({ summary: JSON.parse(row.data), deletedAt: row.deleted_at }));
+}
+
 export async function loadProject(storage: Storage, id: string): Promise<Project | null> {
   const pages = await storage.rows<PageRow>('project_pages', Q.where('project_id', id), Q.sortBy('position'));
   const head = pages.find(({ list }) => list === HEAD);
@@ -69,4 +77,11 @@ export function putProject(project: Project, summary: ProjectSummary, stored: Pr
 /** Moves a project to the bin or, with null, out of it. */
 export function setProjectDeletedAt(id: string, deletedAt: string | null): Change {
   return updateRows('projects', { deleted_at: deletedAt }, Q.where('id', id));
+}
+
+export function destroyProjects(ids: string[]): Change[] {
+  return [
+    destroyRows('projects', Q.where('id', Q.oneOf(ids))),
+    destroyRows('project_pages', Q.where('project_id', Q.oneOf(ids))),
+  ];
 }

@@ -26,10 +26,13 @@ export const schema = appSchema({
       columns: [{ name: 'product_id', type: 'string', isIndexed: true }, data, deletedAt],
     }),
     tableSchema({ name: 'preferences', columns: [data] }),
+    tableSchema({ name: 'copies', columns: [data] }),
   ],
 });
 
-export type Table = 'projects' | 'project_pages' | 'products' | 'quotes' | 'preferences';
+/** The tables that hold the user's work. */
+export const DATA_TABLES = ['projects', 'project_pages', 'products', 'quotes', 'preferences'] as const;
+export type Table = (typeof DATA_TABLES)[number] | 'copies';
 
 class ProjectModel extends Model {
   static override table = 'projects';
@@ -55,4 +58,8 @@ class PreferenceModel extends Model {
   static override table = 'preferences';
 }
 
-export const modelClasses = [ProjectModel, ProjectPageModel, ProductModel, QuoteModel, PreferenceModel];
+class CopyModel extends Model {
+  static override table = 'copies';
+}
+
+export const modelClasses = [ProjectModel, ProjectPageModel, ProductModel, QuoteModel, PreferenceModel, CopyModel];

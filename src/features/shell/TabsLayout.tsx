@@ -12,6 +12,8 @@ import { useIsTablet } from '@/ui/layout';
 import { AboveTabBar } from '@/ui/Screen';
 import { TabBar } from '@/ui/TabBar';
 
+import { guardedScreen } from './ScreenBoundary';
+
 const TABS = [
   { route: 'index', text: tabText.projects, icon: Building2 },
   { route: 'calculators', text: tabText.calculators, icon: Calculator },
@@ -36,7 +38,11 @@ export function TabsLayout(): ReactElement {
   );
   return (
     <AboveTabBar value={!tablet}>
-      <Tabs tabBar={tabBar} screenOptions={{ headerShown: false, tabBarPosition: tablet ? 'left' : 'bottom' }} />
+      <Tabs
+        tabBar={tabBar}
+        screenLayout={guardedScreen}
+        screenOptions={{ headerShown: false, tabBarPosition: tablet ? 'left' : 'bottom' }}
+      />
     </AboveTabBar>
   );
 }

@@ -1,0 +1,1 @@
+export { BinRoute as default } from '@/features/backup/BinRoute';

@@ -1,0 +1,4 @@
+export { BinScreen } from './BinScreen';
+export { DataSettings } from './DataSettings';
+export { ExportProject } from './ExportProject';
+export { FileSheet } from './FileSheet';

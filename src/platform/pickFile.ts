@@ -1,0 +1,12 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+
+import type { PickedFile } from './pickedFile';
+
+/** Of any type, because messaging apps rename files. Null if the user cancels. */
+export async function pickFile(): Promise<PickedFile | null> {
+  const asset = (await getDocumentAsync()).assets?.[0];
+  if (!asset) return null;
+  const file = new File(asset.uri);
+  return { name: asset.name, size: file.size, read: () => file.bytes() };
+}

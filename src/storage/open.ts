@@ -1,0 +1,60 @@
+import { encodeSchema } from '@nozbe/watermelondb/adapters/sqlite/encodeSchema';
+
+import type { Project } from '@/core/project/project';
+import type { ProjectSummary } from '@/core/project/summary';
+import { migrate, MIGRATIONS, type Migration } from '@/core/project/version';
+
+import { keepingCopy } from './copies';
+import type { SqlDriver } from './driver';
+import { loadPreferences, putPreference } from './preferences';
+import { destroyProjects, listAllProjects, loadProject, putProject, setProjectDeletedAt } from './projects';
+import { schema } from './schema';
+import { destroyRows, putRows, Storage } from './storage';
+
+export class NewerDatabaseError extends Error {}
+
+export interface Upgrade {
+  summaryOf: (project: Project) => ProjectSummary;
+  chain?: readonly Migration[];
+}
+
+/** Rewrites every record, those in the bin too. The caller holds the transaction. */
+export async function migrateRecords(storage: Storage, fromVersion: number, upgrade: Upgrade): Promise<void> {
+  const { summaryOf, chain = MIGRATIONS } = upgrade;
+  if (fromVersion > chain.length) return;
+  const current = (kind: keyof Migration, record: unknown): unknown => migrate(kind, record, fromVersion, chain);
+
+  for (const { summary, deletedAt } of await listAllProjects(storage)) {
+    const project = current('project', await loadProject(storage, summary.id)) as Project;
+    await storage.write(...destroyProjects([project.id]));
+    await storage.write(...putProject(project, summaryOf(project), null));
+    await storage.write(setProjectDeletedAt(project.id, deletedAt));
+  }
+  for (const kind of ['product', 'quote'] as const) {
+    const rows = await storage.rows<{ id: string; data: string }>(`${kind}s`);
+    const rewritten = rows.map(({ id, data }) => ({ id, data: JSON.stringify(current(kind, JSON.parse(data))) }));
+    await storage.write(putRows(`${kind}s`, rewritten));
+  }
+  const preferences = current('preferences', Object.fromEntries(await loadPreferences(storage))) as object;
+  await storage.write(destroyRows('preferences'));
+  await storage.write(...Object.entries(preferences).map(([key, value]) => putPreference(key, value)));
+}
+
+/** Creates or migrates the database. Never wipes: one that this version cannot read is left as it is. */
+export async function openStorage(driver: SqlDriver, upgrade: Upgrade & { now: () => string }): Promise<Storage> {
+  const latest = (upgrade.chain ?? MIGRATIONS).length + 1;
+  const [row] = await driver.all<{ user_version: number }>('pragma user_version', []);
+  const version = row?.user_version ?? 0;
+  if (version > latest) throw new NewerDatabaseError(`Database version ${version}`);
+
+  const storage = new Storage(driver);
+  if (version === 0) {
+    await storage.atomically(() => driver.exec(`${encodeSchema(schema)} pragma user_version = ${latest};`));
+  } else if (version < latest) {
+    await keepingCopy(storage, { before: 'migration', madeAt: upgrade.now(), version }, async (inside) => {
+      await migrateRecords(inside, version, upgrade);
+      await driver.exec(`pragma user_version = ${latest}`);
+    });
+  }
+  return storage;
+}

@@ -1,0 +1,26 @@
+import { readFile } from 'node:fs/promises';
+
+import { writeProjectFile } from '@/core/project/file';
+import { fileText } from '@/i18n/text/files';
+import { dataText } from '@/i18n/text/shell';
+
+/** Taps the button, and answers the file chooser that it opens. */
+export async function chooseFile(app, content, { name = 'project.json', button = dataText.importProject } = {}) {
+  const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tap(button)]);
+  await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+}
+
+/** From the Projects tab. Gives the copy's path once its overview shows. `book` holds products and quotes to add. */
+export async function importProject(app, project, book = undefined) {
+  await chooseFile(app, writeProjectFile(project, book));
+  await app.page.getByRole('button', { name: app.t(fileText.import), exact: true }).click();
+  await app.page.waitForURL(/\/project\//);
+  await app.saved();
+  return new URL(app.page.url()).pathname;
+}
+
+/** The file that an action downloads. */
+export async function downloadOf(app, action) {
+  const [download] = await Promise.all([app.page.waitForEvent('download'), action()]);
+  return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+}
