@@ -23,10 +23,7 @@ export function terminalRoomName({ roomId }: Pick<Terminal, 'roomId'>, flat: Fla
   return load ? roomName(load, flat, locale) : '';
 }
 
-export function manifoldName(
-  { name, number, provisional }: Pick<ManifoldGroup, 'name' | 'number' | 'provisional'>,
-  { t }: Locale,
-): string {
+export function manifoldName({ name, number, provisional }: ManifoldGroup, { t }: Locale): string {
   if (provisional) return t(roomNameText.unassigned);
   return name.trim() ? name : t(roomNameText.manifold, { number });
 }

@@ -23,6 +23,9 @@ export interface Loads {
   basis: LossBasis;
 }
 
+/** Rooms may be typed as 0, but the boilers' reserve is a share of the building's load, which therefore may not. */
+const LEAST_LOAD_KW = 0.001;
+
 const NO_ROOMS: Layout = { id: '', rooms: [], manifolds: null };
 
 export function placeOfFlat({ kind, areaM2, storeys, floor }: Apartment, floors: number): FlatPlace {
@@ -70,7 +73,7 @@ export function designLoads(project: Project, climate: Climate): Loads {
   const flats = project.apartments.map((unit) => solve(unit, byId.get(unit.layoutId) ?? NO_ROOMS, floors));
   const flatsW = flats.map((flat) => flat.loadW);
   const totalW = flatsW.reduce((sum, loadW) => sum + loadW, 0);
-  return { flatsW, flats, loadKw: overridable(totalW / 1000, project.loadOverrideKw), basis };
+  return { flatsW, flats, loadKw: overridable(Math.max(totalW / 1000, LEAST_LOAD_KW), project.loadOverrideKw), basis };
 }
 
 export type LoadStepCode = 'effectiveLoad' | 'buildingLoad' | 'buildingLoadWithRooms';
@@ -79,7 +82,7 @@ export function loadSteps(_project: Project, climate: Climate, loads: Loads): St
   const ownLossW = sumOf(loads.flats, (flat) => flat.ownLossW);
   const estimatedM2 = sumOf(loads.flats, (flat) => flat.estimatedM2);
   const terms = { A: q(estimatedM2, 'm2'), q: q(climate.effectiveWm2, 'Wm2') };
-  const load = q(loads.loadKw.calculated, 'kW');
+  const load = q((ownLossW + estimatedM2 * climate.effectiveWm2) / 1000, 'kW');
   return [
     effectiveLoadStep(climate),
     ownLossW === 0

@@ -112,7 +112,7 @@ function radiatorBasisOf(project: Project): RadiatorBasis {
 
 export function emitterBasisOf(project: Project, { loadKw }: Loads): EmitterBasis {
   return {
-    loadScale: loadKw.calculated > 0 ? loadKw.value / loadKw.calculated : 1,
+    loadScale: loadKw.value / loadKw.calculated,
     supplyLenM: emitterValue(project.emitters, 'supplyLenM'),
     bathroomRadiators: project.emitters.bathroomRadiators,
     floor: project.ufhEnabled ? floorBasisOf(project) : null,
