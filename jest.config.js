@@ -5,7 +5,7 @@ const shared = {
 };
 
 const ES_MODULE_PACKAGES =
-  '(jest-)?react-native|@react-native|expo|@expo|@tamagui|dinero.js|mobx|lucide-react-native|standard-navigation|excel-builder-vanilla';
+  '(jest-)?react-native|@react-native|expo|@expo|@tamagui|dinero.js|mobx|lucide-react-native|standard-navigation|jspdf|fast-png|iobuffer|pako|fflate';
 const transformIgnorePatterns = [`/node_modules/(?!(${ES_MODULE_PACKAGES}))`];
 
 const phone = (platform) => {

@@ -50,6 +50,7 @@ export function choiceSchema<const Choice extends string | number>(choices: read
 export function recordSchema<Value>(valueSchema: Schema<Value>): MixedSchema<Record<string, Value>> {
   return mixed((value): value is Record<string, Value> => typeof value === 'object' && !Array.isArray(value))
     .required()
+    .meta({ valueSchema })
     .test({
       name: 'record',
       skipAbsent: true,

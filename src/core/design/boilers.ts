@@ -8,7 +8,7 @@ import { step, type Step } from '@/core/working';
 
 import { cure, note, overridable, warning, type Finding, type Overridable } from './results';
 
-const MAX_USUAL_BOILERS = 16;
+export const MAX_USUAL_BOILERS = 16;
 const OFFER_LARGER_SIZES_ABOVE = 4;
 const OVERSIZED_RATIO = 2;
 /** A single boiler beyond the list is rounded up to this. */

@@ -7,6 +7,7 @@ import { designOf, type Design } from '@/core/design/design';
 import type { Project } from '@/core/project/project';
 import { useApp } from '@/features/shared/contexts';
 import { NotFound } from '@/features/shell/NotFound';
+import { ScreenBoundary } from '@/features/shell/ScreenBoundary';
 import { StartFailure } from '@/features/shell/StartFailure';
 import type { OpenProject } from '@/state/openProject';
 import { Loading } from '@/ui/EmptyState';
@@ -61,12 +62,21 @@ function viewOf(open: OpenProject): ProjectView {
   return { project, design: designOf(project), edit, undo, redo, canUndo, canRedo, acceptDisclaimer };
 }
 
-/** Feeds `useProject`. A screen under others keeps its last view, so that an edit renders only what is seen. */
-export const LiveProject = observer(function LiveProject({ children }: { children: ReactNode }) {
-  const open = useContext(OpenProjectContext);
-  if (!open) throw new Error('ProjectProvider is missing');
+/** A screen under others keeps its last view, so that an edit renders only what is seen. */
+const ViewProvider = observer(function ViewProvider({ open, children }: { open: OpenProject; children: ReactNode }) {
   const focused = useIsFocused();
   const live = useMemo(() => computed(() => viewOf(open)), [open]);
   const frozen = useMemo(() => (focused ? null : untracked(() => viewOf(open))), [focused, open]);
   return <ProjectViewContext value={frozen ?? live.get()}>{children}</ProjectViewContext>;
 });
+
+/** Feeds `useProject` for one screen, and contains that screen's faults. */
+export function LiveProject({ children }: { children: ReactNode }): ReactElement {
+  const open = useContext(OpenProjectContext);
+  if (!open) throw new Error('ProjectProvider is missing');
+  return (
+    <ScreenBoundary history={open}>
+      <ViewProvider open={open}>{children}</ViewProvider>
+    </ScreenBoundary>
+  );
+}

@@ -1,15 +1,18 @@
 import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Share2 from 'lucide-react-native/icons/share-2';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 
 import type { ProjectSummary } from '@/core/project/summary';
 import { MAX_NAME_LENGTH } from '@/core/schemas';
+import { ExportProjectSheet } from '@/features/backup/ExportProjectSheet';
 import { useApp, useLocale } from '@/features/shared/contexts';
 import { useTask } from '@/features/shared/useTask';
 import { commonText } from '@/i18n/text/common';
 import { projectsText } from '@/i18n/text/projects';
+import { dataText } from '@/i18n/text/shell';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { ListRow } from '@/ui/rows';
@@ -24,6 +27,7 @@ export function ProjectActions({ summary, onClose }: { summary: ProjectSummary; 
   const toast = useToast();
   const task = useTask();
   const [confirming, setConfirming] = useState(false);
+  const [exporting, setExporting] = useState(false);
   const { id, name } = summary;
 
   const open = (): void => {
@@ -63,6 +67,7 @@ export function ProjectActions({ summary, onClose }: { summary: ProjectSummary; 
             end={false}
             onPress={duplicate}
           />
+          <ListRow icon={Share2} title={t(dataText.exportProject)} end={false} onPress={() => setExporting(true)} />
           <ListRow
             icon={Trash2}
             colour="danger"
@@ -72,6 +77,7 @@ export function ProjectActions({ summary, onClose }: { summary: ProjectSummary; 
           />
         </Section>
       )}
+      {exporting && <ExportProjectSheet id={id} name={name} onClose={() => setExporting(false)} />}
     </Sheet>
   );
 }

@@ -8,6 +8,8 @@ import { placeName, placeOf } from '@/core/data/places';
 import { memoByIdentity } from '@/core/memo';
 import type { ProjectSummary } from '@/core/project/summary';
 import { foldText, searchFor } from '@/core/search';
+import { BackupReminder } from '@/features/backup/BackupReminder';
+import { ImportButton } from '@/features/backup/ImportButton';
 import { useApp, useLocale } from '@/features/shared/contexts';
 import { commonText, tabText } from '@/i18n/text/common';
 import { projectsText } from '@/i18n/text/projects';
@@ -46,6 +48,7 @@ export const ProjectsScreen = observer(function ProjectsScreen() {
       <Screen title={t(tabText.projects)}>
         <EmptyState icon={Building2} title={t(projectsText.emptyTitle)} message={t(projectsText.empty)}>
           <Button kind="primary" icon={Plus} label={t(commonText.create)} onPress={startWizard} />
+          <ImportButton labelled />
         </EmptyState>
       </Screen>
     );
@@ -59,11 +62,13 @@ export const ProjectsScreen = observer(function ProjectsScreen() {
     <Screen
       title={t(tabText.projects)}
       scroll={false}
+      actions={<ImportButton />}
       pinned={<SearchField label={t(projectsText.search)} value={query} onChangeText={setQuery} />}
       footer={<Button fill kind="primary" icon={Plus} label={t(projectsText.newProject)} onPress={startWizard} />}
     >
       <List
         items={shown}
+        header={<BackupReminder />}
         keyOf={({ id }) => id}
         empty={<Text colour="muted">{t(commonText.noMatches)}</Text>}
         row={(summary) => (

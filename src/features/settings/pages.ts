@@ -3,6 +3,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ComponentType } from 'react';
 
+import { DATA_PAGE } from '@/features/backup/dataPage';
 import type { Phrase } from '@/i18n/phrase';
 import { commonText } from '@/i18n/text/common';
 import { settingsText } from '@/i18n/text/settings';
@@ -36,6 +37,7 @@ export const SETTINGS_PAGES: readonly SettingsPage[] = [
     icon: SlidersHorizontal,
     Content: BasisSettings,
   },
+  DATA_PAGE,
   {
     name: 'disclaimer',
     title: commonText.disclaimerTitle,

@@ -12,8 +12,8 @@ export const projectsText = {
   copyName: phrase('{name} (copy)', '{name} (kopya)'),
   deleteTitle: phrase('Delete this project?', 'Proje silinsin mi?'),
   deleteMessage: phrase(
-    '“{name}” will be deleted with its flats, rooms and saved calculations.',
-    '“{name}” projesi; daireleri, odaları ve kayıtlı hesaplarıyla birlikte silinecek.',
+    '“{name}” will be deleted with its flats, rooms and saved calculations. You can bring it back from the bin in Settings.',
+    '“{name}” projesi; daireleri, odaları ve kayıtlı hesaplarıyla birlikte silinecek. Ayarlar’daki çöp kutusundan geri getirebilirsiniz.',
   ),
   deleted: phrase('Deleted: {name}', 'Silindi: {name}'),
   understood: phrase('I understand', 'Anladım'),
