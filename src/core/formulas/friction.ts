@@ -31,16 +31,19 @@ export function dynamicPressurePa(speedMs: number, densityKgM3: number): number 
 const TWO_OVER_LN10 = 2 / Math.LN10;
 
 /**
- * 1/√f of Colebrook's equation, 1/√f = −2 log10(k / 3.7D + 2.51 / (Re √f)). One substitution and two Newton steps give
- * seven digits or better for Re from 4,000 to 10⁸ and any roughness.
+ * 1/√f of Colebrook's equation, 1/√f = −2 log10(k / 3.7D + 2.51 / (Re √f)). Two of Halley's steps give seven
+ * digits or better for Re from 4,000 to 10⁸ and any roughness.
  */
 function colebrookRoot(reynolds: number, relativeRoughness: number): number {
   const rough = relativeRoughness / 3.7;
   const viscous = 2.51 / reynolds;
-  let root = -TWO_OVER_LN10 * Math.log(rough + viscous * 6);
+  let root = 8;
   for (let pass = 0; pass < 2; pass++) {
     const sum = rough + viscous * root;
-    root -= (root + TWO_OVER_LN10 * Math.log(sum)) / (1 + (TWO_OVER_LN10 * viscous) / sum);
+    const miss = root + TWO_OVER_LN10 * Math.log(sum);
+    const share = viscous / sum;
+    const slope = 1 + TWO_OVER_LN10 * share;
+    root -= (miss * slope) / (slope * slope + (miss * TWO_OVER_LN10 * share * share) / 2);
   }
   return root;
 }

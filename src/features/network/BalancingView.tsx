@@ -36,7 +36,7 @@ function FlatValves({ circuit, header, onFlat }: CircuitViewProps): ReactElement
     const valve = flatValve(solution, flat)!;
     const facts = [
       floorName(unit.floor, locale),
-      quantity(q(solution.flats[flat]!.branch.flowM3h * 1000, 'Lh')),
+      quantity(q(solution.flats[flat]!.flowM3h * 1000, 'Lh')),
       quantity(q(valve.dropKpa, 'kPa')),
       flat === circuit.criticalFlat && t(networkText.critical),
     ];

@@ -33,7 +33,7 @@ import { SegmentMark } from './SegmentRow';
 const NEIGHBOURS = 2;
 
 function SizeChoice({ solution, segment }: { solution: Solution; segment: Segment }): ReactElement {
-  const { edit } = useProject();
+  const { project, edit } = useProject();
   const locale = useLocale();
   const { t } = locale;
   const { sizer, flowM3h, size, typed, key } = segment;
@@ -59,13 +59,12 @@ function SizeChoice({ solution, segment }: { solution: Solution; segment: Segmen
     setSeriesId(suggested.series);
     edit(setPipeSizes([key], null));
   };
-  const copyToAllFlats = (): void => {
-    const served = solution.apartments.filter((_, flat) => solution.flats[flat]);
-    const keys = served.map(({ id }) => flatRunKey(solution.key, id, PLACES.branch));
-    edit(setPipeSizes(keys, size.id));
-  };
+  const branchKeys = (): string[] =>
+    solution.apartments.flatMap(({ id }, flat) =>
+      solution.flats[flat] ? flatRunKey(solution.key, id, PLACES.branch) : [],
+    );
   const canCopy =
-    typed && segment.place.kind === 'branch' && solution.flats.some((flat) => flat && flat.branch.size !== size);
+    typed && segment.place.kind === 'branch' && branchKeys().some((other) => project.network.sizes[other] !== size.id);
   const limits = { velocity: q(sizer.limits.maxVelocityMs, 'ms'), gradient: q(sizer.limits.maxGradientPaM, 'PaM') };
 
   return (
@@ -95,7 +94,7 @@ function SizeChoice({ solution, segment }: { solution: Solution; segment: Segmen
               kind="quiet"
               icon={Copy}
               label={t(networkText.sameInAllFlats, { size: size.label })}
-              onPress={copyToAllFlats}
+              onPress={() => edit(setPipeSizes(branchKeys(), size.id))}
             />
           )}
           {offered.length < series.length && (

@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { Solution } from '@/core/design/network/circuit';
+import { flatPipesOf, type Solution } from '@/core/design/network/circuit';
 import { flatValve, type Segment } from '@/core/design/network/detail';
 import type { CircuitNetwork } from '@/core/design/network/types';
 import { q } from '@/core/units';
@@ -31,7 +31,8 @@ interface FlatTileProps {
 function FlatTile({ solution, flat, onPress }: FlatTileProps): ReactElement {
   const locale = useLocale();
   const palette = usePalette();
-  const { branch, anyOverLimits } = solution.flats[flat]!;
+  const { branch, summary } = flatPipesOf(solution, flat)!;
+  const { anyOverLimits } = summary;
   const valve = flatValve(solution, flat);
   const critical = flat === solution.criticalFlat;
   const look = critical

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { designOf } from '@/core/design/design';
+import { flatPipesOf } from '@/core/design/network/circuit';
 import { criticalPath } from '@/core/design/network/criticalPath';
 import { flatBalance, flatSegments, riserSegments, segmentAgain, trunkSegments } from '@/core/design/network/detail';
 import { updateById } from '@/core/lists';
@@ -81,7 +82,7 @@ describe('typed sizes', () => {
         const typed = setPipeSizes([segment.key], 'copper-54')(project);
         const after = networkOf(typed)[circuit].solution;
         expect(segmentAgain(after, segment)).toMatchObject({ typed: true, size: { id: 'copper-54' } });
-        expect(after.flats[4].branch.typed).toBe(false);
+        expect(flatPipesOf(after, 4).branch.typed).toBe(false);
         expect(networkOf(setPipeSizes([segment.key], null)(typed))[circuit].dropKpa).toBe(dropKpa);
       }
     }
@@ -164,7 +165,7 @@ test('settings at the ends of their ranges give finite results', () => {
       expect(networkSettingsSchema.isValidSync(project.network)).toBe(true);
       for (const { solution, dropKpa, volumeL } of circuitsOf(designOf(project))) {
         const kvs = solution.flats.flatMap((flat, index) =>
-          flat ? [...flat.valveKv, solution.flatValveKv?.[index] ?? 1] : [],
+          flat ? [...flatPipesOf(solution, index).valveKv, solution.flatValveKv?.[index] ?? 1] : [],
         );
         expect([dropKpa, volumeL, ...kvs].filter((value) => !(value > 0 && value < Infinity))).toEqual([]);
       }

@@ -48,7 +48,7 @@ function beyondParams({ sizer, flowM3h, size }: Run): NetworkFinding['params'] {
 
 function riserFlowsM3h({ flats }: Solution, { floors, risers, teeOfFlat }: Placement): number[] {
   const flows = new Array<number>(risers).fill(0);
-  flats.forEach((flat, index) => (flows[Math.floor(teeOfFlat[index]! / floors)]! += flat?.branch.flowM3h ?? 0));
+  flats.forEach((flat, index) => (flows[Math.floor(teeOfFlat[index]! / floors)]! += flat?.flowM3h ?? 0));
   return flows;
 }
 
@@ -87,9 +87,9 @@ function checkTrunkSeries(solution: Solution): NetworkFinding[] {
 /** Like flats share their result, so each distinct one is looked at once. */
 function flatSegmentsOverLimits(solution: Solution): Segment[] {
   const seen = new Set<object>();
-  return solution.flats.flatMap((pipes, flat) => {
-    if (!pipes?.anyOverLimits || seen.has(pipes)) return [];
-    seen.add(pipes);
+  return solution.flats.flatMap((summary, flat) => {
+    if (!summary?.anyOverLimits || seen.has(summary)) return [];
+    seen.add(summary);
     return flatSegments(flatBalance(solution, flat)!).filter(isOverLimits);
   });
 }

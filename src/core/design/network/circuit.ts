@@ -5,7 +5,7 @@ import { memoByIdentity, memoLast } from '@/core/memo';
 import type { Apartment } from '@/core/project/building';
 import { networkValue, type NetworkSettings } from '@/core/project/network';
 
-import { flatRulesOf, solveFlat, type FlatFacts, type FlatPipes, type FlatRules } from './flatPipes';
+import { flatRulesOf, solveFlat, type FlatFacts, type FlatPipes, type FlatRules, type FlatSummary } from './flatPipes';
 import { isHouse, placementOf, riserCountOf, type Placement } from './placement';
 import { solveTrunk, type Trunk } from './trunk';
 import { typedSizesOf, type SizesByPlace } from './typedSizes';
@@ -21,7 +21,7 @@ export interface Solution {
   placement: Placement;
   trunk: Trunk;
   /** In the order of the apartments; null for one that is not on this circuit. */
-  flats: (FlatPipes | null)[];
+  flats: (FlatSummary | null)[];
   /** The setting of each flat's balancing valve; null for a house, which needs none. */
   flatValveKv: Float64Array | null;
   flowM3h: number;
@@ -36,13 +36,31 @@ export interface Solution {
   anyOverLimits: boolean;
 }
 
+const pipesBySummary = new WeakMap<FlatSummary, FlatPipes>();
+
+/** A flat's own pipes and settings; null for one that is not on this circuit. Like flats share the result. */
+export function flatPipesOf(solution: Solution, flat: number): FlatPipes | null {
+  const summary = solution.flats[flat];
+  if (!summary) return null;
+  let pipes = pipesBySummary.get(summary);
+  if (!pipes) {
+    pipes = solveFlat(solution.emitters[flat]!, solution.rules, typedSizesIn(solution, flat))!;
+    pipesBySummary.set(summary, pipes);
+  }
+  return pipes;
+}
+
+export function typedSizesIn({ key, settings, apartments }: Solution, flat: number): SizesByPlace | undefined {
+  return typedSizesOf(settings.sizes)[key].flat.get(apartments[flat]!.id);
+}
+
 /** Keeps solved flats for as long as the rules stay the same, so that an edit costs only the flats that it changes. */
 function flatSolver(facts: FlatFacts) {
   const rules = flatRulesOf(facts);
-  const plain = memoByIdentity((flat: FlatEmitters) => solveFlat(flat, rules));
-  const withSizes = memoByIdentity((typed: SizesByPlace) =>
-    memoLast((flat: FlatEmitters) => solveFlat(flat, rules, typed)),
-  );
+  // Only the summary is kept: holding every pipe of every flat costs more than solving the few that are looked at again.
+  const summarise = (flat: FlatEmitters, typed?: SizesByPlace) => solveFlat(flat, rules, typed)?.summary ?? null;
+  const plain = memoByIdentity(summarise);
+  const withSizes = memoByIdentity((typed: SizesByPlace) => memoLast((flat: FlatEmitters) => summarise(flat, typed)));
   return { facts, rules, plain, withSizes };
 }
 
@@ -98,7 +116,7 @@ export function circuitSolver(key: CircuitKey): SolveCircuit {
     const { teeOfFlat } = placement;
     const count = apartments.length;
 
-    const flats = new Array<FlatPipes | null>(count).fill(null);
+    const flats = new Array<FlatSummary | null>(count).fill(null);
     const teeFlowM3h = new Float64Array(placement.risers * placement.floors);
     let flowM3h = 0;
     let volumeL = 0;
@@ -110,8 +128,8 @@ export function circuitSolver(key: CircuitKey): SolveCircuit {
       const flat = (typedHere ? withSizes(typedHere) : plain)(emitters[index]!);
       if (!flat) continue;
       flats[index] = flat;
-      teeFlowM3h[teeOfFlat[index]!]! += flat.branch.flowM3h;
-      flowM3h += flat.branch.flowM3h;
+      teeFlowM3h[teeOfFlat[index]!]! += flat.flowM3h;
+      flowM3h += flat.flowM3h;
       volumeL += flat.volumeL;
       anyOverLimits ||= flat.anyOverLimits;
       if (flat.finestKv < finestKv) finestKv = flat.finestKv;
@@ -140,7 +158,7 @@ export function circuitSolver(key: CircuitKey): SolveCircuit {
       const flat = flats[index];
       if (!flat) continue;
       const valveKpa = dropKpa - teeKpa[teeOfFlat[index]!]! - flat.dropKpa;
-      flatValveKv[index] = kvFor(flat.branch.flowM3h, valveKpa, fluid.densityKgM3);
+      flatValveKv[index] = kvFor(flat.flowM3h, valveKpa, fluid.densityKgM3);
     }
 
     return {

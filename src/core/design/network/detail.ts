@@ -1,11 +1,11 @@
 import type { Loop, Terminal } from '@/core/design/emitters/types';
 import { valveDropKpa } from '@/core/formulas/valve';
 
-import type { Solution } from './circuit';
+import { flatPipesOf, typedSizesIn, type Solution } from './circuit';
 import type { ManifoldPipes } from './flatPipes';
 import type { Run } from './runs';
 import { floorAlongRiser } from './trunk';
-import { flatRunKey, PLACES, riserRunKey, typedSizesOf } from './typedSizes';
+import { flatRunKey, PLACES, riserRunKey } from './typedSizes';
 import type { CircuitKey } from './types';
 
 /** A run with its place in the building. Risers count from 0, and `flat` is an index into the apartments. */
@@ -98,17 +98,17 @@ function settingOf(solution: Solution, flowM3h: number, kv: number): ValveSettin
 
 /** Null for a house, and for a flat that is not on this circuit. */
 export function flatValve(solution: Solution, flat: number): ValveSetting | null {
-  const pipes = solution.flats[flat];
-  return pipes && solution.flatValveKv ? settingOf(solution, pipes.branch.flowM3h, solution.flatValveKv[flat]!) : null;
+  const summary = solution.flats[flat];
+  return summary && solution.flatValveKv ? settingOf(solution, summary.flowM3h, solution.flatValveKv[flat]!) : null;
 }
 
 /** Null for a flat that is not on this circuit. */
 export function flatBalance(solution: Solution, flat: number): FlatBalance | null {
-  const pipes = solution.flats[flat];
+  const pipes = flatPipesOf(solution, flat);
   if (!pipes) return null;
   const { key, rules } = solution;
   const apartmentId = solution.apartments[flat]!.id;
-  const typed = typedSizesOf(solution.settings.sizes)[key].flat.get(apartmentId);
+  const typed = typedSizesIn(solution, flat);
   const segmentOf = (run: Run, name: string, place: Segment['place']): Segment => ({
     ...run,
     key: flatRunKey(key, apartmentId, name),

@@ -1,7 +1,7 @@
 import type { PipeSeriesId, PipeSize } from '@/core/data/pipes';
-import type { FlatEmitters, Loop, ManifoldGroup, Radiator, Terminal } from '@/core/design/emitters/types';
+import type { FlatEmitters, Loop, ManifoldGroup, Terminal } from '@/core/design/emitters/types';
 import type { FluidProperties } from '@/core/formulas/fluid';
-import { manifoldGroups } from '@/core/formulas/loops';
+import { manifoldGroups, MAX_PORTS } from '@/core/formulas/loops';
 import { kvFor, valveDropKpa } from '@/core/formulas/valve';
 import { groupsOf } from '@/core/lists';
 
@@ -54,21 +54,28 @@ export interface ManifoldPipes {
   feed: Run | null;
 }
 
+/** All that the rest of the circuit needs to know of a flat. */
+export interface FlatSummary {
+  flowM3h: number;
+  /** From the riser and back, without the flat's balancing valve. */
+  dropKpa: number;
+  volumeL: number;
+  /** The smallest setting among its loops' or radiators' valves. */
+  finestKv: number;
+  anyOverLimits: boolean;
+}
+
 /** One flat on one circuit, balanced within itself. The lists run through its manifolds' terminals in order. */
 export interface FlatPipes {
+  summary: FlatSummary;
   branch: Run;
   manifolds: ManifoldPipes[];
   /** The setting of each loop's or radiator's valve. */
   valveKv: number[];
-  finestKv: number;
   /** Empty for loops. */
   leadSizes: PipeSize[];
   /** The terminal whose valve is the least throttled. */
   criticalTerminal: number;
-  /** From the riser and back, without the flat's balancing valve. */
-  dropKpa: number;
-  volumeL: number;
-  anyOverLimits: boolean;
 }
 
 function loopManifolds(flat: FlatEmitters): ManifoldPipes[] {
@@ -81,7 +88,10 @@ function loopManifolds(flat: FlatEmitters): ManifoldPipes[] {
 }
 
 /** Each radiator has its own pair of pipes from a manifold on its storey, the usual way in Turkish flats. */
-function radiatorManifolds(radiators: readonly Radiator[]): ManifoldPipes[] {
+function radiatorManifolds({ radiators, load }: FlatEmitters): ManifoldPipes[] {
+  if (load.storeys === 1 && radiators.length <= MAX_PORTS) {
+    return [{ id: '1', group: null, storey: 0, terminals: radiators, feed: null }];
+  }
   const manifolds: ManifoldPipes[] = [];
   for (const [storey, onStorey] of groupsOf(radiators, (radiator) => radiator.storey)) {
     let first = 0;
@@ -97,7 +107,7 @@ function radiatorManifolds(radiators: readonly Radiator[]): ManifoldPipes[] {
 export function solveFlat(flat: FlatEmitters, rules: FlatRules, typed?: SizesByPlace): FlatPipes | null {
   const hasLoops = rules.circuit === 'ufh';
   if ((hasLoops ? flat.floorTotals : flat.radiatorTotals).count === 0) return null;
-  const manifolds = hasLoops ? loopManifolds(flat) : radiatorManifolds(flat.radiators);
+  const manifolds = hasLoops ? loopManifolds(flat) : radiatorManifolds(flat);
   const { densityKgM3 } = rules.fluid;
   const leadSizes: PipeSize[] = [];
   // Holds each path's drop without its valve, until the worst path is known.
@@ -158,15 +168,12 @@ export function solveFlat(flat: FlatEmitters, rules: FlatRules, typed?: SizesByP
   }
 
   const branch = rules.branch.run(flowM3h, rules.branchLengthM, typed?.get(PLACES.branch));
-  return {
-    branch,
-    manifolds,
-    valveKv,
-    finestKv,
-    leadSizes,
-    criticalTerminal,
+  const summary = {
+    flowM3h,
     dropKpa: branch.dropKpa + rules.heatMeterKpa + worstKpa,
     volumeL: volumeL + pairVolumeL(branch.lengthM, branch.size),
+    finestKv,
     anyOverLimits: anyOverLimits || isOverLimits(branch),
   };
+  return { summary, branch, manifolds, valveKv, leadSizes, criticalTerminal };
 }

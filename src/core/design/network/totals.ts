@@ -1,7 +1,7 @@
 import { PIPE_SIZES, type PipeSize } from '@/core/data/pipes';
 import { portsFor } from '@/core/formulas/loops';
 
-import type { Solution } from './circuit';
+import { flatPipesOf, type Solution } from './circuit';
 import { terminalLinkId } from './detail';
 import type { FlatPipes } from './flatPipes';
 import type { Run } from './runs';
@@ -22,7 +22,8 @@ export function totalsOf(solutions: readonly Solution[]): NetworkTotals {
     if (run) addTo(metres, run.size, 2 * run.lengthM * times);
   };
 
-  for (const { key, trunk, flats, flatValveKv } of solutions) {
+  for (const solution of solutions) {
+    const { key, trunk, flats, flatValveKv } = solution;
     for (const run of trunk.mains) addRun(run);
     for (const run of trunk.risers) {
       addRun(run);
@@ -30,7 +31,7 @@ export function totalsOf(solutions: readonly Solution[]): NetworkTotals {
     }
 
     const alike = new Map<FlatPipes, number>();
-    for (const flat of flats) if (flat) addTo(alike, flat, 1);
+    flats.forEach((summary, flat) => summary && addTo(alike, flatPipesOf(solution, flat)!, 1));
     alike.forEach((times, { branch, manifolds: groups, leadSizes }) => {
       addRun(branch, times);
       addValves('flatShutOff', branch, 2 * times);
@@ -57,10 +58,10 @@ export function totalsOf(solutions: readonly Solution[]): NetworkTotals {
   };
 }
 
-export function terminalsOf({ key, flats }: Solution): Terminal[] {
-  return flats.flatMap((pipes, flat) =>
-    (pipes?.manifolds ?? [])
+export function terminalsOf(solution: Solution): Terminal[] {
+  return solution.flats.flatMap((_, flat) =>
+    (flatPipesOf(solution, flat)?.manifolds ?? [])
       .flatMap(({ terminals }) => terminals)
-      .map(({ flowLh }, index) => ({ id: terminalLinkId(key, flat, index), flowLh })),
+      .map(({ flowLh }, index) => ({ id: terminalLinkId(solution.key, flat, index), flowLh })),
   );
 }
