@@ -11,10 +11,12 @@ import {
 import type { RefusalCode } from '@/core/calculators/notices';
 import type { ResultTable } from '@/core/calculators/pictures';
 import { CALCULATORS } from '@/core/calculators/registry';
-import type { Staleness } from '@/core/calculators/saved';
+import { stalenessOf, type Staleness } from '@/core/calculators/saved';
 import type { BorrowedStepCode, Flag, InputCure, Notice } from '@/core/calculators/worksheet';
+import type { Design } from '@/core/design/design';
 import { BASIS_RULES } from '@/core/project/basis';
 import type { CalcMode, CalcRecord, CalculatorId, InputValue } from '@/core/project/calculations';
+import type { Project } from '@/core/project/project';
 import { q, shownUnit } from '@/core/units';
 
 import { decimalsFor, type Locale } from './locale';
@@ -218,6 +220,12 @@ export class CalculatorWords {
       .join(' ');
     return t(followed.length > 0 ? calculationText.projectChanged : calculationText.ownValues, { changes });
   }
+}
+
+/** Why a saved calculation is out of date; null while it is current. */
+export function stalenessText(record: CalcRecord, project: Project, design: Design, locale: Locale): string | null {
+  const staleness = stalenessOf(record, project, design);
+  return staleness && new CalculatorWords(record.calcType, locale).staleness(staleness);
 }
 
 /** A calculation in full, as reports and messages print it. */

@@ -1,1 +1,1 @@
-export { CalculatorsScreen as default } from '@/features/calculators/CalculatorsScreen';
+export { CalculatorsRoute as default } from '@/features/calculators/routes';

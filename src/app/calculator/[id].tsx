@@ -1,1 +1,1 @@
-export { CalculatorScreen as default } from '@/features/calculators/CalculatorsScreen';
+export { CalculatorRoute as default } from '@/features/calculators/routes';

@@ -32,9 +32,9 @@ const inputs = {
   ...sharing(
     { quick: true },
     {
-      flats: { ...flatsInput(FIXTURES), example: 12 },
+      flats: { ...flatsInput(FIXTURES), example: 6 },
       loadUnits: positive('loadUnits', 1e7),
-      staticHeightM: { ...HEIGHT_M, example: 12 },
+      staticHeightM: { ...HEIGHT_M, example: 9 },
       lossesM: { ...HEAD_M, assumed: 10 },
     },
   ),

@@ -1,1 +1,1 @@
-export { ProjectCalculationScreen as default } from '@/features/calculators/ProjectCalculationScreen';
+export { ProjectCalculationRoute as default } from '@/features/calculators/routes';

@@ -1,1 +1,1 @@
-export { SavedCalculationsScreen as default } from '@/features/calculators/SavedCalculationsScreen';
+export { SavedCalculationsRoute as default } from '@/features/calculators/routes';

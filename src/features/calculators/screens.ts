@@ -1,0 +1,6 @@
+// The calculators' one lazy chunk. On the web, whatever two chunks share moves into the first load.
+export { describeCalculation, stalenessText } from '@/i18n/calculation';
+
+export { CalculatorScreen, CalculatorsScreen } from './CalculatorsScreen';
+export { ProjectCalculationScreen } from './ProjectCalculationScreen';
+export { SavedCalculationsScreen } from './SavedCalculationsScreen';
