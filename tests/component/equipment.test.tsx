@@ -16,7 +16,9 @@ test('a vessel shows its reason and working, and warns of a typed volume that is
   expect(sheet.getByText(/^Water grows as it warms/)).toBeOnTheScreen();
   fireEvent.press(sheet.getByRole('button', { name: 'How was this calculated?' }));
   expect(sheet.getByText(/System water volume/)).toBeOnTheScreen();
+  expect(sheet.getByTestId('picture-pressureWindow')).toBeOnTheScreen();
   fireEvent.changeText(sheet.getByLabelText('Volume'), '8');
+  expect(sheet.queryByTestId('picture-pressureWindow')).toBeNull();
   expect(sheet.getByText(/^GT1: the assigned 8.L is/)).toBeOnTheScreen();
 });
 

@@ -22,6 +22,11 @@ test('the plant sizes itself, and a typed pump is checked, kept and reset', asyn
   await app.tap('Use the suggested');
   await app.tap('Close');
   await expect(app.byId('equipment-pump:ufh')).toContainText('OK');
+
+  await open(app, 'pump:ufh');
+  await app.tap('Use one of my products');
+  await expect(page).toHaveURL(/\/parts/);
+  await expect(page.getByRole('dialog')).toContainText('Underfloor pump');
 });
 
 test('a tower too tall for its boilers is cured by the exchanger, and cool water by its own cure', async ({ app }) => {

@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import PackageSearch from 'lucide-react-native/icons/package-search';
 import type { ReactElement } from 'react';
 
 import type { Capacity, Equipment } from '@/core/design/plant/equipment';
+import { PART_CATEGORIES } from '@/core/purchasing/partLine';
 import { exceeds } from '@/core/tolerance';
 import { q } from '@/core/units';
 import { useProject } from '@/features/project/ProjectContext';
@@ -11,9 +13,8 @@ import { figureNames } from '@/i18n/text/equipment';
 import { equipmentText } from '@/i18n/text/plantSettings';
 import { Bars } from '@/ui/Bars';
 import { Column, Inset } from '@/ui/layout';
-import { Disclosure, Section } from '@/ui/Section';
-
-import { OwnProduct } from './OwnProduct';
+import { ListRow } from '@/ui/rows';
+import { Section } from '@/ui/Section';
 
 function CapacityField({ capacity }: { capacity: Capacity }): ReactElement {
   const { edit } = useProject();
@@ -46,16 +47,19 @@ function CapacityField({ capacity }: { capacity: Capacity }): ReactElement {
 /** What one unit is bought for, against what it needs. */
 export function CapacitySection({ equipment, onLeave }: { equipment: Equipment; onLeave?: () => void }): ReactElement {
   const { kind, capacities, count } = equipment;
+  const { id } = useProject().project;
+  const openLine = (): void => {
+    onLeave?.();
+    router.push({ pathname: '/project/[id]/parts', params: { id, line: kind } });
+  };
   const { t } = useLocale();
   return (
     <Section title={t(equipmentText.assigned)} footnote={count > 1 ? t(equipmentText.each, { count }) : undefined}>
       {capacities.map((capacity) => (
         <CapacityField key={capacity.code} capacity={capacity} />
       ))}
-      {kind !== 'gas' && (
-        <Disclosure icon={PackageSearch} title={t(equipmentText.ownProduct)}>
-          <OwnProduct kind={kind} onLeave={() => onLeave?.()} />
-        </Disclosure>
+      {kind in PART_CATEGORIES && (
+        <ListRow icon={PackageSearch} title={t(equipmentText.ownProduct)} onPress={openLine} />
       )}
     </Section>
   );

@@ -146,6 +146,7 @@ export const figureNames: Record<FigureCode, Phrase> = {
   systemVolume: phrase('Water volume', 'Sistem su hacmi'),
   precharge: phrase('Pre-charge', 'Ön gaz basıncı'),
   fill: phrase('Cold fill pressure', 'Soğuk dolum basıncı'),
+  highestFill: phrase('Highest cold fill', 'En yüksek dolum basıncı'),
   endPressure: phrase('End pressure', 'Üst işletme basıncı'),
   setting: phrase('Valve setting', 'Ventil açma basıncı'),
   rating: phrase('Rating that the parts need', 'Gereken basınç sınıfı'),

@@ -46,7 +46,7 @@ export type FigureCode =
   | 'power' | 'totalPower' | 'heat' | 'oneOutPower' | 'oneOutShare' | 'reserve' | 'coil' | 'reheatPower'
   | 'supply' | 'return' | 'header' | 'primaryIn' | 'primaryOut' | 'secondaryIn' | 'secondaryOut' | 'lmtd' | 'area'
   | 'flow' | 'head' | 'primaryFlow' | 'secondaryFlow' | 'hotFlow' | 'bypassFlow' | 'gasFlow' | 'gasMeter' | 'kvs' | 'drop'
-  | 'volume' | 'totalVolume' | 'systemVolume' | 'precharge' | 'fill' | 'endPressure' | 'setting' | 'rating' | 'coldWater'
+  | 'volume' | 'totalVolume' | 'systemVolume' | 'precharge' | 'fill' | 'highestFill' | 'endPressure' | 'setting' | 'rating' | 'coldWater'
   | 'dn' | 'bodyBore' | 'manifolds' | 'loops' | 'radiators' | 'length' | 'output';
 
 /** What a label or a data sheet states. A figure that cannot be given is left out. */

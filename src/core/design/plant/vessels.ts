@@ -64,7 +64,7 @@ export function heatingVessel(project: Project, water: Water, place: VesselPlace
     figures: {
       volume: q(volume.value, 'L'),
       ...known,
-      ...(fill && { fill: q(fill.fillBar, 'bar') }),
+      ...(fill && { fill: q(fill.fillBar, 'bar'), highestFill: q(fill.maxBar, 'bar') }),
       endPressure: q(need.endBar, 'bar'),
       setting: q(input.safetyValveBar, 'bar'),
       rating: q(partsRatingBar(pressure)!, 'bar'),
