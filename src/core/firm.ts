@@ -3,7 +3,7 @@ import { object, string, type ObjectSchema } from 'yup';
 import { wholeNumber } from './numberRule';
 import { numberSchema, textSchema } from './schemas';
 
-/** A JPEG, which a PDF takes as it is. */
+/** A PNG, so that a transparent ground stays transparent. */
 export interface Logo {
   base64: string;
   width: number;
@@ -27,11 +27,11 @@ export const FIRM: { key: string; initial: Firm } = {
   initial: { name: '', engineer: '', address: '', phone: '', email: '', logo: null },
 };
 
-/** Over 300 dpi at the size that it is printed. */
-export const MAX_LOGO_PIXELS = 720;
+/** About 300 dpi at the size that it is printed. */
+export const LOGO_BOX = { width: 620, height: 190 };
 const MAX_LOGO_BASE64_LENGTH = 1_500_000;
 
-const pixels = numberSchema(wholeNumber(1, 10_000));
+const pixels = numberSchema(wholeNumber(1, LOGO_BOX.width));
 
 export const firmSchema: ObjectSchema<Firm> = object({
   name: textSchema(),
@@ -44,7 +44,7 @@ export const firmSchema: ObjectSchema<Firm> = object({
       .strict()
       .required()
       .max(MAX_LOGO_BASE64_LENGTH)
-      .matches(/^\/9j\/[A-Za-z0-9+/]+={0,2}$/),
+      .matches(/^iVBORw0KGgo[A-Za-z0-9+/]+={0,2}$/),
     width: pixels,
     height: pixels,
   })

@@ -1,0 +1,252 @@
+import { CIRCUIT_KEYS } from '@/core/design/network/types';
+import { numbersInUse, calculatedValue } from '@/core/design/plant/assumptions';
+import { installedEquipment } from '@/core/design/plant/equipment';
+import type { Overridable } from '@/core/design/results';
+import { lossSourceOf } from '@/core/design/roomLoads';
+import { sumOf } from '@/core/lists';
+import type { NumberRule } from '@/core/numberRule';
+import { DEFAULT_BASIS, factorWm2 } from '@/core/project/basis';
+import { PLANT_RULES } from '@/core/project/plant';
+import { PROJECT_RULES } from '@/core/project/project';
+import { EMITTER_RULES, type EmitterNumber, type Room } from '@/core/project/rooms';
+import { q, type Unit } from '@/core/units';
+import type { Job } from '@/documents/job';
+import { equipmentName, figureText } from '@/i18n/equipment';
+import { networkAssumptions } from '@/i18n/network';
+import type { Phrase } from '@/i18n/phrase';
+import { buildingText, insulationText } from '@/i18n/text/building';
+import { editorText } from '@/i18n/text/buildingEditor';
+import { commonText, sectionText } from '@/i18n/text/common';
+import { draftText } from '@/i18n/text/draft';
+import { emitterNumberNames, emitterSettingsText } from '@/i18n/text/emitterSettings';
+import { figureNames } from '@/i18n/text/equipment';
+import { columnText, reportText } from '@/i18n/text/papers';
+import { fluidNames } from '@/i18n/text/pipes';
+import { plantNumberNames, plantText } from '@/i18n/text/plantSettings';
+import { coveringNames } from '@/i18n/text/roomNames';
+
+import { heading, leadIn, present, remark, table, type Block } from './blocks';
+import type { Cell, Row } from './table';
+
+type Origin = 'typed' | 'assumed' | 'calculated' | 'chosen' | 'fromTable';
+
+interface Assumption {
+  label: string;
+  value: string;
+  origin: Origin;
+}
+
+const ORIGINS: Record<Origin, Phrase> = {
+  typed: commonText.typed,
+  assumed: commonText.assumed,
+  calculated: commonText.calculated,
+  chosen: reportText.chosen,
+  fromTable: reportText.fromTable,
+};
+
+/** The ways of making a line, in one user's language. */
+function linesFor({ locale: { t, quantity } }: Job) {
+  const figure = (label: Phrase, value: number, unit: Unit, origin: Origin): Assumption => ({
+    label: t(label),
+    value: quantity(q(value, unit)),
+    origin,
+  });
+  return {
+    figure,
+    choice: (label: Phrase, value: string): Assumption => ({ label: t(label), value, origin: 'chosen' }),
+    typedOr: (label: Phrase, typed: number | null, rule: NumberRule & { assumed: number }): Assumption =>
+      figure(label, typed ?? rule.assumed, rule.unit, typed === null ? 'assumed' : 'typed'),
+  };
+}
+
+function climateLines(job: Job): Assumption[] {
+  const { project, design, locale } = job;
+  const { climate } = design;
+  const { figure, choice, typedOr } = linesFor(job);
+  const usualFactor = climate.factorWm2 === factorWm2(DEFAULT_BASIS, project.insulation, climate.place.zone);
+  return [
+    figure(buildingText.climateZone, climate.place.zone, 'none', 'fromTable'),
+    figure(buildingText.outdoor, climate.outdoorC, 'C', project.outdoorOverrideC === null ? 'fromTable' : 'typed'),
+    typedOr(buildingText.indoor, project.indoorTempC, PROJECT_RULES.indoorTempC),
+    choice(buildingText.insulation, locale.t(insulationText[project.insulation])),
+    figure(buildingText.factor, climate.factorWm2, 'Wm2', usualFactor ? 'assumed' : 'typed'),
+    figure(buildingText.effective, climate.effectiveWm2, 'Wm2', 'calculated'),
+  ];
+}
+
+function boilerLines(job: Job): Assumption[] {
+  const { project, locale } = job;
+  const { figure, choice, typedOr } = linesFor(job);
+  const sizes = (list: readonly number[], unit: Unit): string =>
+    `${list.map((size) => locale.parts(q(size, unit)).number).join(' / ')} ${locale.parts(q(1, unit)).unit}`;
+  const boilers = choice(draftText.editBoilerList, sizes(project.basis.boilerSizesKw, 'kW'));
+  if (!project.tankEnabled) return [boilers];
+  return present(
+    boilers,
+    choice(draftText.editTankList, sizes(project.basis.tankSizesL, 'L')),
+    typedOr(draftText.litresPerPerson, project.litresPerPerson, PROJECT_RULES.litresPerPerson),
+    typedOr(draftText.reheatTime, project.reheatMin, PROJECT_RULES.reheatMin),
+    project.coilKw !== null && figure(draftText.coil, project.coilKw, 'kW', 'typed'),
+    choice(draftText.mode, locale.t(draftText[project.hotWaterMode])),
+  );
+}
+
+// prettier-ignore
+const EMITTER_FIELDS = {
+  losses: [
+    'wallUWm2K', 'windowUWm2K', 'roofUWm2K', 'floorUWm2K', 'coldWallUWm2K', 'bridgeWm2K', 'roomHeightM',
+    'airChangesPerH', 'permeabilityM3hM2', 'unheatedFactor', 'atticFactor', 'groundFactor', 'warmUpWm2',
+  ],
+  floor: [
+    'floorMaxSupplyC', 'floorDeltaTK', 'supplyLenM', 'screedMm', 'screedWmK', 'tileM2KW', 'parquetM2KW', 'carpetM2KW',
+  ],
+  radiators: [
+    'radiatorSupplyC', 'radiatorReturnC', 'radiatorRatedWm', 'radiatorExponent', 'radiatorMaxLengthMm',
+    'radiatorLitresPerM', 'areaPerRadiatorM2',
+  ],
+} satisfies Record<string, EmitterNumber[]>;
+
+function emitterGroups(job: Job): [Phrase, Assumption[]][] {
+  const { project, design, locale } = job;
+  const { figure, choice } = linesFor(job);
+  const settings = project.emitters;
+  const followsProject: Partial<Record<EmitterNumber, number>> = design.loads.basis;
+  const line = (field: EmitterNumber): Assumption => {
+    const rule: NumberRule & { assumed?: number } = EMITTER_RULES[field];
+    const value = settings[field] ?? rule.assumed ?? followsProject[field]!;
+    return figure(emitterNumberNames[field], value, rule.unit, settings[field] === null ? 'assumed' : 'typed');
+  };
+  const { ufh, radiators } = design.emitters;
+  const calculatesRooms = project.layouts.some(({ rooms }) =>
+    rooms.some((room) => lossSourceOf(room) === 'calculated'),
+  );
+  const rating = settings.radiatorRatedWm === null ? '75/65' : settings.radiatorRating;
+  return present<[Phrase, Assumption[]]>(
+    calculatesRooms && [emitterSettingsText.losses, EMITTER_FIELDS.losses.map(line)],
+    ufh && [
+      draftText.ufh,
+      [
+        figure(
+          emitterNumberNames.floorSupplyC,
+          ufh.supplyC,
+          'C',
+          ufh.supply.override === null ? 'calculated' : 'typed',
+        ),
+        ...EMITTER_FIELDS.floor.map(line),
+        choice(emitterSettingsText.pipe, settings.floorPipe.replace('x', ' × ')),
+        choice(emitterSettingsText.restCovering, locale.t(coveringNames[settings.restCovering])),
+      ],
+    ],
+    radiators && [
+      draftText.radiators,
+      present(
+        ...EMITTER_FIELDS.radiators.map(line),
+        choice(emitterSettingsText.rating, `${rating}/20`),
+        !ufh && line('supplyLenM'),
+      ),
+    ],
+  );
+}
+
+function plantLines(job: Job): Assumption[] {
+  const { project, design, locale } = job;
+  const { figure, choice } = linesFor(job);
+  return [
+    choice(plantText.fluid, locale.t(fluidNames[project.plant.fluid])),
+    ...numbersInUse(project, design.plant).map(({ field, value, typed }) => {
+      const untyped = calculatedValue(design.plant, field) === null ? 'assumed' : 'calculated';
+      return figure(plantNumberNames[field], value, PLANT_RULES[field].unit, typed ? 'typed' : untyped);
+    }),
+  ];
+}
+
+function assumptionRows(job: Job): Row[] {
+  const { project, design, locale } = job;
+  const pipes = networkAssumptions(project, locale).map(({ label, value, typed }): Assumption => ({
+    label,
+    value,
+    origin: typed ? 'typed' : 'assumed',
+  }));
+  const groups = present<[Phrase, Assumption[]]>(
+    [editorText.climate, climateLines(job)],
+    [reportText.boilersAndTanks, boilerLines(job)],
+    ...emitterGroups(job),
+    CIRCUIT_KEYS.some((key) => design.network[key]) && [sectionText.network, pipes],
+    [reportText.plantRoom, plantLines(job)],
+  );
+  return groups.flatMap(([title, lines]): Row[] => [
+    { group: locale.t(title) },
+    ...lines.map(({ label, value, origin }): Cell[] => {
+      const typed = origin === 'typed';
+      const source: Cell = { value: locale.t(ORIGINS[origin]), tone: typed ? 'typed' : 'muted' };
+      return [label, typed ? { value, tone: 'typed' } : value, source];
+    }),
+  ]);
+}
+
+const hasOverride = (room: Room): boolean =>
+  (room.heatLossW ?? room.spacingCm ?? room.circuits ?? room.radiatorCount ?? room.radiatorLengthMm) !== null;
+
+function overrideRows({ project, design, locale }: Job): Cell[][] {
+  const { t, quantity } = locale;
+  const { loads, boilers, tank, climate, emitters, plant } = design;
+  const row = (label: string, calculated: string, used: string): Cell[] => [
+    label,
+    calculated,
+    { value: used, tone: 'typed' },
+  ];
+  const typed = (label: Phrase, calculated: number | null, override: number | null, unit: Unit): Cell[] | null =>
+    override === null
+      ? null
+      : row(t(label), calculated === null ? '–' : quantity(q(calculated, unit)), quantity(q(override, unit)));
+  const replaced = (label: Phrase, result: Overridable | undefined, unit: Unit): Cell[] | null =>
+    result ? typed(label, result.calculated, result.override, unit) : null;
+
+  const capacities = installedEquipment(design.equipment)
+    .filter(({ kind }) => kind !== 'boiler' && kind !== 'tank')
+    .flatMap((item) =>
+      item.capacities.map(({ code, calculated, override, rule }) => {
+        const shown = (value: number): string => figureText(code, q(value, rule.unit), locale);
+        const label = `${item.tag} ${equipmentName(item, locale)}: ${t(figureNames[code])}`;
+        return override === null ? null : row(label, shown(calculated), shown(override));
+      }),
+    );
+  const layoutsInUse = new Set(project.apartments.map(({ layoutId }) => layoutId));
+  const rooms = sumOf(project.layouts, ({ id, rooms: all }) =>
+    layoutsInUse.has(id) ? all.filter(hasOverride).length : 0,
+  );
+  const sizes = Object.keys(project.network.sizes).length;
+  return present(
+    typed(buildingText.outdoor, climate.place.designOutdoorC, project.outdoorOverrideC, 'C'),
+    replaced(buildingText.heatLoad, loads.loadKw, 'kW'),
+    replaced(draftText.boilerCount, boilers.count, 'none'),
+    replaced(draftText.boilerSize, boilers.unitKw, 'kW'),
+    tank && typed(draftText.tankNeed, tank.calculatedNeedL, project.tankNeedOverrideL, 'L'),
+    replaced(draftText.tankCount, tank?.size?.count, 'none'),
+    replaced(draftText.tankSize, tank?.size?.litres, 'L'),
+    replaced(draftText.reheatPower, tank?.size?.reheatKw, 'kW'),
+    replaced(emitterNumberNames.floorSupplyC, emitters.ufh?.supply, 'C'),
+    replaced(plantNumberNames.boilerSupplyC, plant.water.boilerSupplyC, 'C'),
+    replaced(plantNumberNames.boilerReturnC, plant.water.boilerReturnC, 'C'),
+    tank && replaced(plantNumberNames.coldWaterBar, plant.coldWaterBar, 'bar'),
+    ...capacities,
+    rooms > 0 && row(t(reportText.typedRooms), '', t(reportText.typedRoomCount, { count: rooms })),
+    sizes > 0 && row(t(reportText.typedSizes), '', t(reportText.typedSizeCount, { count: sizes })),
+  );
+}
+
+export function assumptionsChapter(job: Job): Block[] {
+  const { t } = job.locale;
+  const overrides = overrideRows(job);
+  const item = { title: t(columnText.item) };
+  const figures = (title: Phrase) => ({ title: t(title), right: true });
+  return [
+    heading(t(reportText.overrides)),
+    overrides.length > 0
+      ? table({ columns: [item, figures(commonText.calculated), figures(columnText.used)], rows: overrides })
+      : remark(t(reportText.noOverrides)),
+    heading(t(commonText.assumptions)),
+    leadIn(t(reportText.assumptionsNote)),
+    table({ columns: [item, figures(columnText.value), figures(columnText.source)], rows: assumptionRows(job) }),
+  ];
+}

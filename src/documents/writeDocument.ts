@@ -1,0 +1,73 @@
+import type { Design } from '@/core/design/design';
+import type { DocumentKind } from '@/core/documentKinds';
+import type { CalcRecord } from '@/core/project/calculations';
+import type { Project } from '@/core/project/project';
+import type { Locale } from '@/i18n/locale';
+import type { SavedCalculation } from '@/i18n/savedCalculation';
+
+import type { Scene } from './diagram/primitives';
+import { writeDxf } from './dxf/writeDxf';
+import { writeInp } from './epanet/writeInp';
+import type { Job } from './job';
+import { writePdf } from './pdf/writePdf';
+import { priceRequestSheet, priceRequestText } from './priceRequest';
+import type { Progress } from './progress';
+import { clientOffer } from './report/clientOffer';
+import { designReport } from './report/designReport';
+import { fitterSheet } from './report/fitterSheet';
+import { workbookSheets } from './xlsx/workbook';
+import { writeXlsx } from './xlsx/writeXlsx';
+
+/**
+ * The code that screens use too. It is handed in, because the web export would move whatever two lazy chunks both
+ * import into the first load.
+ */
+export interface Borrowed {
+  diagram: () => Promise<{
+    sceneOf: (project: Project, design: Design, locale: Locale) => Scene;
+    writeSvg: (scene: Scene) => string;
+  }>;
+  calculators: () => Promise<{
+    describeSaved: (record: CalcRecord, project: Project, design: Design, locale: Locale) => SavedCalculation;
+  }>;
+}
+
+/** Null only for the EPANET file of a project without a loop or a radiator. */
+export async function writeDocument(
+  kind: DocumentKind,
+  job: Job,
+  borrowed: Borrowed,
+  progress?: Progress,
+): Promise<Uint8Array | string | null> {
+  const { project, design, locale } = job;
+  const scene = async (): Promise<Scene> => (await borrowed.diagram()).sceneOf(project, design, locale);
+  const calculations = async (): Promise<SavedCalculation[]> => {
+    if (project.calculations.length === 0) return [];
+    const { describeSaved } = await borrowed.calculators();
+    return project.calculations.map((record) => describeSaved(record, project, design, locale));
+  };
+  switch (kind) {
+    case 'report':
+      return writePdf(
+        designReport(job, { scene: await scene(), calculations: await calculations() }),
+        locale,
+        progress,
+      );
+    case 'fitter':
+      return writePdf(fitterSheet(job), locale, progress);
+    case 'offer':
+      return writePdf(clientOffer(job), locale, progress);
+    case 'workbook':
+      return writeXlsx(workbookSheets(job), locale, progress);
+    case 'request':
+      return writeXlsx([priceRequestSheet(job)], locale, progress);
+    case 'requestText':
+      return priceRequestText(job);
+    case 'svg':
+      return (await borrowed.diagram()).writeSvg(await scene());
+    case 'dxf':
+      return writeDxf(await scene());
+    case 'inp':
+      return writeInp(project, design);
+  }
+}

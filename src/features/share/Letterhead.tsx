@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+
+import type { Firm, Logo } from '@/core/firm';
+import { useLocale } from '@/features/shared/contexts';
+import { firmText } from '@/i18n/text/firm';
+import { PALETTES } from '@/ui/palette';
+import { Text } from '@/ui/Text';
+import { RADIUS, SPACE } from '@/ui/theme';
+
+/** Paper is white in the dark too. */
+export const PAPER = PALETTES.light;
+
+function LogoImage({ logo, width, height }: { logo: Logo; width: number; height: number }): ReactElement {
+  const scale = Math.min(width / logo.width, height / logo.height);
+  return (
+    <Image
+      aria-label={useLocale().t(firmText.logo)}
+      source={{ uri: `data:image/png;base64,${logo.base64}` }}
+      style={{ width: logo.width * scale, height: logo.height * scale }}
+    />
+  );
+}
+
+/** The top of a paper, as it will be printed. */
+export function Letterhead({ firm }: { firm: Firm }): ReactElement {
+  const { t } = useLocale();
+  const align = firm.logo ? 'right' : undefined;
+  const lines = [firm.address, [firm.phone, firm.email].filter(Boolean).join(' · ')].filter(Boolean);
+  return (
+    <View testID="letterhead" style={styles.paper}>
+      <View style={styles.head}>
+        {firm.logo && <LogoImage logo={firm.logo} width={110} height={48} />}
+        <View style={styles.words}>
+          <Text kind="figure" align={align} style={{ color: firm.name ? PAPER.enamel : PAPER.muted }}>
+            {firm.name || t(firmText.yourFirm)}
+          </Text>
+          {lines.map((line, index) => (
+            <Text key={index} kind="caption" align={align} style={{ color: PAPER.muted }}>
+              {line}
+            </Text>
+          ))}
+        </View>
+      </View>
+      <View style={styles.rule} />
+      <View style={styles.keyline} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  paper: {
+    backgroundColor: PAPER.panel,
+    borderColor: PAPER.line,
+    borderWidth: 1,
+    borderRadius: RADIUS.s,
+    padding: SPACE.l,
+  },
+  head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m, minHeight: 48 },
+  words: { flex: 1 },
+  rule: { height: 2, marginTop: SPACE.m, backgroundColor: PAPER.enamel },
+  keyline: { height: 1, marginTop: 2, backgroundColor: PAPER.brass },
+});
