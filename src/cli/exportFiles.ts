@@ -3,7 +3,6 @@ import { resolve } from 'node:path';
 
 import { designOf } from '@/core/design/design';
 import { FIRM, firmSchema } from '@/core/firm';
-import { EMPTY_BOOK } from '@/core/purchasing/book';
 import { REPORT_SECTIONS, type DocumentKind, type ReportSection } from '@/core/documentKinds';
 import { MAX_NAME_LENGTH } from '@/core/schemas';
 import type { Currency } from '@/core/settings';
@@ -16,7 +15,7 @@ import { createLocale } from '@/i18n/locale';
 import type { Language } from '@/i18n/phrase';
 
 import { InputError } from './input';
-import { loadProject } from './projectFile';
+import { loadProjectFile } from './projectFile';
 
 const KINDS = {
   pdf: 'report',
@@ -42,7 +41,7 @@ export interface ExportOptions extends UnitPreferences, Partial<Record<OutputOpt
 
 const BORROWED: Borrowed = {
   diagram: async () => ({ sceneOf, writeSvg }),
-  calculators: () => import('@/i18n/savedCalculation'),
+  calculators: () => import('@/i18n/calculation'),
 };
 
 function sectionsIn(list: string | undefined): ReportSection[] {
@@ -70,8 +69,7 @@ function jobOf(path: string, options: ExportOptions): Job {
   const firm = { ...FIRM.initial, name: options.firm ?? '', engineer };
   if (!firmSchema.isValidSync(firm))
     throw new InputError(`--firm and --engineer take up to ${MAX_NAME_LENGTH} characters.`);
-  const project = loadProject(path);
-  const book = EMPTY_BOOK;
+  const { project, book } = loadProjectFile(path);
   const locale = createLocale(lang, { power, pressure, flow });
   return {
     project,

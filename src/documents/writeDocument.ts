@@ -1,20 +1,19 @@
-import type { Design } from '@/core/design/design';
 import type { DocumentKind } from '@/core/documentKinds';
-import type { CalcRecord } from '@/core/project/calculations';
-import type { Project } from '@/core/project/project';
-import type { Locale } from '@/i18n/locale';
-import type { SavedCalculation } from '@/i18n/savedCalculation';
+import type { describeCalculation, stalenessText } from '@/i18n/calculation';
 
 import type { Scene } from './diagram/primitives';
+import type { sceneOf } from './diagram/scene';
 import { writeDxf } from './dxf/writeDxf';
 import { writeInp } from './epanet/writeInp';
 import type { Job } from './job';
 import { writePdf } from './pdf/writePdf';
 import { priceRequestSheet, priceRequestText } from './priceRequest';
 import type { Progress } from './progress';
+import type { SavedCalculation } from './report/calculations';
 import { clientOffer } from './report/clientOffer';
 import { designReport } from './report/designReport';
 import { fitterSheet } from './report/fitterSheet';
+import type { writeSvg } from './svg/writeSvg';
 import { workbookSheets } from './xlsx/workbook';
 import { writeXlsx } from './xlsx/writeXlsx';
 
@@ -23,13 +22,8 @@ import { writeXlsx } from './xlsx/writeXlsx';
  * import into the first load.
  */
 export interface Borrowed {
-  diagram: () => Promise<{
-    sceneOf: (project: Project, design: Design, locale: Locale) => Scene;
-    writeSvg: (scene: Scene) => string;
-  }>;
-  calculators: () => Promise<{
-    describeSaved: (record: CalcRecord, project: Project, design: Design, locale: Locale) => SavedCalculation;
-  }>;
+  diagram: () => Promise<{ sceneOf: typeof sceneOf; writeSvg: typeof writeSvg }>;
+  calculators: () => Promise<{ describeCalculation: typeof describeCalculation; stalenessText: typeof stalenessText }>;
 }
 
 /** Null only for the EPANET file of a project without a loop or a radiator. */
@@ -43,8 +37,11 @@ export async function writeDocument(
   const scene = async (): Promise<Scene> => (await borrowed.diagram()).sceneOf(project, design, locale);
   const calculations = async (): Promise<SavedCalculation[]> => {
     if (project.calculations.length === 0) return [];
-    const { describeSaved } = await borrowed.calculators();
-    return project.calculations.map((record) => describeSaved(record, project, design, locale));
+    const words = await borrowed.calculators();
+    return project.calculations.map((record) => ({
+      ...words.describeCalculation(record, locale),
+      stale: words.stalenessText(record, project, design, locale),
+    }));
   };
   switch (kind) {
     case 'report':

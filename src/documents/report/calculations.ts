@@ -1,11 +1,15 @@
 import type { Job } from '@/documents/job';
-import type { Line } from '@/i18n/calculation';
-import type { SavedCalculation } from '@/i18n/savedCalculation';
+import type { CalculationReport, Line } from '@/i18n/calculation';
 import { commonText } from '@/i18n/text/common';
 import { columnText, reportText } from '@/i18n/text/papers';
 
 import { heading, leadIn, present, remark, table, type Block } from './blocks';
 import type { Cell, Row } from './table';
+
+export interface SavedCalculation extends CalculationReport {
+  /** Says how the project has changed since; null while it is current. */
+  stale: string | null;
+}
 
 function blocksOf(saved: SavedCalculation, { locale: { t }, leftOut }: Job): Block[] {
   const group = (title: string, lines: readonly Line[], tone: 'strong' | 'typed' | 'plain'): Row[] =>

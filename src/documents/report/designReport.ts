@@ -1,14 +1,13 @@
 import { REPORT_SECTIONS, type ReportSection } from '@/core/documentKinds';
 import type { Scene } from '@/documents/diagram/primitives';
 import type { Job } from '@/documents/job';
-import type { SavedCalculation } from '@/i18n/savedCalculation';
 import { reportText } from '@/i18n/text/papers';
 import { regulationCaveat, regulationHeading, regulationText } from '@/i18n/text/regulations';
 import { reportSectionNames } from '@/i18n/text/reportSections';
 
 import { assumptionsChapter } from './assumptions';
 import { heading, leadIn, type Block, type Paper } from './blocks';
-import { calculationsChapter } from './calculations';
+import { calculationsChapter, type SavedCalculation } from './calculations';
 import { equipmentChapter } from './equipment';
 import { insulationChapter } from './insulation';
 import { loadsChapter } from './loads';

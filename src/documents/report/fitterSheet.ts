@@ -109,7 +109,7 @@ function flatValves({ solution }: CircuitNetwork, { project, locale }: Job): Blo
   const rows = project.apartments.flatMap((unit, index): Cell[][] => {
     const valve = flatValve(solution, index);
     if (!valve) return [];
-    const flowLh = solution.flats[index]!.branch.flowM3h * 1000;
+    const flowLh = solution.flats[index]!.flowM3h * 1000;
     return [[unitName(unit, locale), floorName(unit.floor, locale), flowLh, valve.dropKpa, strong(valve.kv), null]];
   });
   if (rows.length === 0) return [];

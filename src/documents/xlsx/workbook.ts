@@ -226,7 +226,7 @@ function balancing(kit: Kit): Contents {
     project.apartments.flatMap((unit, index) => {
       const valve = flatValve(solution, index);
       if (!valve) return [];
-      const { flowM3h } = solution.flats[index]!.branch;
+      const { flowM3h } = solution.flats[index]!;
       return [
         [locale.t(networkCircuitNames[key]), unitName(unit, locale), unit.floor, flowM3h, valve.dropKpa, valve.kv],
       ];

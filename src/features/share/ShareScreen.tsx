@@ -1,13 +1,15 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
+import FileBox from 'lucide-react-native/icons/file-box';
 import GitFork from 'lucide-react-native/icons/git-fork';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Sheet from 'lucide-react-native/icons/sheet';
 import Workflow from 'lucide-react-native/icons/workflow';
 import Wrench from 'lucide-react-native/icons/wrench';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
+import { ExportProjectSheet } from '@/features/backup/ExportProjectSheet';
 import { useProject } from '@/features/project/ProjectContext';
 import { ProjectScreen } from '@/features/project/ProjectScreen';
 import { useLocale } from '@/features/shared/contexts';
@@ -16,6 +18,7 @@ import { documentText, shareText } from '@/i18n/text/share';
 import { Progress } from '@/ui/Bars';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
+import { ListRow } from '@/ui/rows';
 import { Section } from '@/ui/Section';
 
 import { DocumentRow } from './DocumentRow';
@@ -50,6 +53,7 @@ export function ShareScreen(): ReactElement {
   const { t } = useLocale();
   const sharing = useSharing();
   const { send, making, failed } = sharing;
+  const [exporting, setExporting] = useState(false);
   const hasNetwork = Boolean(design.network.ufh ?? design.network.radiators);
   const hasMargin = Boolean(project.purchasing.pricing.marginPct);
   return (
@@ -76,7 +80,14 @@ export function ShareScreen(): ReactElement {
         <DocumentRow kind="dxf" icon={DraftingCompass} send={send} />
         <DocumentRow kind="svg" icon={Workflow} send={send} />
         {hasNetwork && <DocumentRow kind="inp" icon={GitFork} send={send} />}
+        <ListRow
+          icon={FileBox}
+          title={t(shareText.projectFile)}
+          subtitle={t(shareText.projectFileAbout)}
+          onPress={() => setExporting(true)}
+        />
       </Section>
+      {exporting && <ExportProjectSheet id={project.id} name={project.name} onClose={() => setExporting(false)} />}
     </ProjectScreen>
   );
 }

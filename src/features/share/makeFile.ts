@@ -31,7 +31,7 @@ export async function makeFile(kind: DocumentKind, job: Job, progress: Progress)
   const { writeDocument } = await import('@/documents/writeDocument');
   const borrowed = {
     diagram: () => import('@/features/diagram/DiagramScreen'),
-    calculators: () => import('@/i18n/savedCalculation'),
+    calculators: () => import('@/features/calculators/screens'),
   };
   const content = await writeDocument(kind, job, borrowed, progress);
   if (content === null) throw new RangeError(`The project has nothing for its ${kind} file`);
