@@ -8,6 +8,7 @@ import {
   type Calculation,
   type ResolvedInput,
 } from '@/core/calculators/evaluate';
+import { isFixtureCount } from '@/core/calculators/fixtures';
 import type { RefusalCode } from '@/core/calculators/notices';
 import type { ResultTable } from '@/core/calculators/pictures';
 import { CALCULATORS } from '@/core/calculators/registry';
@@ -94,7 +95,9 @@ export class CalculatorWords {
     const spec = this.calculator.inputs[name]!;
     const calculated = !typed && fallback?.kind === 'calculated' && isNumber(spec);
     return {
-      label: this.label(name),
+      label: isFixtureCount(spec)
+        ? this.locale.t(calculationText.perFlat, { label: this.label(name) })
+        : this.label(name),
       value: calculated ? this.outputValue(name, value as number) : this.inputValue(name, value),
     };
   }
@@ -159,7 +162,8 @@ export class CalculatorWords {
   }
 
   private note({ inputs, outputs }: Calculation): string {
-    let complete = true;
+    // The note says how the answer came about, so a typed answer has none.
+    let complete = !inputs.some(({ name, typed }) => typed && name === this.calculator.answer[0]);
     const note = this.text.note?.[this.locale.language].replace(/\{(\w+)\}/g, (_, name: string) => {
       const given = inputs.find((input) => input.name === name)?.value;
       if (name in outputs) return this.outputValue(name, outputs[name]!);

@@ -33,7 +33,7 @@ const inputs = {
     { quick: true },
     {
       flats: { ...flatsInput(FIXTURES), example: 6 },
-      loadUnits: positive('loadUnits', 1e7),
+      loadUnits: { ...positive('loadUnits', 1e7), replaces: 'flats' },
       staticHeightM: { ...HEIGHT_M, example: 9 },
       lossesM: { ...HEAD_M, assumed: 10 },
     },

@@ -1,3 +1,4 @@
+import { MAX_USUAL_BOILERS } from '@/core/design/boilers';
 import { reservePct, RESERVE_FACTOR } from '@/core/formulas/cascade';
 import { sizeUnits } from '@/core/formulas/unitSizing';
 import { BASIS_RULES } from '@/core/project/basis';
@@ -8,8 +9,6 @@ import { step } from '@/core/working';
 
 import { LOAD_KW } from './commonInputs';
 import { calculator, sharing } from './declaration';
-
-const MAX_USUAL_BOILERS = 16;
 
 export const cascade = calculator({
   inputs: {

@@ -20,7 +20,7 @@ export const coldWater = calculator({
       { quick: true },
       {
         flats: { ...wholeNumber(1, 100_000), example: 20 },
-        persons: wholeNumber(1, 10_000_000),
+        persons: { ...wholeNumber(1, 10_000_000), replaces: 'flats' },
         bathroom: {
           options: Object.keys(DAILY_USE_L) as Bathroom[],
           assumed: 'withBath',

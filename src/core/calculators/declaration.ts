@@ -31,6 +31,8 @@ export interface NumberSpec extends InputBase, NumberRule {
   assumed?: number | ((known: Known) => number | undefined);
   /** What the form first opens with. Unlike an assumption, it never stands in. */
   example?: number;
+  /** The input whose example goes when this one is typed, since the two are ways to say the same. */
+  replaces?: string;
   /** A value outside is calculated and flagged. */
   usual?: readonly [number, number];
 }

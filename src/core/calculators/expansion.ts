@@ -10,6 +10,7 @@ import {
   PRECHARGE_MARGIN_BAR,
   prechargeBar,
   sizeVessel,
+  VESSEL_SIZES_L,
   vesselSteps,
   type VesselInput,
   type VesselNeed,
@@ -17,7 +18,7 @@ import {
 import { fluidProperties, vapourGaugeBar } from '@/core/formulas/fluid';
 import { chooseSettingBar, endPressureBar, leastSettingBar, reliefValves } from '@/core/formulas/safetyValve';
 import { positive } from '@/core/numberRule';
-import { exceeds } from '@/core/tolerance';
+import { exceeds, smallestCovering } from '@/core/tolerance';
 import { q } from '@/core/units';
 import { step } from '@/core/working';
 
@@ -44,7 +45,7 @@ const inputs = {
   ...sharing(
     { group: 'volume' },
     {
-      loadKw: LOAD_KW,
+      loadKw: { ...LOAD_KW, replaces: 'systemVolumeL' },
       emitter: { options: Object.keys(WATER_L_PER_KW) as Emitter[], assumed: 'panelRadiators', ...estimate },
       waterLkW: {
         ...positive('LkW', 1000),
@@ -77,6 +78,7 @@ const outputs = {
   endBar: 'bar',
   nominalL: 'L',
   nominalAt1BarL: 'L',
+  nextSizeL: 'L',
   vessels: 'none',
   vesselL: 'L',
   fillMinBar: 'bar',
@@ -138,6 +140,11 @@ function chooseVessel(values: VesselValues, need: VesselNeed, sheet: VesselSheet
   const { count, size } = chooseVessels(need);
   const V = sheet.typedOr('vesselL', values.vesselL, step('vesselL', null, {}, q(count * size, 'L')));
   if (count > 1 && values.vesselL === undefined) sheet.state('vessels', count);
+  const nextL = smallestCovering(VESSEL_SIZES_L, need.nominalL);
+  if (nextL !== null) sheet.state('nextSizeL', nextL);
+  if (nextL !== null && nextL < V.value && values.vesselL === undefined) {
+    sheet.note('sizeRaised', { next: q(nextL, 'L'), chosen: V }, { cure: { input: 'vesselL', value: nextL } });
+  }
   const fill = fillWindow(need, V.value);
   const suggested = values.vesselL === undefined ? {} : ({ cure: { input: 'vesselL', value: null } } as const);
   if (!fill) return sheet.warn('vesselTooSmall', { need: q(need.nominalL, 'L') }, suggested);

@@ -3,11 +3,13 @@ import { wholeNumber, type NumberRule } from '@/core/numberRule';
 import { q, type Unit } from '@/core/units';
 import { step, type Step } from '@/core/working';
 
-import type { Known } from './declaration';
+import type { InputSpec, Known } from './declaration';
 
 export function fixtureCount(assumed: number): NumberRule & { assumed: number } {
   return { ...wholeNumber(0, 100_000), assumed };
 }
+
+export const isFixtureCount = (spec: InputSpec): boolean => spec.group === 'fixtures' && 'whole' in spec;
 
 /** Fixtures are counted for one flat. Given without a number of flats, they are the whole building's. */
 export function flatsInput(fixtures: object): NumberRule & { assumed: (known: Known) => number | undefined } {

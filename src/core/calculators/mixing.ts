@@ -19,7 +19,7 @@ export const mixing = calculator({
         headerC: { ...WARM_C, example: 70 },
       },
     ),
-    flowM3h: FLOW_M3H,
+    flowM3h: { ...FLOW_M3H, replaces: 'loadKw' },
     ...sharing(
       { group: 'valve', detail: true },
       { pressureDropKpa: { ...VALVE_DROP_KPA, assumed: PLANT_RULES.mixerDropKpa.assumed }, ...VALVE_INPUTS },

@@ -38,6 +38,7 @@ export type FlagCode =
   | 'lowPrecharge'
   | 'valveTooClose'
   | 'vesselTooSmall'
+  | 'sizeRaised'
   | 'fillTooTight'
   | 'loopDropHigh'
   | 'loopSlow'

@@ -42,7 +42,7 @@ export const pipe = calculator({
     ...sharing(
       { quick: true },
       {
-        flowM3h: FLOW_M3H,
+        flowM3h: { ...FLOW_M3H, replaces: 'loadKw' },
         loadKw: { ...LOAD_KW, example: 60 },
         deltaTK: { ...DELTA_TK, assumed: 20, usual: [3, 40], applies: (known) => known.loadKw !== undefined },
         series: { options: PIPE_SERIES_IDS, assumed: 'steel' },

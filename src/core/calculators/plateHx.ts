@@ -26,8 +26,8 @@ export const plateHx = calculator({
       { quick: true },
       {
         loadKw: { ...LOAD_KW, example: 100 },
-        hotInC: { ...WATER_C, example: 80 },
-        hotOutC: { ...WATER_C, example: 60 },
+        hotInC: { ...WATER_C, min: 0, example: 80 },
+        hotOutC: { ...WATER_C, min: 0, example: 60 },
         coldInC: { ...WATER_C, example: 35 },
         coldOutC: { ...WATER_C, example: 70 },
       },

@@ -42,7 +42,7 @@ const inputs = {
       lengthM: { ...positive('m', 100_000), example: 30 },
     },
   ),
-  flowM3h: FLOW_M3H,
+  flowM3h: { ...FLOW_M3H, replaces: 'loadKw' },
   ...sharing(
     { group: 'pipework' },
     {

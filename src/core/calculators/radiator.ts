@@ -1,16 +1,18 @@
-import { FLOW_CONSTANT, flowForLoad } from '@/core/formulas/flow';
+import { logExcessStep, logMeanExcessK, type EmitterTemperatures } from '@/core/formulas/excessTemperature';
+
 import {
   RADIATOR_EXPONENT,
-  radiatorOutputWm,
   radiatorSteps,
   ratedFrom9070Step,
   splitRadiators,
+  type RadiatorStepCode,
 } from '@/core/formulas/radiator';
 import { positive } from '@/core/numberRule';
 import { EMITTER_RULES, RADIATOR_RATINGS } from '@/core/project/rooms';
 import { q } from '@/core/units';
+import { step, type Step } from '@/core/working';
 
-import { acceptsEmitter, LOAD_W, WARM_C } from './commonInputs';
+import { acceptsEmitter, litreFlowStep, LOAD_W, WARM_C } from './commonInputs';
 import { calculator, sharing } from './declaration';
 import { ROOM_C } from './floorInputs';
 import type { ResultTable } from './pictures';
@@ -18,22 +20,50 @@ import type { ResultTable } from './pictures';
 // prettier-ignore
 const REGIMES_C = [[90, 70], [80, 60], [75, 65], [70, 50], [60, 40], [55, 45], [45, 35]] as const;
 
-function regimeTable(
-  needW: number,
-  ratedWm: number,
-  { roomC, exponent, ...chosen }: { supplyC: number; returnC: number; roomC: number; exponent: number },
-): ResultTable {
+const RATED_LOG_EXCESS_K = { '75/65': logMeanExcessK(75, 65, 20)!, '90/70': logMeanExcessK(90, 70, 20)! };
+
+interface Radiator extends EmitterTemperatures {
+  needW: number;
+  ratedWm: number;
+  rating: keyof typeof RATED_LOG_EXCESS_K;
+  exponent: number;
+  mean: 'usualMean' | 'logMean';
+}
+
+/** They end with the output of a metre and then the length. Empty for impossible temperatures. */
+function lengthSteps(radiator: Radiator): Step<RadiatorStepCode>[] {
+  const { needW, ratedWm, rating, exponent, supplyC, returnC, roomC } = radiator;
+  const excessK = logMeanExcessK(supplyC, returnC, roomC);
+  if (excessK === null) return [];
+  if (radiator.mean === 'usualMean') {
+    const converted = rating === '90/70' ? [ratedFrom9070Step(ratedWm, exponent)] : [];
+    return [...converted, ...radiatorSteps(needW, converted[0]?.result.value ?? ratedWm, radiator, exponent)];
+  }
+  // Some makers' tables take the logarithmic mean throughout, at the rating point too.
+  const terms = { q0: q(ratedWm, 'Wm'), ΔT: q(excessK, 'K'), ΔT0: q(RATED_LOG_EXCESS_K[rating], 'K'), n: q(exponent) };
+  const output = q(ratedWm * (excessK / terms.ΔT0.value) ** exponent, 'Wm');
+  return [
+    logExcessStep(radiator, excessK),
+    step('radiatorOutput', '{q0} × ({ΔT} / {ΔT0})^{n}', terms, output),
+    step('radiatorLength', '{Q} / {q}', { Q: q(needW, 'W'), q: output }, q(needW / output.value, 'm')),
+  ];
+}
+
+const outputAndLength = (steps: Step[]): number[] => steps.slice(-2).map(({ result }) => result.value);
+
+function regimeTable(radiator: Radiator): ResultTable {
+  const rows = REGIMES_C.map(([supplyC, returnC]) => ({
+    name: `${supplyC}/${returnC} °C`,
+    cells: outputAndLength(lengthSteps({ ...radiator, supplyC, returnC })),
+    marked: supplyC === radiator.supplyC && returnC === radiator.returnC,
+  }));
   return {
     first: 'regime',
     columns: [
       { name: 'outputWm', unit: 'Wm' },
       { name: 'lengthM', unit: 'm' },
     ],
-    rows: REGIMES_C.flatMap(([supplyC, returnC]) => {
-      const outputWm = radiatorOutputWm(ratedWm, { supplyC, returnC, roomC }, exponent);
-      const marked = supplyC === chosen.supplyC && returnC === chosen.returnC;
-      return outputWm ? [{ name: `${supplyC}/${returnC} °C`, cells: [outputWm, needW / outputWm], marked }] : [];
-    }),
+    rows: rows.filter(({ cells }) => cells.length > 0),
   };
 }
 
@@ -54,6 +84,7 @@ export const radiator = calculator({
       {
         rating: { options: RADIATOR_RATINGS, assumed: '75/65' },
         exponent: { unit: 'none', min: 0.5, max: 3, assumed: RADIATOR_EXPONENT, usual: [1.1, 1.5] },
+        mean: { options: ['usualMean', 'logMean'], assumed: 'usualMean' },
         maxLengthMm: {
           unit: 'mm',
           min: 400,
@@ -78,33 +109,28 @@ export const radiator = calculator({
   answer: ['lengthM'],
   figures: ['outputWm', 'excessK'],
   calculate(values, sheet) {
-    const { needW, supplyC, returnC, exponent } = values;
+    const { needW, ratedWm, supplyC, returnC } = values;
     if (!acceptsEmitter(sheet, values)) return;
-    sheet.ask({ needW, ratedWm: values.ratedWm });
-    if (needW === undefined || values.ratedWm === undefined) return;
+    sheet.ask({ needW, ratedWm });
+    if (needW === undefined || ratedWm === undefined) return;
 
-    const ratedWm =
-      values.rating === '90/70'
-        ? sheet.take('ratedAt50Wm', ratedFrom9070Step(values.ratedWm, exponent)).value
-        : values.ratedWm;
-    sheet.borrow(radiatorSteps(needW, ratedWm, values, exponent), {
+    const steps = lengthSteps({ ...values, needW, ratedWm });
+    sheet.borrow(steps, {
+      ratedAt50K: 'ratedAt50Wm',
       logExcess: 'excessK',
       meanExcess: 'excessK',
       radiatorOutput: 'outputWm',
       radiatorLength: 'lengthM',
     });
-    const outputWm = radiatorOutputWm(ratedWm, values, exponent)!;
-    const { count, lengthMm } = splitRadiators(needW / outputWm, values.maxLengthMm);
+    const [outputWm, lengthM] = outputAndLength(steps) as [number, number];
+    const { count, lengthMm } = splitRadiators(lengthM, values.maxLengthMm);
     sheet.state('radiators', count);
     sheet.state('eachMm', lengthMm);
 
     sheet.beginDetail();
     const installed = { n: q(count), L: q(lengthMm, 'mm'), q: q(outputWm, 'Wm') };
     sheet.work('installedW', '{n} × {L} / 1000 × {q}', installed, (count * lengthMm * outputWm) / 1000);
-    if (supplyC > returnC) {
-      const terms = { Q: q(needW, 'W'), ΔT: q(supplyC - returnC, 'K') };
-      sheet.work('flowLh', `{Q} × ${FLOW_CONSTANT} / {ΔT}`, terms, flowForLoad(needW, supplyC - returnC));
-    }
-    sheet.table = regimeTable(needW, ratedWm, values);
+    if (supplyC > returnC) sheet.take('flowLh', litreFlowStep(needW, supplyC - returnC));
+    sheet.table = regimeTable({ ...values, needW, ratedWm });
   },
 });

@@ -42,7 +42,7 @@ const inputs = {
       occupants: { ...wholeNumber(1, 10_000_000), example: 18, applies: by('byOccupants') },
       flats: { ...flatsInput(HOT_FIXTURES_LH), example: 6, applies: by('byFixtures') },
       mixedNeedL: { ...VOLUME_L, example: 1200, applies: by('byMixedWater') },
-      volumeL: VOLUME_L,
+      volumeL: { ...VOLUME_L, replaces: 'occupants' },
       coilKw: { ...LOAD_KW, example: 30 },
     },
   ),

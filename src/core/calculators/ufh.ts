@@ -1,4 +1,3 @@
-import { FLOW_CONSTANT, flowForLoad } from '@/core/formulas/flow';
 import { floorOutput, floorOutputSteps, supplyForOutputC } from '@/core/formulas/floorOutput';
 import { fluidProblem, fluidProperties } from '@/core/formulas/fluid';
 import { frictionSteps, litresPerMetre, pipeDropStep, velocityMs } from '@/core/formulas/friction';
@@ -20,7 +19,16 @@ import { EMITTER_RULES } from '@/core/project/rooms';
 import { exceeds } from '@/core/tolerance';
 import { q } from '@/core/units';
 
-import { DELTA_TK, flowFactorOf, FLUID_INPUTS, fluidOf, LOAD_W, roundedUp, WARM_C } from './commonInputs';
+import {
+  DELTA_TK,
+  flowFactorOf,
+  FLUID_INPUTS,
+  fluidOf,
+  litreFlowStep,
+  LOAD_W,
+  roundedUp,
+  WARM_C,
+} from './commonInputs';
 import { calculator, sharing, type SheetOf, type Values } from './declaration';
 import { acceptsFloor, BUILD_UP_INPUTS, COVERING_INPUTS, ROOM_C, SPACING_CM } from './floorInputs';
 
@@ -88,13 +96,6 @@ function portsName(groups: number[]): string {
   return [...groupsOf(groups, portsFor)].map(([ports, alike]) => `${alike.length} × ${ports}`).join(' + ');
 }
 
-function workFlows(values: UfhValues, loadW: number, circuits: number, factor: number, sheet: UfhSheet): number {
-  const terms = { Q: q(loadW, 'W'), ΔT: q(values.deltaTK, 'K'), ...(factor === 1 ? {} : { g: q(factor) }) };
-  const formula = `{Q} × ${FLOW_CONSTANT}${factor === 1 ? '' : ' × {g}'} / {ΔT}`;
-  const V = sheet.work('flowLh', formula, terms, flowForLoad(loadW, values.deltaTK, factor));
-  return sheet.work('circuitFlowLh', '{V} / {n}', { V, n: q(circuits) }, V.value / circuits).value;
-}
-
 function checkLoop(values: UfhValues, boreMm: number, lengthM: number, flowLh: number, sheet: UfhSheet): void {
   const fluid = fluidOf(values);
   if (fluidProblem(fluid, meanC(values))) return;
@@ -158,12 +159,13 @@ export const ufh = calculator({
     const L = sheet.work('pipeM', '{n} × {L1}', { n: q(count), L1: q(lengthM, 'm') }, count * lengthM);
     sheet.take('manifolds', manifoldCountStep(count, maxPorts));
     if (count <= MAX_NAMED_CIRCUITS) sheet.state('ports', portsName(manifoldGroups(count, maxPorts)));
-    const flowLh = loadW === undefined ? undefined : workFlows(values, loadW, count, factor, sheet);
+    const V = loadW === undefined ? null : sheet.take('flowLh', litreFlowStep(loadW, values.deltaTK, factor));
+    const each = V && sheet.work('circuitFlowLh', '{V} / {n}', { V, n: q(count) }, V.value / count);
 
     sheet.beginDetail();
     const boreMm = values.pipeOuterMm - 2 * values.pipeWallMm;
     sheet.work('contentL', 'π × {D}² / 4000 × {L}', { D: q(boreMm, 'mm'), L }, litresPerMetre(boreMm) * L.value);
-    if (flowLh !== undefined) checkLoop(values, boreMm, lengthM, flowLh, sheet);
+    if (each) checkLoop(values, boreMm, lengthM, each.value, sheet);
     checkFloor(values, areaM2, sheet);
   },
 });

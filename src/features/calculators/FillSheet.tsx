@@ -34,10 +34,11 @@ export function filledDraft(
   basis: Basis,
 ): CalculatorDraft {
   const source = { key: from.source.key, inputs: from.source.inputs() };
+  const inputs = filledInputs(id, source.inputs, before.inputs, basis);
   return {
     mode: before.mode,
-    inputs: filledInputs(id, source.inputs, before.inputs, basis),
-    example: false,
+    inputs,
+    examples: before.examples.filter((name) => name in inputs && !(name in source.inputs)),
     filledFrom: { projectId: from.projectId, source },
   };
 }

@@ -41,7 +41,7 @@ function ValueField({ form, input, spec }: FieldProps<NumberSpec>): ReactElement
   const refusal = calculation.refusal?.at === name && !form.isUnreadable(name) ? calculation.refusal : null;
   const cure = refusal?.cure;
   const usual = calculation.flags.some(({ code, at }) => code === 'unusual' && at === name) && spec.usual;
-  const hint = words.text.hints?.[name];
+  const hints = [form.draft.examples.includes(name) && calculatorScreenText.example, words.text.hints?.[name]];
   return (
     <Column testID={`input-${name}`}>
       <NumberInput
@@ -53,7 +53,7 @@ function ValueField({ form, input, spec }: FieldProps<NumberSpec>): ReactElement
         hint={
           usual
             ? t(calculatorScreenText.unusual, { min: q(usual[0], spec.unit), max: q(usual[1], spec.unit) })
-            : hint && t(hint)
+            : hints.flatMap((hint) => (hint ? [t(hint)] : [])).join(' · ')
         }
         error={refusal && words.refusal(refusal)}
       />

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { isSizes } from '@/core/calculators/declaration';
 import { quickAssumptions, type ResolvedInput } from '@/core/calculators/evaluate';
+import { isFixtureCount } from '@/core/calculators/fixtures';
 import { groupsOf } from '@/core/lists';
 import { CALC_MODES } from '@/core/project/calculations';
 import { groupNames, modeNames } from '@/i18n/text/calculators/catalogue';
@@ -44,11 +45,7 @@ export function Inputs({ form }: { form: CalculatorForm }): ReactElement {
         onChange={form.setMode}
       />
       {[...groups].map(([group, inputs]) => (
-        <Section
-          key={group}
-          title={group === 'main' ? undefined : t(groupNames[group])}
-          footnote={group === 'main' && draft.example ? t(text.example) : undefined}
-        >
+        <Section key={group} title={group === 'main' ? undefined : t(groupNames[group])}>
           {inputs.map((input) => (
             <InputField key={input.name} form={form} input={input} />
           ))}
@@ -75,6 +72,7 @@ export function Assumptions({ form }: { form: CalculatorForm }): ReactElement {
   const { t } = words.locale;
   const changed = changedAssumptions(form);
   const assumed = quickAssumptions(calculation).filter((input) => !changed.includes(input));
+  const fixtures = assumed.filter(({ spec }) => isFixtureCount(spec));
   return (
     <Section title={t(commonText.assumptions)} testID="assumptions">
       {changed.map((input) => {
@@ -97,9 +95,18 @@ export function Assumptions({ form }: { form: CalculatorForm }): ReactElement {
           />
         );
       })}
-      {assumed.map((input) => (
-        <ValueRow key={input.name} {...words.inputLine(input)} colour="muted" />
-      ))}
+      {fixtures.length > 0 && (
+        <ValueRow
+          label={t(groupNames.fixtures)}
+          note={fixtures.map(({ name, value }) => `${value}\u00a0×\u00a0${words.label(name)}`).join(', ')}
+          value=""
+        />
+      )}
+      {assumed
+        .filter((input) => !fixtures.includes(input))
+        .map((input) => (
+          <ValueRow key={input.name} {...words.inputLine(input)} colour="muted" />
+        ))}
       <ListRow icon={SlidersHorizontal} title={t(text.editInPro)} colour="accent" onPress={() => form.setMode('pro')} />
     </Section>
   );

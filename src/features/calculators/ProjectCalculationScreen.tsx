@@ -33,7 +33,7 @@ function openingDraft(
     return {
       mode: record.mode,
       inputs: record.inputs,
-      example: false,
+      examples: [],
       filledFrom: { projectId: project.id, source: record.source },
     };
   }

@@ -18,7 +18,8 @@ import { SaveSheet } from './SaveSheet';
 import { useCalculatorForm, type CalculatorDraft } from './useCalculatorForm';
 
 export function exampleDraft(id: CalculatorId): CalculatorDraft {
-  return { mode: 'quick', inputs: exampleInputs(CALCULATORS[id]), example: true, filledFrom: null };
+  const inputs = exampleInputs(CALCULATORS[id]);
+  return { mode: 'quick', inputs, examples: Object.keys(inputs), filledFrom: null };
 }
 
 /** A calculator outside any project, which keeps its last inputs. Give it its id as `key`. */
@@ -45,7 +46,7 @@ export const RememberedCalculator = observer(function RememberedCalculator(props
       <CalculatorView
         form={form}
         onBack={onBack}
-        actions={<IconButton label={t(text.startOver)} icon={Eraser} disabled={draft.example} onPress={startOver} />}
+        actions={<IconButton label={t(text.startOver)} icon={Eraser} onPress={startOver} />}
         footer={
           <>
             {fillsFromProjects(id) && <Button fill label={t(text.fill)} onPress={() => setSheet('fill')} />}

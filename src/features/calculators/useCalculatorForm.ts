@@ -15,8 +15,8 @@ import { fieldText } from '@/i18n/numberEntry';
 export interface CalculatorDraft {
   mode: CalcMode;
   inputs: GivenInputs;
-  /** Nothing has been entered yet. */
-  example: boolean;
+  /** The inputs that still hold their example. */
+  examples: string[];
   filledFrom: { projectId: string; source: CalcRecord['source'] } | null;
 }
 
@@ -70,8 +70,13 @@ export function useCalculatorForm(
 
   const change = (changes: Record<string, InputValue | null>): void => {
     let { inputs } = draft;
-    for (const [name, value] of Object.entries(changes)) inputs = withInput(calculator, inputs, name, value);
-    onChange({ ...draft, inputs, example: false });
+    for (const [name, value] of Object.entries(changes)) {
+      const { replaces } = ruleOf(name);
+      if (value !== null && replaces && draft.examples.includes(replaces))
+        inputs = withInput(calculator, inputs, replaces, null);
+      inputs = withInput(calculator, inputs, name, value);
+    }
+    onChange({ ...draft, inputs, examples: draft.examples.filter((name) => name in inputs && !(name in changes)) });
   };
 
   return {

@@ -34,6 +34,11 @@ describe.each(CALCULATOR_IDS)('%s', (id) => {
     expect(blank.status === 'ok' || (blank.status === 'missing' && blank.missing.length > 0)).toBe(true);
   });
 
+  test('an input replaces only an example', () => {
+    const replaced = Object.values(calculator.inputs).flatMap(({ replaces }) => replaces ?? []);
+    expect(Object.keys(exampleInputs(calculator))).toEqual(expect.arrayContaining(replaced));
+  });
+
   test('no input gives NaN, Infinity, a throw or a gap in its text', () => {
     const holds = (inputs, locale) => {
       const { status, outputs, steps, flags, table, picture, refusal, missing } = calc(id, inputs);

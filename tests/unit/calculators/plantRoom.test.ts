@@ -11,6 +11,11 @@ describe('expansion', () => {
     );
   });
 
+  test('the next standard size is named, and a larger one chosen where it could hardly be filled', () => {
+    expectOutputs(calc('expansion', system), { nextSizeL: 100, vesselL: 150 });
+    expect(codesOf(calc('expansion', system))).toEqual(['sizeRaised']);
+  });
+
   test.each([
     [3, 23, 4],
     [2.2, 15, 4],

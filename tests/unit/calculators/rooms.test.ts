@@ -93,6 +93,13 @@ describe('radiator', () => {
     expectOutputs(calc('radiator', inputs), { outputWm: 849, radiators: 1, eachMm: 1200 }, 0.002);
   });
 
+  test('tables that take the logarithmic mean throughout are met too: Kermi at 70/55, Hurlcon at 90/60', () => {
+    const kermi = { needW: 1000, ratedWm: 1666, exponent: 1.293, supplyC: 70, returnC: 55, mean: 'logMean' };
+    expectOutputs(calc('radiator', kermi), { outputWm: 1338 }, 0.002);
+    const hurlcon = { ...room, rating: '90/70', supplyC: 90, returnC: 60, mean: 'logMean' };
+    expectOutputs(calc('radiator', hurlcon), { lengthM: 1.14 }, 0.01);
+  });
+
   test('a 90/70 rating is 1.267 times the 75/65 one', () => {
     expectOutputs(calc('radiator', { ...room, rating: '90/70' }), { lengthM: 1.267 });
     expectOutputs(calc('radiator', { ...room, rating: '90/70', supplyC: 90, returnC: 70 }), { lengthM: 1 });

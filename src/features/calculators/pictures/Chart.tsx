@@ -60,7 +60,12 @@ export function Chart({ xAxis, yAxis, children }: ChartProps): ReactElement {
   const tickText = (tick: number): string => number(tick, decimalsFor(tick, 4));
 
   return (
-    <View aria-hidden style={{ height: HEIGHT }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <View
+      aria-hidden
+      testID="chart"
+      style={{ height: HEIGHT }}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
       {width > 0 && (
         <Svg width={width} height={HEIGHT}>
           {yTicks.map((tick, index) => (

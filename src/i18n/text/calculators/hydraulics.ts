@@ -23,7 +23,7 @@ const pipeLabels = {
   maxVelocityMs: phrase('Highest velocity', 'En yüksek su hızı'),
   reynolds: phrase('Reynolds number', 'Reynolds sayısı'),
   frictionFactor: phrase('Friction factor', 'Sürtünme katsayısı'),
-  gradientPaM: phrase('Friction rate', 'Birim basınç kaybı'),
+  gradientPaM: phrase('Friction rate', 'Birim kayıp'),
 };
 
 export const pumpText: TextOf<typeof pump> = {
@@ -45,7 +45,7 @@ export const pumpText: TextOf<typeof pump> = {
     radiators: phrase('Radiators', 'Radyatör'),
     underfloor: label.underfloor,
     lengthM: phrase('Longest run, one way', 'Kritik devre boyu (tek yön)'),
-    flatRate: phrase('Not chosen', 'Seçilmedi'),
+    flatRate: phrase('Any, at rate R', 'Sabit R kabulü'),
     frictionRatePaM: phrase('Design friction rate (R)', 'Tasarım birim kaybı (R)'),
     fittingsFactor: phrase('Factor for fittings', 'Özel direnç çarpanı'),
     componentsKpa: phrase('Boiler, valves and emitters', 'Kazan, vanalar ve ısıtıcılar'),

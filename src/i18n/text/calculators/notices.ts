@@ -125,6 +125,10 @@ export const flagText: PhraseTable<FlagCode> = {
     'The chosen tank is smaller than the {need} needed.',
     'Seçilen tank, gereken hacimden ({need}) küçük.',
   ),
+  sizeRaised: phrase(
+    '{next} would cover the volume, but its fill pressure is hard to hit on an ordinary gauge. So {chosen} is chosen.',
+    '{next} hacim olarak yeterli; ancak dolum basıncını sıradan bir manometreyle tutturmak zor. Bu yüzden {chosen} seçildi.',
+  ),
   fillTooTight: phrase(
     'With this tank the right fill pressure is hard to hit on an ordinary gauge.',
     'Bu tankta doğru dolum basıncını sıradan bir manometreyle tutturmak zor.',

@@ -67,6 +67,7 @@ export const expansionText: TextOf<typeof expansion> = {
     expansionRatio: phrase('Expansion ratio', 'Genleşme katsayısı'),
     marginBar: phrase('Pre-charge margin', 'Ön gaz basıncı payı'),
     vesselL: phrase('Chosen size', 'Seçilen hacim'),
+    nextSizeL: phrase('Next standard size', 'Bir üst standart hacim'),
     vessels: phrase('Tanks that make it up', 'Tank adedi'),
     expansionL: phrase('Expansion', 'Genleşen su'),
     reserveL: phrase('Water reserve', 'Ön su hacmi'),

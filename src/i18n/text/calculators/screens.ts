@@ -6,10 +6,7 @@ export const calculatorScreenText = {
   mode: phrase('Mode', 'Hesap türü'),
   preliminary: phrase('Preliminary calculation', 'Ön hesap'),
   warnings: phrase('{count} warnings below', 'Aşağıda {count} uyarı var', 'One warning below'),
-  example: phrase(
-    'These are example figures. Type your own over them.',
-    'Bunlar örnek değerlerdir. Üzerine kendi değerlerinizi yazın.',
-  ),
+  example: phrase('Example', 'Örnek değer'),
   moreResults: phrase('For more results, enter: {names}', 'Diğer sonuçlar için girin: {names}'),
   unusual: phrase('Usually {min} to {max}', 'Olağan aralık: {min} – {max}'),
   ownInUse: phrase(

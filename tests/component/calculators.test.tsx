@@ -1,0 +1,33 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Share } from 'react-native';
+
+import { renderApp } from './support/renderApp';
+
+const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+test('a calculator answers as it is typed in, draws its curve and hands its text to the share sheet', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await renderApp({ url: '/calculator/pump' });
+  await type('Heat load', '100');
+  expect(within(screen.getByTestId('plate')).getByText(/^4\.3/)).toBeOnTheScreen();
+
+  await press('radio', 'Pro mode');
+  fireEvent(screen.getByTestId('chart', { includeHiddenElements: true }), 'layout', {
+    nativeEvent: { layout: { width: 300 } },
+  });
+  expect(screen.getByText(/^Duty point: 4\.3/)).toBeOnTheScreen();
+
+  await press('button', 'Share');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Share' }).at(-1));
+  expect(share).toHaveBeenCalledWith({ message: expect.stringMatching(/^Circulation pump: 4\.3 m³\/h/) });
+});
+
+test('a typed volume takes the place of the example’s occupants, but not of typed ones', async () => {
+  await renderApp({ url: '/calculator/tank' });
+  await type('Installed volume', '300');
+  expect(screen.getByLabelText('Occupants')).toHaveDisplayValue('');
+  await type('Occupants', '10');
+  await type('Installed volume', '400');
+  expect(screen.getByText(/100.L short/)).toBeOnTheScreen();
+});
