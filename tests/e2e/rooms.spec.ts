@@ -72,7 +72,7 @@ test('a floor that falls short is cured in one tap, and a deleted room comes bac
   await expect(app.byId('finding-floorShort')).toHaveCount(0);
 
   await app.radio('From walls').click();
-  await app.type('Windows and outer doors', 11);
+  await app.type('Windows and outer doors', 20);
   await app.type('Outer wall length', 16);
   await expect(app.text('Where the heat goes')).toBeVisible();
   await app.tap('Add radiators for the rest');
@@ -84,6 +84,18 @@ test('a floor that falls short is cured in one tap, and a deleted room comes bac
   await expect(app.text('Deleted: Bedroom 1')).toBeVisible();
   await app.page.getByRole('status').getByRole('button').click();
   await expect(roomRow(app, 'Bedroom 1')).toContainText(/20.m²/);
+});
+
+test('top-floor flats of one layout get their roof, and typical walls are said to be assumed', async ({ app }) => {
+  await openFurnished(app);
+  await app.tap('Calculate from walls and windows');
+  await expect(app.byId('finding-wallsAssumed').last()).toBeVisible();
+  await expect(app.text('Floor slab')).toBeVisible();
+  await app.tap('Results shown for');
+  await app.radio('Floor 2').click();
+  await expect(app.plate()).toContainText('Floor 2');
+  // 100 m² × 0.25 W/m²K × 0.9 at the rooms' mean of 20.28 °C.
+  await expect(app.text(/^726.W/)).toBeVisible();
 });
 
 test.describe('on a tablet', () => {

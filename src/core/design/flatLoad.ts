@@ -53,8 +53,10 @@ export interface FlatLoad {
 
 /** A block is taken to stand over an unheated basement and a house on the ground, both under an attic. */
 export function surroundingsOf(place: FlatPlace, storey: number): Surroundings {
-  const underLowest = place.kind === 'house' ? 'ground' : 'unheated';
+  const inHouse = place.kind === 'house';
+  const underLowest = inHouse ? 'ground' : 'unheated';
   return {
+    inHouse,
     above: place.highest && storey >= place.storeys - 1 ? 'attic' : 'heated',
     below: place.lowest && storey === 0 ? underLowest : 'heated',
   };

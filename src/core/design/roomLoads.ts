@@ -1,4 +1,5 @@
 import { envelopePreset, type EnvelopePreset } from '@/core/data/envelopePresets';
+import { typicalWalls } from '@/core/data/typicalWalls';
 import {
   dwellingShareM3h,
   heightFactor,
@@ -91,8 +92,9 @@ export function assumedRoomC(room: Room, indoorC: number): number {
   return indoorC + (own ? WARMER_THAN_INDOOR_K[room.kind] : 0);
 }
 
-/** What lies over and under a room. */
+/** What lies around a room, unless the user says otherwise. */
 export interface Surroundings {
+  inHouse: boolean;
   above: Above;
   below: Below;
 }
@@ -110,17 +112,19 @@ export interface Surface {
 
 export function surfacesOf(room: Room, envelope: Envelope, around: Surroundings, basis: LossBasis): Surface[] {
   const { roomHeightM } = basis;
+  const typical = typicalWalls(room, around.inHouse);
+  const windowM2 = envelope.windowM2 ?? typical.windowM2;
   const surfaces: Surface[] = [
     {
       part: 'walls',
-      areaM2: Math.max(envelope.outerWallM * roomHeightM - envelope.windowM2, 0),
+      areaM2: Math.max((envelope.outerWallM ?? typical.outerWallM) * roomHeightM - windowM2, 0),
       uWm2K: basis.wallUWm2K,
       factor: null,
     },
-    { part: 'windows', areaM2: envelope.windowM2, uWm2K: basis.windowUWm2K, factor: null },
+    { part: 'windows', areaM2: windowM2, uWm2K: basis.windowUWm2K, factor: null },
     {
       part: 'coldWalls',
-      areaM2: envelope.coldWallM * roomHeightM,
+      areaM2: (envelope.coldWallM ?? typical.coldWallM) * roomHeightM,
       uWm2K: basis.coldWallUWm2K,
       factor: basis.unheatedFactor,
     },

@@ -1,4 +1,4 @@
-import type { Covering, Room, RoomKind } from './rooms';
+import type { Covering, Envelope, Room, RoomKind } from './rooms';
 
 const USUAL_COVERING: Record<RoomKind, Covering> = {
   living: 'parquet',
@@ -27,10 +27,19 @@ export function newRoom(id: string, kind: RoomKind, areaM2: number, storey = 0):
     heating: null,
     covering: usualCovering(kind),
     spacingCm: null,
-    unheatedM2: 0,
+    unheatedM2: null,
     supplyLenM: null,
     circuits: null,
     radiatorCount: null,
     radiatorLengthMm: null,
   };
 }
+
+export const NEW_ENVELOPE: Envelope = {
+  outerWallM: null,
+  windowM2: null,
+  coldWallM: null,
+  above: null,
+  below: null,
+  airChangesPerH: null,
+};

@@ -23,14 +23,14 @@ export type Heating = (typeof HEATINGS)[number];
 export type Above = (typeof ABOVE)[number];
 export type Below = (typeof BELOW)[number];
 
-/** What a room's loss is calculated from. */
+/** What a room's loss is calculated from. A null length or area takes the typical one for its kind and size. */
 export interface Envelope {
   /** Along the floor, windows included. */
-  outerWallM: number;
+  outerWallM: number | null;
   /** Windows and outer doors. */
-  windowM2: number;
+  windowM2: number | null;
   /** Against a stairwell or another unheated space. */
-  coldWallM: number;
+  coldWallM: number | null;
   /** Null follows the flat's place in the building, as does `below`. */
   above: Above | null;
   below: Below | null;
@@ -65,7 +65,7 @@ export interface Room {
   covering: Covering;
   spacingCm: SpacingCm | null;
   /** Under fixed furniture, where no pipe is laid. */
-  unheatedM2: number;
+  unheatedM2: number | null;
   /** One way, from the manifold. */
   supplyLenM: number | null;
   /** Null while they split themselves. */
@@ -215,9 +215,9 @@ export const emitterSettingsSchema: ObjectSchema<EmitterSettings> = object({
 });
 
 const envelopeSchema: ObjectSchema<Envelope> = object({
-  outerWallM: numberSchema(ENVELOPE_RULES.outerWallM),
-  windowM2: numberSchema(ENVELOPE_RULES.windowM2),
-  coldWallM: numberSchema(ENVELOPE_RULES.coldWallM),
+  outerWallM: optionalNumberSchema(ENVELOPE_RULES.outerWallM),
+  windowM2: optionalNumberSchema(ENVELOPE_RULES.windowM2),
+  coldWallM: optionalNumberSchema(ENVELOPE_RULES.coldWallM),
   above: choiceSchema(ABOVE).nullable(),
   below: choiceSchema(BELOW).nullable(),
   airChangesPerH: optionalNumberSchema(ENVELOPE_RULES.airChangesPerH),
@@ -242,7 +242,7 @@ const roomSchema: ObjectSchema<Room> = object({
   heating: choiceSchema(HEATINGS).nullable(),
   covering: choiceSchema(COVERINGS),
   spacingCm: choiceSchema(SPACINGS_CM).nullable(),
-  unheatedM2: numberSchema(ROOM_RULES.unheatedM2),
+  unheatedM2: optionalNumberSchema(ROOM_RULES.unheatedM2),
   supplyLenM: optionalNumberSchema(ROOM_RULES.supplyLenM),
   circuits: array(circuitSchema.required()).max(MAX_ROOM_TERMINALS).nullable().defined(),
   radiatorCount: optionalNumberSchema(ROOM_RULES.radiatorCount),

@@ -2,9 +2,9 @@ import { idMaker, sumOf } from '@/core/lists';
 
 import type { Apartment } from './building';
 import { assignLayout, type LayoutEdit } from './layoutEdits';
-import { newRoom } from './newRoom';
+import { NEW_ENVELOPE, newRoom } from './newRoom';
 import type { Project, ProjectEdit } from './project';
-import { type Envelope, type Layout, type Room, type RoomKind } from './rooms';
+import { type Layout, type Room, type RoomKind } from './rooms';
 
 /** Bedrooms + living room, as Turkish flats are named. */
 export const FLAT_TYPES = ['1+1', '2+1', '3+1', '4+1'] as const;
@@ -83,34 +83,9 @@ export function giveTypicalRooms(type: FlatType): ProjectEdit {
   };
 }
 
-/** Outer sides of a square room, and glazing as a share of its floor. */
-const USUAL_EXPOSURE: Record<RoomKind, { sides: number; glazing: number }> = {
-  living: { sides: 2, glazing: 0.2 },
-  bedroom: { sides: 1, glazing: 0.15 },
-  kitchen: { sides: 1, glazing: 0.15 },
-  bathroom: { sides: 1, glazing: 0.05 },
-  hall: { sides: 0, glazing: 0 },
-  other: { sides: 1, glazing: 0.15 },
-};
-
-/** A start for the user to correct. A house has no neighbours, so all its rooms have more outer wall. */
-export function typicalEnvelope({ kind, areaM2 }: Room, inHouse: boolean): Envelope {
-  const { sides, glazing } = USUAL_EXPOSURE[kind];
-  const sideM = Math.sqrt(areaM2);
-  const outerSides = inHouse && kind !== 'living' ? sides + 0.5 : sides;
-  return {
-    outerWallM: tenths(outerSides * sideM),
-    windowM2: tenths(glazing * areaM2),
-    coldWallM: kind === 'hall' && !inHouse ? tenths(sideM) : 0,
-    above: null,
-    below: null,
-    airChangesPerH: null,
-  };
-}
-
 /** Turns each estimated room into a calculated one. */
-export function calculateEstimatedRooms(inHouse: boolean): LayoutEdit {
+export function calculateEstimatedRooms(): LayoutEdit {
   const calculated = (room: Room): Room =>
-    room.heatLossW === null && room.envelope === null ? { ...room, envelope: typicalEnvelope(room, inHouse) } : room;
+    room.heatLossW === null && room.envelope === null ? { ...room, envelope: NEW_ENVELOPE } : room;
   return (layout) => ({ ...layout, rooms: layout.rooms.map(calculated) });
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { isWarning } from '@/core/design/emitters/findings';
 import { q } from '@/core/units';
 import { useProject } from '@/features/project/ProjectContext';
 import { ProjectScreen } from '@/features/project/ProjectScreen';
@@ -16,6 +17,7 @@ import { FlatFindings } from './FlatFindings';
 import { ManifoldList } from './ManifoldList';
 import { RoomList } from './RoomList';
 import { joined } from './summaries';
+import { VariantChoice } from './VariantChoice';
 
 const MANIFOLD_LINKS = ['manifoldOverfull', 'circuitsUnassigned'];
 
@@ -55,10 +57,13 @@ function Flat(): ReactElement {
   const { t } = locale;
   const [wantsManifolds, setWantsManifolds] = useState(MANIFOLD_LINKS.includes(useLinkTarget().field ?? ''));
   const hasLoops = flat.floorTotals.count > 0;
+  // Under the list, which they would otherwise push off a phone's screen.
+  const notes = <FlatFindings issues={flat.issues.filter((issue) => !isWarning(issue))} />;
   const header = (
     <>
       <ScopeChoice />
-      <FlatFindings issues={flat.issues} />
+      <VariantChoice />
+      <FlatFindings issues={flat.issues.filter(isWarning)} />
       {hasLoops && (
         <Segmented
           label={t(roomsText.show)}
@@ -74,7 +79,11 @@ function Flat(): ReactElement {
   );
   return (
     <ProjectScreen section="rooms" title={unitName(unit, locale)} pinned={<FlatPlate />} scroll={false}>
-      {hasLoops && wantsManifolds ? <ManifoldList header={header} /> : <RoomList header={header} />}
+      {hasLoops && wantsManifolds ? (
+        <ManifoldList header={header} notes={notes} />
+      ) : (
+        <RoomList header={header} notes={notes} />
+      )}
     </ProjectScreen>
   );
 }

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 
+import { freeFloorM2 } from '@/core/design/emitters/floor';
 import type { FloorDesign, RoomEmitters } from '@/core/design/emitters/types';
 import { floorDuty, floorSteps } from '@/core/design/emitters/working';
 import { emitterSetting } from '@/core/project/emitterSettings';
 import { withRoom } from '@/core/project/layoutEdits';
-import { ROOM_RULES } from '@/core/project/rooms';
 import { exceeds } from '@/core/tolerance';
 import { q } from '@/core/units';
 import { useProject } from '@/features/project/ProjectContext';
 import { useLocale } from '@/features/shared/contexts';
-import { NumberField } from '@/features/shared/NumberField';
 import { Working } from '@/features/shared/Working';
 import { roomsText } from '@/i18n/text/rooms';
 import { roomStepTitles } from '@/i18n/text/roomSteps';
@@ -53,14 +52,13 @@ export function FloorSection({ room, floor }: { room: RoomEmitters; floor: Floor
             suggestedCm={floor.suggestedSpacingCm}
             onChange={(spacingCm) => change(withRoom(own.id, { spacingCm }))}
           />
-          <NumberField
+          <RoomNumberField
+            room={own}
+            field="unheatedM2"
             label={t(roomsText.unheated)}
             hint={t(roomsText.unheatedHint)}
-            rule={ROOM_RULES.unheatedM2}
-            value={own.unheatedM2}
-            error={own.unheatedM2 >= own.areaM2 ? t(roomsText.unheatedTooLarge) : null}
-            onChange={(unheatedM2, options) => change(withRoom(own.id, { unheatedM2: unheatedM2 ?? 0 }), options)}
-            required
+            fallback={{ kind: 'assumed', value: 0 }}
+            error={freeFloorM2(own) === 0 ? t(roomsText.unheatedTooLarge) : null}
           />
           {own.circuits === null && (
             <RoomNumberField

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { typicalWalls } from '@/core/data/typicalWalls';
 import type { RoomEmitters } from '@/core/design/emitters/types';
 import { lossSteps } from '@/core/design/emitters/working';
 import { surroundingsOf } from '@/core/design/flatLoad';
@@ -7,9 +8,9 @@ import { placeOfFlat, type RoomLoad } from '@/core/design/loads';
 import { assumedRoomC, type LossSource } from '@/core/design/roomLoads';
 import { floorCount } from '@/core/project/building';
 import { withRoom } from '@/core/project/layoutEdits';
+import { NEW_ENVELOPE } from '@/core/project/newRoom';
 import { ABOVE, BELOW, ENVELOPE_RULES, ROOM_RULES, type Envelope, type Room } from '@/core/project/rooms';
 import { exceeds } from '@/core/tolerance';
-import { typicalEnvelope } from '@/core/project/typicalRooms';
 import { q } from '@/core/units';
 import { useProject } from '@/features/project/ProjectContext';
 import { useLocale } from '@/features/shared/contexts';
@@ -33,7 +34,7 @@ import { LossBars } from './LossBars';
 import { RoomNumberField } from './RoomNumberField';
 import { openEmitterSettings } from './routes';
 
-/** The rows of a room that is calculated from its walls. A hook and not a component, so that the section rules each of them. */
+/** A hook and not a component, so that the section draws its line between each of these rows. */
 function useEnvelopeRows(load: RoomLoad): ReactElement | null {
   const { project, design } = useProject();
   const { unit, change } = useFlat();
@@ -44,9 +45,11 @@ function useEnvelopeRows(load: RoomLoad): ReactElement | null {
   const { basis } = design.loads;
   const set = (changes: Partial<Envelope>, options?: EditOptions): void =>
     change(withRoom(room.id, { envelope: { ...envelope, ...changes } }), options);
+  const assumed = { ...typicalWalls(room, unit.kind === 'house'), airChangesPerH: basis.airChangesPerH };
   const field = (name: keyof typeof ENVELOPE_RULES) => ({
     rule: ENVELOPE_RULES[name],
     value: envelope[name],
+    fallback: { kind: 'assumed', value: assumed[name] } as const,
     onChange: (value: number | null, options: EditOptions) => set({ [name]: value }, options),
   });
   const around = surroundingsOf(placeOfFlat(unit, floorCount(project.apartments)), load.storey);
@@ -54,18 +57,21 @@ function useEnvelopeRows(load: RoomLoad): ReactElement | null {
     { value: null, label: t(roomsText.byPlace, { what: t(names[usual] as Phrase) }) },
     ...values.map((value) => ({ value, label: t(names[value] as Phrase) })),
   ];
-  const wallM2 = envelope.outerWallM * basis.roomHeightM;
+  const wallM2 = (envelope.outerWallM ?? assumed.outerWallM) * basis.roomHeightM;
   const uValues = { wall: basis.wallUWm2K, window: basis.windowUWm2K, roof: basis.roofUWm2K, floor: basis.floorUWm2K };
   return (
     <>
-      <NumberField {...field('outerWallM')} label={t(roomsText.outerWall)} hint={t(roomsText.outerWallHint)} required />
+      <NumberField {...field('outerWallM')} label={t(roomsText.outerWall)} hint={t(roomsText.outerWallHint)} />
       <NumberField
         {...field('windowM2')}
         label={t(roomsText.windows)}
-        error={exceeds(envelope.windowM2, wallM2) ? t(roomsText.windowsTooLarge, { area: q(wallM2, 'm2') }) : null}
-        required
+        error={
+          exceeds(envelope.windowM2 ?? assumed.windowM2, wallM2)
+            ? t(roomsText.windowsTooLarge, { area: q(wallM2, 'm2') })
+            : null
+        }
       />
-      <NumberField {...field('coldWallM')} label={t(roomsText.coldWall)} hint={t(roomsText.coldWallHint)} required />
+      <NumberField {...field('coldWallM')} label={t(roomsText.coldWall)} hint={t(roomsText.coldWallHint)} />
       <Disclosure title={t(roomsText.moreAboutLoss)}>
         <SelectRow
           label={t(roomsText.above)}
@@ -79,11 +85,7 @@ function useEnvelopeRows(load: RoomLoad): ReactElement | null {
           options={neighbours(BELOW, belowNames, around.below)}
           onChange={(below) => set({ below })}
         />
-        <NumberField
-          {...field('airChangesPerH')}
-          label={t(roomsText.airChanges)}
-          fallback={{ kind: 'assumed', value: basis.airChangesPerH }}
-        />
+        <NumberField {...field('airChangesPerH')} label={t(roomsText.airChanges)} />
       </Disclosure>
       <ListRow
         title={t(emitterSettingsText.uValues)}
@@ -102,7 +104,7 @@ function useEnvelopeRows(load: RoomLoad): ReactElement | null {
 
 export function LossSection({ room: emitters }: { room: RoomEmitters }): ReactElement {
   const { climate, loads } = useProject().design;
-  const { unit, change } = useFlat();
+  const { change } = useFlat();
   const locale = useLocale();
   const { t } = locale;
   const { load } = emitters;
@@ -111,7 +113,7 @@ export function LossSection({ room: emitters }: { room: RoomEmitters }): ReactEl
   const switchTo = (next: LossSource): Partial<Room> =>
     ({
       estimated: { heatLossW: null, envelope: null },
-      calculated: { heatLossW: null, envelope: room.envelope ?? typicalEnvelope(room, unit.kind === 'house') },
+      calculated: { heatLossW: null, envelope: room.envelope ?? NEW_ENVELOPE },
       typed: { heatLossW: Math.min(Math.round(load.lossW), ROOM_RULES.heatLossW.max) },
     })[next];
   return (

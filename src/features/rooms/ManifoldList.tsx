@@ -21,7 +21,7 @@ interface Opened {
   regroup?: boolean;
 }
 
-export function ManifoldList({ header }: { header: ReactNode }): ReactElement {
+export function ManifoldList({ header, notes }: { header: ReactNode; notes: ReactNode }): ReactElement {
   const { flat, change, withScope } = useFlat();
   const { t } = useLocale();
   const [opened, setOpened] = useState<Opened>({});
@@ -54,6 +54,7 @@ export function ManifoldList({ header }: { header: ReactNode }): ReactElement {
             {flat.load.layout.manifolds && (
               <Button label={t(roomsText.regroup)} onPress={() => open({ regroup: true })} />
             )}
+            {notes}
           </>
         }
       />

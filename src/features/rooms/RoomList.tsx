@@ -1,4 +1,5 @@
 import BrickWall from 'lucide-react-native/icons/brick-wall';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Copy from 'lucide-react-native/icons/copy';
 import LayoutPanelLeft from 'lucide-react-native/icons/layout-panel-left';
 import Plus from 'lucide-react-native/icons/plus';
@@ -18,6 +19,7 @@ import { roomName } from '@/i18n/roomNames';
 import { lossSourceNames } from '@/i18n/text/roomNames';
 import { roomsText } from '@/i18n/text/rooms';
 import { Button } from '@/ui/Button';
+import { Icon } from '@/ui/Icon';
 import { Column, Inset } from '@/ui/layout';
 import { List } from '@/ui/List';
 import { ListRow } from '@/ui/rows';
@@ -64,7 +66,7 @@ function RoomRow({ room }: { room: RoomEmitters }): ReactElement {
       end={
         <>
           {figure}
-          {room.issues.some(isWarning) && <WarningMark />}
+          {room.issues.some(isWarning) ? <WarningMark /> : <Icon glyph={ChevronRight} size={18} />}
         </>
       }
       onPress={() => (load.isRest ? open() : withScope(open))}
@@ -73,7 +75,7 @@ function RoomRow({ room }: { room: RoomEmitters }): ReactElement {
 }
 
 /** A flat's rooms, and what can be done with all of them. */
-export function RoomList({ header }: { header: ReactNode }): ReactElement {
+export function RoomList({ header, notes }: { header: ReactNode; notes: ReactNode }): ReactElement {
   const { project } = useProject();
   const { unit, flat, likeCount, change, withScope } = useFlat();
   const { t } = useLocale();
@@ -83,7 +85,7 @@ export function RoomList({ header }: { header: ReactNode }): ReactElement {
   const own = flat.load.rooms.filter(({ isRest }) => !isRest);
   const typical = (
     <TypicalRooms
-      areaM2={unit.areaM2}
+      unit={unit}
       onChoose={(type: FlatType) => {
         close();
         change(replaceRooms(typicalRooms(type, unit)));
@@ -102,6 +104,7 @@ export function RoomList({ header }: { header: ReactNode }): ReactElement {
       ) : (
         <Text kind="caption">{t(roomsText.roomLimit, { count })}</Text>
       )}
+      {notes}
       {own.some(({ calculation }) => calculation) && (
         <Section
           title={t(roomsText.heatGoes)}
@@ -130,7 +133,7 @@ export function RoomList({ header }: { header: ReactNode }): ReactElement {
               title={t(roomsText.calculateAll)}
               subtitle={t(roomsText.calculateAllHint)}
               end={false}
-              onPress={() => change(calculateEstimatedRooms(unit.kind === 'house'))}
+              onPress={() => change(calculateEstimatedRooms())}
             />
           )}
           {likeCount < project.apartments.length && (

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
@@ -136,10 +136,10 @@ function RoomEditor({ room }: { room: RoomEmitters }): ReactElement {
   const header = (
     <>
       {load.isRest ? <Notice tone="note" message={t(roomsText.restHint)} /> : <ScopeChoice />}
-      <FlatFindings issues={room.issues} />
       {!load.isRest && <RoomFacts room={room} />}
       <LossSection room={room} />
       {floor && <FloorSection room={room} floor={floor} />}
+      {floor && <FlatFindings issues={room.issues} />}
       {floor && circuits && (
         <Notice
           tone="note"
@@ -187,6 +187,7 @@ function RoomEditor({ room }: { room: RoomEmitters }): ReactElement {
         footer={
           <>
             {radiatorBasis && <RadiatorSection room={room} basis={radiatorBasis} />}
+            {!floor && <FlatFindings issues={room.issues} />}
             {!load.isRest && <Button kind="danger" icon={Trash} label={t(roomsText.deleteRoom)} onPress={deleteRoom} />}
           </>
         }
@@ -204,10 +205,13 @@ function RoomEditor({ room }: { room: RoomEmitters }): ReactElement {
   );
 }
 
-function RoutedRoom(): ReactElement {
+function RoutedRoom(): ReactElement | null {
   const { roomId } = useLocalSearchParams<{ roomId?: string }>();
+  const focused = useIsFocused();
   const room = useFlat().flat.rooms.find(({ load }) => load.room.id === roomId);
-  return room ? <RoomEditor room={room} /> : <Gone />;
+  if (room) return <RoomEditor room={room} />;
+  // A room that was just deleted says nothing while its screen slides away.
+  return focused ? <Gone /> : null;
 }
 
 export function RoomScreen(): ReactElement {

@@ -2,6 +2,7 @@ import Thermometer from 'lucide-react-native/icons/thermometer';
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { isWarning } from '@/core/design/emitters/findings';
+import type { Finding } from '@/core/design/results';
 import { groupsOf, sumOf } from '@/core/lists';
 import { likenessOf } from '@/core/project/layoutEdits';
 import { dwellingsWithoutRooms, giveTypicalRooms } from '@/core/project/typicalRooms';
@@ -70,7 +71,7 @@ function TypicalForAll(): ReactElement | null {
   return (
     <Section title={t(roomsText.typicalRooms)}>
       <Inset>
-        <TypicalRooms areaM2={bare[0]!.areaM2} onChoose={(type) => edit(giveTypicalRooms(type))} />
+        <TypicalRooms unit={bare[0]!} onChoose={(type) => edit(giveTypicalRooms(type))} />
         <Text kind="caption">
           {bare.length > 1 ? t(roomsText.typicalForAll, { count: bare.length }) : t(roomsText.typicalForOne)}
         </Text>
@@ -89,9 +90,11 @@ function BuildingRooms(): ReactElement {
     const groups = groupsOf(indexes, (index) => likenessOf(apartments[index]!));
     return { alone: indexes.map((index) => [index]), alike: [...groups.values()] };
   }, [apartments]);
+  const ofSeverity = (wanted: Finding['severity']) =>
+    design.emitters.findings.filter(({ severity }) => severity === wanted);
   const header = (
     <>
-      <Findings findings={design.emitters.findings} />
+      <Findings findings={ofSeverity('warning')} />
       <TypicalForAll />
       <Panel>
         <ListRow
@@ -118,6 +121,7 @@ function BuildingRooms(): ReactElement {
     <ProjectScreen section="rooms" pinned={<EmittersPlate />} scroll={false}>
       <List
         header={header}
+        footer={<Findings findings={ofSeverity('note')} />}
         items={byLayout ? alike : alone}
         keyOf={(indexes) => apartments[indexes[0]!]!.id}
         row={(indexes) => <FlatsRow indexes={indexes} />}

@@ -11,8 +11,8 @@ export const emitterFindingText: PhraseTable<EmitterFindingCode> = {
     'Dairelerdeki farklı devre ve radyatör sayısı {limit} sınırını aşıyor; bu yüzden hiçbiri yerleştirilmedi ve pompaları seçilmedi. Binayı birkaç projeye bölün ya da dairelerde ortak oda planı kullanın.',
   ),
   radiatorsUnused: phrase(
-    'Radiators are on, but no room has one: the floor is enough. Add a bathroom, or choose a radiator in a room.',
-    'Radyatör açık ama hiçbir odada yok: yerden ısıtma yetiyor. Banyo ekleyin ya da bir odada radyatörü seçin.',
+    'Radiators are on, but no room has one: the floor is enough. Choose one in a room, such as a bathroom.',
+    'Radyatör açık ama hiçbir odada yok: yerden ısıtma yetiyor. Banyo gibi bir odada radyatörü seçebilirsiniz.',
   ),
   floorUnused: phrase(
     'Underfloor heating is on, but every room has only radiators.',
@@ -22,6 +22,11 @@ export const emitterFindingText: PhraseTable<EmitterFindingCode> = {
     'In {count} flats the rooms are larger than the flat, by up to {worst}. The load follows the rooms.',
     '{count} dairede odaların toplamı daire alanını aşıyor (en çok {worst}). Isı yükü odalara göre alındı.',
     'The rooms are {worst} larger than their flat. The load follows the rooms.',
+  ),
+  wallsAssumed: phrase(
+    '{count} rooms are calculated from typical walls and windows, and without the estimate’s reserve. Enter the real ones before you choose boilers by this load.',
+    '{count} oda tipik duvar ve pencere ölçüleriyle, tahmindeki emniyet payı olmadan hesaplandı. Bu yüke göre kazan seçmeden önce gerçek ölçüleri girin.',
+    'A room is calculated from typical walls and windows, and without the estimate’s reserve. Enter the real ones before you choose boilers by this load.',
   ),
   roomTooManyTerminals: phrase(
     '{count} rooms would need up to {worst} circuits or radiators; above {limit} none is laid out. Check their supply lengths and the water temperatures.',

@@ -55,6 +55,9 @@ export const roomsText = {
   likeFlats: phrase('All {count} like it', 'Benzer {count} daire'),
   onlyThis: phrase('This one only', 'Yalnız bu daire'),
 
+  variant: phrase('Results shown for', 'Sonuçları gösterilen'),
+  variantWarned: phrase('Results shown for (others have warnings)', 'Sonuçları gösterilen (diğerlerinde uyarı var)'),
+
   addRoom: phrase('Add a room', 'Oda ekle'),
   newRoom: phrase('New room', 'Yeni oda'),
   enterArea: phrase('Enter the room’s area.', 'Odanın alanını girin.'),
@@ -172,7 +175,7 @@ export const roomsText = {
   deleteManifoldHint: phrase('Its circuits stay, on no manifold.', 'Devreleri silinmez, kolektörsüz kalır.'),
   ports: phrase('Ports', 'Ağız sayısı'),
   portCount: phrase('{count} ports', '{count} ağız'),
-  portsUsed: phrase('{used} of {ports} ports', '{ports} ağzın {used} tanesi dolu'),
+  portsUsed: phrase('Circuits: {used} · ports: {ports}', '{used} devre · {ports} ağız'),
   freePort: phrase('Free port', 'Boş ağız'),
   noPort: phrase('No port for it', 'Ağız kalmadı'),
   regroup: phrase('Group automatically', 'Otomatik grupla'),

@@ -66,8 +66,8 @@ describe('three jobs', () => {
 
   test('the İzmir villa has manifolds on each storey and radiators in its bathrooms', () => {
     const villa = house(240, 2, { provinceCode: '35', outdoorOverrideC: 0, radiatorsEnabled: true });
-    const { emitters, flat, loads } = solve(editAll(giveTypicalRooms('4+1')(villa), calculateEstimatedRooms(true)));
-    expect(emitters.findings).toEqual([]);
+    const { emitters, flat, loads } = solve(editAll(giveTypicalRooms('4+1')(villa), calculateEstimatedRooms()));
+    expect(emitters.findings).toMatchObject([{ code: 'wallsAssumed', severity: 'note' }]);
     for (const { load, loops, radiators } of flat.rooms) {
       expect([radiators.length > 0, loops.length === 0]).toEqual(Array(2).fill(load.room.kind === 'bathroom'));
     }

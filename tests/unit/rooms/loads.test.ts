@@ -113,6 +113,14 @@ describe('a loss from walls and windows', () => {
     expectNear(airOf({ areaM2: 14, envelope: walls(3.5, 2) }), 0.05 * 16 * (56 + 9.8));
   });
 
+  test('walls that were not typed are typical for the room, and noted as such', () => {
+    const typical = withRooms(block(), { areaM2: 16, envelope: walls(null, null) });
+    const { surfaces } = solve(typical).room.load.calculation;
+    expect(surfaces.slice(0, 2).map(({ areaM2 }) => areaM2)).toEqual([4 * 2.8 - 2.4, 2.4]);
+    expect(codesOf(typical)).toEqual(['wallsAssumed']);
+    expect(codesOf(withRooms(block(), { areaM2: 16, envelope: walls(4, 2.4) }))).toEqual([]);
+  });
+
   test('a blower-door result replaces the permeability', () => {
     const project = withRooms(withSettings(block({ floors: 8 }), { n50PerH: 10 }), {
       areaM2: 10,
@@ -142,7 +150,7 @@ describe('a loss from walls and windows', () => {
   });
 
   test('U-values follow insulation and zone, and temperatures the kind of room', () => {
-    const project = editAll(giveTypicalRooms('2+1')(block()), calculateEstimatedRooms(false));
+    const project = editAll(giveTypicalRooms('2+1')(block()), calculateEstimatedRooms());
     expect(solve(project).flat.load.rooms.map(({ tempC }) => tempC)).toEqual([22, 18, 20, 20, 24, 18]);
     const wallU = (changes) => solve({ ...project, ...changes }).loads.basis.wallUWm2K;
     expect([{}, { insulation: 'old' }, { insulation: 'none' }, { provinceCode: '25' }].map(wallU)).toEqual([

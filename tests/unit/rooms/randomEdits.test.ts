@@ -82,7 +82,7 @@ const ACTIONS = {
     edit(addRoom(newRoom(nextRoomId(flat.load.layout), pick(ROOM_KINDS, at), size / 4))),
   changeRoom: ({ edit, room, changes }) => room && edit(withRoom(room.load.room.id, Object.assign({}, ...changes))),
   removeRoom: ({ edit, room }) => room && edit(removeRoom(room.load.room.id)),
-  calculate: ({ edit, unit }) => edit(calculateEstimatedRooms(unit.kind === 'house')),
+  calculate: ({ edit }) => edit(calculateEstimatedRooms()),
   putCircuit: ({ edit, room, at, size }) =>
     room?.floor &&
     edit(
@@ -193,11 +193,13 @@ test('a room without a warning really gets its heat at the building’s supply t
 });
 
 test('cached results equal those of a fresh start, and the project survives its file', () => {
-  const plain = ({ loads, emitters }) => JSON.stringify([loads, emitters]);
+  const plain = ({ loads, emitters }) => JSON.parse(JSON.stringify([loads, emitters]));
   forEditedProjects((project) => {
     const { project: reread } = readProjectFile(writeProjectFile(project));
     expect(reread.layouts.some(layoutRepeatsAnId)).toBe(false);
-    jest.isolateModules(() => expect(plain(solve(project))).toBe(plain(jest.requireActual('./support').solve(reread))));
+    jest.isolateModules(() =>
+      expect(plain(solve(project))).toEqual(plain(jest.requireActual('./support').solve(reread))),
+    );
   }, 40);
 });
 

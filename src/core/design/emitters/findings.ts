@@ -35,6 +35,7 @@ const ISSUE_KINDS: Record<FlatIssueCode, IssueKind> = {
   loopFlowLow: { unit: 'Lh', concerns: 'ufh', severity: 'warning' },
   manifoldOverfull: { unit: 'none', concerns: 'ufh', severity: 'warning' },
   circuitsUnassigned: { unit: 'none', concerns: 'ufh', severity: 'warning' },
+  wallsAssumed: { unit: 'W', concerns: 'rooms', severity: 'note' },
   circuitsOutOfStep: { unit: 'm', concerns: 'ufh', severity: 'note' },
   loopDropHigh: { unit: 'kPa', concerns: 'ufh', severity: 'note' },
 };

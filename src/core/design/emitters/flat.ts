@@ -1,4 +1,4 @@
-import type { FlatLoad } from '@/core/design/loads';
+import type { FlatLoad, RoomLoad } from '@/core/design/loads';
 import { litresPerMetre } from '@/core/formulas/friction';
 
 import type { EmitterBasis } from './basis';
@@ -11,6 +11,11 @@ export function noTerminals(): TerminalTotals {
   return { count: 0, heatW: 0, capacityW: 0, flowLh: 0, volumeL: 0, lengthM: 0 };
 }
 
+/** A calculated loss looks exact, and is often half the estimate, so the user is told where it is still a guess. */
+function restsOnTypicalWalls({ room: { envelope }, calculation }: RoomLoad): boolean {
+  return envelope?.outerWallM === null && calculation !== null && calculation.partsW.walls > 0;
+}
+
 export function designFlat(load: FlatLoad, basis: EmitterBasis): FlatEmitters {
   const rooms = load.rooms.map((room) => designRoom(room, basis));
   const issues: FlatIssue[] = load.excessM2 > 0 ? [flatIssue('roomsExceedFlat', load.excessM2)] : [];
@@ -20,6 +25,7 @@ export function designFlat(load: FlatLoad, basis: EmitterBasis): FlatEmitters {
   const radiatorTotals = noTerminals();
   let neededSupplyC: number | null = null;
   for (const room of rooms) {
+    if (restsOnTypicalWalls(room.load)) issues.push(flatIssue('wallsAssumed', room.needW));
     for (const issue of room.issues) issues.push(issue);
     for (const loop of room.loops) {
       loops.push(loop);

@@ -16,6 +16,8 @@ import { floorsOf, type FloorBasis } from './basis';
 import type { FloorDesign, RemedyCode } from './types';
 
 const CLOSEST_CM = SPACINGS_CM[0];
+/** Edited lengths are rounded, which must not open a gap in the floor. */
+const FULLY_PIPED = 0.995;
 const WIDEST_FIRST = [...SPACINGS_CM].reverse();
 
 export function maxSurfaceC({ kind }: Room): number {
@@ -24,7 +26,7 @@ export function maxSurfaceC({ kind }: Room): number {
 
 /** Where pipe may be laid. */
 export function freeFloorM2({ areaM2, unheatedM2 }: Room): number {
-  return Math.max(areaM2 - unheatedM2, 0);
+  return Math.max(areaM2 - (unheatedM2 ?? 0), 0);
 }
 
 /** The part of a circuit that heats its room. */
@@ -61,7 +63,7 @@ export function designFloor(load: RoomLoad, needW: number, basis: FloorBasis): F
   const suggestedSpacingCm = suggestSpacingCm(load, needW, basis);
   const spacingCm = room.spacingCm ?? suggestedSpacingCm;
   const pipedM2 = room.circuits ? (sumOf(room.circuits, laidM) * spacingCm) / 100 : Infinity;
-  const heatedM2 = Math.min(freeFloorM2(room), pipedM2);
+  const heatedM2 = pipedM2 >= FULLY_PIPED * freeFloorM2(room) ? freeFloorM2(room) : pipedM2;
   const { water, surface } = ceilingsWm2(load, basis, room.covering, spacingCm);
   const capacityW = Math.min(water, surface) * heatedM2;
   const limitedBy = water < surface ? 'water' : 'surface';

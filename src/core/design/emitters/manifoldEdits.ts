@@ -3,7 +3,6 @@ import { MAX_PORTS } from '@/core/formulas/loops';
 import { idMaker, updateById } from '@/core/lists';
 import { withRoom, type LayoutEdit } from '@/core/project/layoutEdits';
 import { circuitId, type Circuit, type Layout, type Manifold } from '@/core/project/rooms';
-import { ceilTolerant } from '@/core/tolerance';
 
 import { evenGroups } from './manifolds';
 import type { FlatEmitters, Loop, RoomEmitters } from './types';
@@ -77,11 +76,11 @@ export function assignUnassigned(flat: FlatEmitters): LayoutEdit {
   });
 }
 
-/** As the user has edited them, or else as they have split themselves, rounded up to 0.1 m. */
+/** As the user has edited them, or else as they have split themselves, to 0.1 m. */
 export function circuitsOf({ load, loops }: RoomEmitters): Circuit[] {
   const stored = ({ number, lengthM, supplyLenM }: Loop) => ({
     number,
-    lengthM: ceilTolerant(lengthM * 10) / 10,
+    lengthM: Math.round(lengthM * 10) / 10,
     supplyLenM,
     flowLh: null,
   });

@@ -15,10 +15,10 @@ export interface Affected {
 }
 
 /** What a remedy changes in a room that it helps. */
-const ROOM_CHANGES: Partial<Record<RemedyCode, (room: Room) => Partial<Room>>> = {
+const ROOM_CHANGES: Partial<Record<RemedyCode, (room: Room) => Partial<Room> | null>> = {
   closerSpacing: () => ({ spacingCm: null }),
   useTile: () => ({ covering: 'tile' }),
-  radiatorsForRest: ({ heating }) => ({ heating: heating === null ? null : 'both' }),
+  radiatorsForRest: ({ heating }) => heating && { heating: 'both' },
   resetRadiators: () => ({ radiatorCount: null, radiatorLengthMm: null }),
   resplitCircuits: () => ({ circuits: null }),
   resetFlows: ({ circuits }) => ({ circuits: circuits && circuits.map((circuit) => ({ ...circuit, flowLh: null })) }),
@@ -31,12 +31,11 @@ function roomsOf({ flat, issues }: Affected): RoomEmitters[] {
 function layoutEditFor(remedy: RemedyCode, helped: Affected): LayoutEdit {
   if (remedy === 'regroupManifolds') return (layout) => ({ ...layout, manifolds: null });
   if (remedy === 'assignCircuits') return assignUnassigned(helped.flat);
-  const changesFor = ROOM_CHANGES[remedy];
-  const rooms = roomsOf(helped).filter(({ load }) => !load.isRest);
-  return (layout) =>
-    changesFor
-      ? rooms.reduce((edited, { load }) => withRoom(load.room.id, changesFor(load.room))(edited), layout)
-      : layout;
+  const edits = roomsOf(helped).flatMap(({ load: { room, isRest } }) => {
+    const changes = !isRest && ROOM_CHANGES[remedy]?.(room);
+    return changes ? [withRoom(room.id, changes)] : [];
+  });
+  return (layout) => edits.reduce((edited, edit) => edit(edited), layout);
 }
 
 function projectEditFor(remedy: RemedyCode, helped: Affected[], project: Project): ProjectEdit {

@@ -80,6 +80,7 @@ export interface RoomEmitters {
 
 export type FlatIssueCode =
   | 'roomsExceedFlat'
+  | 'wallsAssumed'
   | 'floorShort'
   | 'radiatorsShort'
   | 'radiatorWaterInvalid'
