@@ -12,7 +12,12 @@ import { euroAt, product, quote } from './book';
 import { block } from './projects';
 
 /** A 48 × 16 picture with a transparent ground and a comment. */
-export const LOGO = { base64: 'LOGO64', width: 48, height: 16 };
+export const LOGO = {
+  base64:
+    'iVBORw0KGgoAAAANSUhEUgAAADAAAAAQCAYAAABQrvyxAAAABGdBTUEAALGPC/xhBQAAACBjSFJNAAB6JgAAgIQAAPoAAACA6AAAdTAAAOpgAAA6mAAAF3CculE8AAAABmJLR0QA/wD/AP+gvaeTAAAAT0lEQVRIx2M8oSH3n4ECYHHjESMl+ikFTANp+agHhoMHWKhtoJBBNkV5ilQw5GNg1AMDDUY9MNBg1AMDDaheD7y7MJWubaMhHwOjHhhoAAB92wgkld6cPQAAAAx0RVh0Y29tbWVudABMb2dv05O7MAAAAABJRU5ErkJggg==',
+  width: 48,
+  height: 16,
+};
 
 export const OFFICE = {
   name: 'Öztürk Isı Mühendislik Ltd. Şti.',

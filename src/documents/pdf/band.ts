@@ -9,8 +9,10 @@ export interface Band {
   keepWithNext?: boolean;
   /** It moves to the next page unless this much is left. */
   room?: number;
-  /** Drawn again above it where it opens a page: a table's head. */
-  head?: Band;
+  /** Drawn again above it where it opens a page: a table's head, and the group that it is in. */
+  heads?: readonly Band[];
+  /** The heading that it stands under, which a new page repeats. */
+  under?: string;
   draw: (top: number) => void;
 }
 

@@ -10,7 +10,7 @@ import { tableBands } from './tableBands';
 type BlockOf<Kind> = Extract<Block, { kind: Kind }>;
 
 /** The blocks that need to know nothing of pages. */
-export type FlowingBlock = Exclude<Block, { kind: 'chapter' | 'drawing' | 'contents' | 'pageBreak' }>;
+export type FlowingBlock = Exclude<Block, { kind: 'chapter' | 'drawing' | 'contents' | 'endOfSummary' }>;
 
 const GUTTER = 12;
 
@@ -52,14 +52,14 @@ function noticeBands(canvas: Canvas, { tone, title, text, advice }: BlockOf<'not
     canvas.box(PAGE.left, top, TEXT_WIDTH, height, { fill: soft });
     canvas.box(PAGE.left, top, 2, height, { fill: strong });
   };
-  return spaced(7, rowBands(canvas, [{ x: PAGE.left + 11, lines }], { padding: 5, behind }));
+  return spaced(9, rowBands(canvas, [{ x: PAGE.left + 11, lines }], { padding: 5, behind }));
 }
 
 const PLATE = { inset: 4, side: 24, padding: 19, figureSize: 21 };
 
 function plateBands(canvas: Canvas, facts: readonly Fact[]): Band[] {
-  const column = (TEXT_WIDTH - 2 * PLATE.side + GUTTER) / facts.length;
-  const width = column - GUTTER;
+  const column = (TEXT_WIDTH - 2 * PLATE.side + 2 * GUTTER) / facts.length;
+  const width = column - 2 * GUTTER;
   const figure: TextStyle = { face: 'slab', size: PLATE.figureSize, colour: 'paper' };
   const widest = Math.max(width, ...facts.map(({ value }) => canvas.width(value, figure)));
   const fitted = { ...figure, size: (figure.size * width) / widest };
@@ -107,13 +107,13 @@ function barBands(canvas: Canvas, bars: readonly Bar[]): Band[] {
   const textWidth = Math.max(...bars.map(({ text }) => canvas.width(text, TYPE.figure))) + GUTTER;
   const scale = (TEXT_WIDTH - labelWidth - textWidth) / (Math.max(...bars.map(({ value }) => value)) || 1);
   const bands = bars.map(({ label, value, text, marked }): Band => {
-    const style = toned(TYPE.body, marked ? 'strong' : undefined);
+    const style = toned(TYPE.cell, marked ? 'strong' : undefined);
     const draw = (top: number): void => {
       canvas.text(label, PAGE.left, top + 11, style);
-      canvas.box(PAGE.left + labelWidth, top + 2, value * scale, 12, { fill: marked ? 'enamel' : 'faint' });
+      canvas.box(PAGE.left + labelWidth, top + 3, value * scale, 9, { fill: marked ? 'enamel' : 'faint' });
       canvas.text(text, PAGE.left + labelWidth + value * scale + 6, top + 11, style);
     };
-    return { height: 18, draw };
+    return { height: 15, draw };
   });
   return spaced(10, keptTogether(bands, bands.length));
 }
@@ -160,7 +160,10 @@ export function blockBands(canvas: Canvas, block: FlowingBlock, locale: Locale):
     case 'paragraph': {
       const style = block.tone === 'muted' ? { ...TYPE.label, size: 8 } : toned(TYPE.body, block.tone);
       const bands = rowBands(canvas, [{ x: PAGE.left, lines: wrapped(canvas, block.text, style, TEXT_WIDTH) }]);
-      return spaced(block.leadsIn ? 2 : 5, block.leadsIn && bands.length === 1 ? keptWithNext(bands) : bands);
+      return spaced(
+        block.leadsIn && block.tone === 'muted' ? 2 : 7,
+        block.leadsIn && bands.length === 1 ? keptWithNext(bands) : bands,
+      );
     }
     case 'bullets':
       return block.items.flatMap((item) => bulletBands(canvas, item));

@@ -92,6 +92,6 @@ export function drawMargins(
     canvas.rule(left, right, headY + 5);
   }
   canvas.rule(left, right, footY);
-  canvas.lines(canvas.wrap(paper.disclaimer, style, right - left - 80), left, footY + 3, style);
+  canvas.lines(canvas.wrap(paper.disclaimer, style, right - left - 62), left, footY + 3, style);
   canvas.lines([t(paperText.page, place)], right, footY + 3, { ...style, face: 'bold', colour: 'ink' }, 'end');
 }

@@ -34,7 +34,7 @@ export const TYPE = {
   cell: style('regular', 8.5),
   label: style('regular', 7.5, 'muted'),
   columnTitle: style('bold', 7.5, 'enamel'),
-  margin: style('regular', 7, 'muted'),
+  margin: style('regular', 6.5, 'muted'),
 };
 
 const TONES: Record<Tone, Partial<TextStyle>> = {

@@ -19,6 +19,8 @@ const PADDING = { across: 4, down: 2.6, downToWriteIn: 4 };
 const WRITE_IN_WIDTH = 54;
 /** More than this between a name and its figures, and the eye loses the row. */
 const MAX_SPARE_PER_COLUMN = 40;
+const GAP_AFTER_FIGURES = 8;
+const CODE_WIDTH = 35;
 const KEPT_WHOLE_BANDS = 12;
 const STRONG = toned(TYPE.cell, 'strong');
 
@@ -76,16 +78,22 @@ function fitTracks(canvas: Canvas, tracks: Track[], rows: readonly SetCell[][]):
     .sort((a, b) => a.width - b.width)
     .forEach((track, done) => (free -= track.width = Math.min(track.width, free / (tracks.length - done))));
 
-  const texts = tracks.filter(({ right }) => !right);
-  const forAll = Math.min(free / tracks.length, texts.length > 0 ? MAX_SPARE_PER_COLUMN : Infinity);
-  const textWidth = sumOf(texts, ({ width }) => width);
-  const forTexts = free - forAll * tracks.length;
+  // What is left goes to the figures, up to a point, and then to the words. A code or a unit needs none of it.
+  const figures = tracks.filter(({ right }) => right);
+  const words = tracks.filter(({ right, width }) => !right && width > CODE_WIDTH);
+  const forEach = Math.min(free / (figures.length + words.length), words.length > 0 ? MAX_SPARE_PER_COLUMN : Infinity);
+  const wordsWidth = sumOf(words, ({ width }) => width);
+  for (const track of figures) track.width += forEach;
+  for (const track of words) track.width += ((free - forEach * figures.length) * track.width) / wordsWidth;
   let left = PAGE.left;
-  for (const track of tracks) {
-    track.width += forAll + (track.right ? 0 : (forTexts * track.width) / textWidth);
+  tracks.forEach((track, index) => {
+    // Words that follow figures take some of their spare room as a gap.
+    const next = tracks[index + 1];
+    const gap = track.right && next && !next.right ? Math.min(forEach, GAP_AFTER_FIGURES) : 0;
     track.left = left;
     left += track.width;
-  }
+    track.width -= gap;
+  });
 }
 
 const innerWidth = ({ width }: Track): number => width - 2 * PADDING.across;
@@ -153,16 +161,22 @@ export function tableBands(canvas: Canvas, table: Table, locale: Locale): Band[]
   const behindTotal = (top: number): void => canvas.rule(PAGE.left, PAGE.right, top, 'ink', 0.6);
 
   const head = headBand(canvas, tracks);
-  const body = rows.flatMap((row) =>
-    Array.isArray(row)
-      ? rowBands(canvas, stacksOf(row), { padding, behind: behindRow })
-      : groupBands(canvas, row.group, row.aside),
-  );
+  let heads = [head];
+  const headed = (bands: Band[], by: readonly Band[]): Band[] =>
+    bands.map((band) => Object.assign(band, { heads: by }));
+  const body = rows.flatMap((row) => {
+    if (Array.isArray(row)) return headed(rowBands(canvas, stacksOf(row), { padding, behind: behindRow }), heads);
+    const group = groupBands(canvas, row.group, row.aside);
+    heads = [head, group[0]!];
+    return headed(group, [head]);
+  });
   totals.forEach((row, index) => {
     const ruled = index === 0 || index === totals.length - 1;
     keptWithNext(body.slice(-1));
-    body.push(...rowBands(canvas, stacksOf(row), { padding: 3.2, behind: ruled ? behindTotal : undefined }));
+    body.push(
+      ...headed(rowBands(canvas, stacksOf(row), { padding: 3.2, behind: ruled ? behindTotal : undefined }), [head]),
+    );
   });
-  for (const band of body) band.head = head;
+
   return spaced(7, keptTogether([head, ...body], KEPT_WHOLE_BANDS));
 }

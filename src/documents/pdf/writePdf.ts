@@ -3,6 +3,7 @@ import type { Paper } from '@/documents/report/blocks';
 import type { Progress } from '@/documents/progress';
 import type { Locale } from '@/i18n/locale';
 import { commonText } from '@/i18n/text/common';
+import { paperText } from '@/i18n/text/papers';
 
 import { keptWithNext, spaced, type Band } from './band';
 import { blockBands } from './blockBands';
@@ -29,6 +30,8 @@ const CHAPTER_ROOM = 150;
 class Pages {
   readonly all: Page[] = [];
   private y = Infinity;
+
+  constructor(private readonly continuation: (heading: string) => Band) {}
 
   open(sheet: Sheet): Page {
     this.all.push({ sheet, marks: [] });
@@ -58,7 +61,8 @@ class Pages {
       if (this.y + Math.max(keepable ? needs[index]! : band.height, band.room ?? 0) > PAGE.bottom) {
         this.open(this.all.length === 0 ? { ...PORTRAIT, headY: null } : PORTRAIT);
         this.y = PAGE.top;
-        if (band.head) this.put(band.head);
+        if (band.under) this.put(this.continuation(band.under));
+        for (const head of band.heads ?? []) this.put(head);
       }
       this.put(band);
       placed(band);
@@ -73,6 +77,12 @@ function chapterBand(canvas: Canvas, number: number, title: string): Band {
     canvas.rule(PAGE.left, PAGE.right, top + 22, 'brass', 0.9);
   };
   return { height: 25, gap: 26, room: CHAPTER_ROOM, keepWithNext: true, draw };
+}
+
+function continuationBand(canvas: Canvas, heading: string, { t }: Locale): Band {
+  const style = toned(TYPE.cell, 'muted');
+  const text = t(paperText.continued, { heading: canvas.clip(heading, style, TEXT_WIDTH * 0.8) });
+  return { height: 15, draw: (top) => canvas.text(text, PAGE.left, top + 8, style) };
 }
 
 const CONTENTS = { line: 15, gutter: 24 };
@@ -108,7 +118,8 @@ function sheetFor(scene: Scene): Sheet {
 }
 
 function layOut(canvas: Canvas, paper: Paper, locale: Locale): { pages: Page[]; chapters: Chapter[] } {
-  const pages = new Pages();
+  const pages = new Pages((title) => continuationBand(canvas, title, locale));
+  let under: string | undefined;
   const chapters: Chapter[] = [];
   const chapterCount = paper.blocks.filter(({ kind }) => kind === 'chapter' || kind === 'drawing').length;
   const openedBy = new Map<Band, Chapter>();
@@ -118,13 +129,15 @@ function layOut(canvas: Canvas, paper: Paper, locale: Locale): { pages: Page[]; 
       const chapter = openedBy.get(band);
       if (chapter) chapter.page = pages.all.length;
     });
-    pages.close();
     run = [];
   };
 
   for (const block of paper.blocks) {
-    if (block.kind === 'pageBreak') flush();
-    else if (block.kind === 'drawing') {
+    if (block.kind === 'heading' || block.kind === 'chapter' || block.kind === 'signatures') under = undefined;
+    if (block.kind === 'endOfSummary') {
+      flush();
+      if (pages.all.length === 1) pages.close();
+    } else if (block.kind === 'drawing') {
       flush();
       const { sheet, marks } = pages.open(sheetFor(block.scene));
       marks.push(() => drawScene(canvas, block.scene, frameOf(sheet)));
@@ -138,7 +151,8 @@ function layOut(canvas: Canvas, paper: Paper, locale: Locale): { pages: Page[]; 
       if (chapterCount === 0) continue;
       const title = keptWithNext(blockBands(canvas, { kind: 'heading', title: block.title }, locale));
       run.push(...title, ...spaced(2, [contentsBand(canvas, chapters, chapterCount)]));
-    } else for (const band of blockBands(canvas, block, locale)) run.push(band);
+    } else for (const band of blockBands(canvas, block, locale)) run.push(Object.assign(band, { under }));
+    if (block.kind === 'heading' || block.kind === 'chapter') under = block.title;
   }
   flush();
   return { pages: pages.all, chapters };

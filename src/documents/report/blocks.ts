@@ -39,7 +39,8 @@ export type Block =
   | ({ kind: 'table' } & Table)
   | { kind: 'contents'; title: string }
   | { kind: 'signatures'; facts: readonly Fact[] }
-  | { kind: 'pageBreak' };
+  /** Closes the first page. A summary that has run over it is followed at once. */
+  | { kind: 'endOfSummary' };
 
 export interface Paper {
   /** What kind of paper it is. */

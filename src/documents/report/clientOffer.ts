@@ -99,7 +99,7 @@ export function clientOffer(job: Job): Paper {
       heading(t(text.terms)),
       { kind: 'bullets', items: terms },
       signatures(
-        { label: t(text.offeredBy), value: dotted(firm.name, firm.engineer) },
+        { label: t(text.offeredBy), value: present(firm.name, firm.engineer).join('\n') },
         { label: t(text.acceptedBy), value: project.client },
       ),
     ),

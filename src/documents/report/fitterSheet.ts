@@ -26,7 +26,7 @@ import { insideOf, loopOf, radiatorOf, type NamedManifold, type Port } from './t
 
 /** About 150 pages. Past this the loops and radiators are left to the workbook. */
 const MAX_TERMINAL_ROWS = 4000;
-const MAX_VALVES_IN_ONE_COLUMN = 36;
+const MAX_VALVES_IN_ONE_COLUMN = 16;
 
 const strong = (value: string | number): Cell => ({ value, tone: 'strong' });
 const blank = (title: Phrase, { t }: Locale): Column => ({ title: t(title), writeIn: true });

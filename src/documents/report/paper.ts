@@ -57,7 +57,7 @@ export function findingNotice(finding: DesignFinding, { locale }: Job): Block {
     tone: finding.severity,
     title: t(finding.severity === 'warning' ? statusText.warning : commonText.note),
     text: findingText(finding, locale),
-    advice: cures && t(paperText.advice, { cures }),
+    advice: cures && t(finding.severity === 'warning' ? paperText.advice : paperText.option, { cures }),
   };
 }
 

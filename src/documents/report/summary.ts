@@ -1,3 +1,4 @@
+import { withOneBoilerOut } from '@/core/design/plant/boilerRoom';
 import { findEquipment } from '@/core/design/plant/equipment';
 import { buildingTotals } from '@/core/project/building';
 import { q } from '@/core/units';
@@ -6,14 +7,16 @@ import { equipmentName, equipmentSummary } from '@/i18n/equipment';
 import type { Locale } from '@/i18n/locale';
 import { boilersText, tanksText } from '@/i18n/names';
 import { dotted } from '@/i18n/parts';
+import type { Phrase } from '@/i18n/phrase';
 import { buildingText, insulationText } from '@/i18n/text/building';
 import { statusText } from '@/i18n/text/common';
 import { draftText } from '@/i18n/text/draft';
+import { figureNames } from '@/i18n/text/equipment';
 import { paperText, reportText } from '@/i18n/text/papers';
 import { plantText } from '@/i18n/text/plantSettings';
 import { reportSectionNames } from '@/i18n/text/reportSections';
 
-import { heading, present, remark, type Block, type Fact } from './blocks';
+import { heading, present, remark, type Bar, type Block, type Fact } from './blocks';
 import { missingNotices, openWarnings, signatures } from './paper';
 
 /** "70/50 °C" */
@@ -41,13 +44,28 @@ export function headlineFacts({ project, design, locale }: Job): Fact[] {
       note:
         tank && !tank.size
           ? t(draftText.heatingOnly)
-          : t(reportText.reserve, { total: q(boilers.totalKw, 'kW'), reserve: q(boilers.reservePct, 'pct') }),
+          : t(reportText.reserve, { reserve: q(boilers.reservePct, 'pct') }),
     },
     tank && {
       label: t(buildingText.tanks),
       value: tanksText(tank, locale),
       note: needL ? t(reportText.tankNeed, { need: q(needL, 'L') }) : undefined,
     },
+  );
+}
+
+function powerBars({ design: { boilers }, locale }: Job): Bar[] {
+  const bar = (label: Phrase, kw: number, marked = false): Bar => ({
+    label: locale.t(label),
+    value: kw,
+    text: locale.quantity(q(kw, 'kW')),
+    marked,
+  });
+  return present(
+    bar(buildingText.heatLoad, boilers.heatingKw),
+    boilers.reheatKw > 0 && bar(draftText.reheatPower, boilers.reheatKw),
+    bar(draftText.installed, boilers.totalKw, true),
+    boilers.count.value > 1 && bar(figureNames.oneOutPower, withOneBoilerOut(boilers).kw),
   );
 }
 
@@ -111,6 +129,7 @@ export function summaryPage(job: Job): Block[] {
   const sections = job.leftOut.map((section) => t(reportSectionNames[section])).join(', ');
   return present<Block>(
     { kind: 'plate', facts: headlineFacts(job) },
+    { kind: 'bars', bars: powerBars(job) },
     heading(t(reportText.system)),
     { kind: 'facts', facts: systemFacts(job), across: 3 },
     ...standing(job),
@@ -120,6 +139,6 @@ export function summaryPage(job: Job): Block[] {
       { label: t(paperText.preparedBy), value: job.firm.engineer },
       { label: t(paperText.checkedBy), value: '' },
     ),
-    { kind: 'pageBreak' },
+    { kind: 'endOfSummary' },
   );
 }

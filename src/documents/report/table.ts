@@ -1,5 +1,5 @@
 import { convert, shownUnit, type Unit } from '@/core/units';
-import { shownDecimals, type Locale } from '@/i18n/locale';
+import { decimalsFor, shownDecimals, type Locale } from '@/i18n/locale';
 import type { Phrase } from '@/i18n/phrase';
 
 export type Tone = 'plain' | 'muted' | 'strong' | 'typed' | 'ok' | 'warning' | 'missing';
@@ -8,8 +8,7 @@ export interface Column {
   title: string;
   /** Of its numbers, which are shown in the user's units. */
   unit?: Unit;
-  /** Keeps that unit whatever the user prefers, as a flowmeter's scale does. */
-  unitIsFixed?: boolean;
+
   /** Text that lines up like a number. */
   right?: boolean;
   /** Left empty, to be filled in by hand. */
@@ -51,14 +50,19 @@ export interface NumberStyle {
 
 const MAX_DECIMALS = 3;
 
-/** The same decimals all down a column: those that its smallest number needs, unless they would all be zeros. */
+/** The same decimals all down a column: enough for two digits of its smallest number, and no row of zeros. */
 export function numberStyle(column: Column, numbers: readonly number[], locale: Locale): NumberStyle {
   const given = column.unit ?? 'none';
-  const unit = column.unitIsFixed ? given : shownUnit(given, locale.units);
+  const unit = shownUnit(given, locale.units);
   const factor = convert(1, given, unit);
-  let smallest = Infinity;
-  for (const value of numbers) if (value !== 0) smallest = Math.min(smallest, Math.abs(value * factor));
-  let decimals = smallest === Infinity ? 0 : Math.min(shownDecimals({ value: smallest, unit }), MAX_DECIMALS);
+  let [smallest, largest] = [Infinity, 0];
+  for (const value of numbers) {
+    const size = Math.abs(value * factor);
+    if (size > 0 && size < smallest) smallest = size;
+    if (size > largest) largest = size;
+  }
+  const usual = Math.min(shownDecimals({ value: largest, unit }), unit === 'm' ? 1 : 2);
+  let decimals = largest === 0 ? 0 : Math.min(Math.max(usual, decimalsFor(smallest, 2)), MAX_DECIMALS);
   const endsInZero = (value: number): boolean => Math.round(value * factor * 10 ** decimals) % 10 === 0;
   while (decimals > 0 && smallest >= 10 ** (1 - decimals) / 2 && numbers.every(endsInZero)) decimals--;
   return { symbol: locale.symbol(unit), factor, decimals };

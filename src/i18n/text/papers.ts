@@ -3,6 +3,7 @@ import { phrase } from '@/i18n/phrase';
 /** Words that several papers share. */
 export const paperText = {
   page: phrase('Page {page} of {pages}', 'Sayfa {page} / {pages}'),
+  continued: phrase('{heading} (continued)', '{heading} (devam)'),
   revision: phrase('Rev. {revision}', 'Rev. {revision}'),
   date: phrase('Date', 'Tarih'),
   location: phrase('Location', 'Yer'),
@@ -13,6 +14,7 @@ export const paperText = {
   shopNumbers: phrase('Shops {numbers}', 'Dükkân {numbers}'),
   type: phrase('Type {number}', 'Tip {number}'),
   advice: phrase('To put it right: {cures}', 'Çözüm: {cures}'),
+  option: phrase('Option: {cures}', 'Seçenek: {cures}'),
   or: phrase('; or: ', '; ya da: '),
   inAll: phrase('{amount} in all', 'Toplam {amount}'),
   noTerminals: phrase(
@@ -84,7 +86,7 @@ export const reportText = {
   title: phrase('Heating pre-design report', 'Isıtma tesisatı ön hesap raporu'),
   system: phrase('The system', 'Sistem özeti'),
   contents: phrase('Contents', 'İçindekiler'),
-  reserve: phrase('{total} installed, {reserve} reserve', 'Kurulu güç {total}, emniyet payı {reserve}'),
+  reserve: phrase('{reserve} reserve', 'Emniyet payı {reserve}'),
   typedLoad: phrase('Typed; calculated {calculated}', 'Elle girildi; hesaplanan {calculated}'),
   outdoors: phrase('{specific} at {outdoor} outdoors', '{outdoor} dış sıcaklıkta {specific}'),
   tankNeed: phrase('Need {need}', 'İhtiyaç {need}'),
