@@ -1,11 +1,14 @@
 import Languages from 'lucide-react-native/icons/languages';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Stamp from 'lucide-react-native/icons/stamp';
 import type { ComponentType } from 'react';
 
 import { DATA_PAGE } from '@/features/backup/dataPage';
+import { FirmSettings } from '@/features/share/FirmSettings';
 import type { Phrase } from '@/i18n/phrase';
 import { commonText } from '@/i18n/text/common';
+import { firmText } from '@/i18n/text/firm';
 import { settingsText } from '@/i18n/text/settings';
 import type { Glyph } from '@/ui/Icon';
 
@@ -30,6 +33,7 @@ export const SETTINGS_PAGES: readonly SettingsPage[] = [
     icon: Languages,
     Content: GeneralSettings,
   },
+  { name: 'firm', title: firmText.title, hint: firmText.hint, icon: Stamp, Content: FirmSettings },
   {
     name: 'basis',
     title: settingsText.basis,
