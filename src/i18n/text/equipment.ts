@@ -134,6 +134,7 @@ export const figureNames: Record<FigureCode, Phrase> = {
   flow: phrase('Flow', 'Debi'),
   head: phrase('Head', 'Basma yüksekliği'),
   primaryFlow: phrase('Primary flow', 'Primer debi'),
+  pumpedFlow: phrase('Primary flow with every boiler on', 'Tüm kazanlar çalışırken primer debi'),
   secondaryFlow: phrase('Secondary flow', 'Sekonder debi'),
   hotFlow: phrase('From the header (A)', 'Kolektörden (A)'),
   bypassFlow: phrase('From the return (B)', 'Dönüşten (B)'),
@@ -169,10 +170,15 @@ export const regimeNames = {
 export const plantStepTitles: Record<PlantStepCode, Phrase> = {
   oneBoilerOut: phrase('Capacity with one boiler out', 'Bir kazan devre dışıyken kapasite'),
   oneOutShare: phrase('Share of the heating load that it covers', 'Karşılanan ısıtma yükü oranı'),
-  components: phrase(
-    'Components: boiler (b), coil (w), valves (f), exchanger (x), recirculation (r)',
-    'Ekipman kayıpları: kazan (b), serpantin (w), vanalar (f), eşanjör (x), resirkülasyon (r)',
+  boilerComponents: phrase(
+    'Components: boiler (b), valves (f), exchanger (x)',
+    'Ekipman kayıpları: kazan (b), vanalar (f), eşanjör (x)',
   ),
+  coilComponents: phrase(
+    'Components: coil (w), valves (f), exchanger (x)',
+    'Ekipman kayıpları: serpantin (w), vanalar (f), eşanjör (x)',
+  ),
+  recirculationValves: phrase('Drop in its valves', 'Vanalardaki basınç kaybı'),
   circuitHeat: phrase('Heat, added up over the rooms', 'Odaların toplam ısı gücü'),
   circuitFlow: phrase('Flow, added up over the rooms', 'Odaların toplam debisi'),
   plantRoomDrop: phrase(

@@ -105,7 +105,7 @@ export const anyProjects = fc
     if (rooms === 'none') return project;
     const room =
       rooms === 'lossless'
-        ? { ...newRoom('r1', 'living', facts.areaM2), heatLossW: 1 }
+        ? { ...newRoom('r1', 'living', facts.areaM2), heatLossW: 0 }
         : newRoom('r1', 'bathroom', facts.areaM2 / 4);
     return editLayout(first.id, 'likeFlats', replaceRooms([room]))(project);
   });

@@ -89,7 +89,7 @@ export function boilerPump(inputs: PlantInputs, water: Water, faults: WaterFault
   const flow = boilerFlow(inputs, water, unitKw.value);
   if (!flow) return installed('pump:boiler', { count: count.value, findings: faults.boilerFlow });
   const drops = { Δpb: plantValue(project.plant, 'boilerDropKpa'), ...commonDrops(project) };
-  const head = estimatedHead(plantValue(project.plant, 'plantRunM'), drops);
+  const head = estimatedHead(plantValue(project.plant, 'plantRunM'), drops, 'boilerComponents');
   const duty = { flowM3h: flow.flowM3h, headM: head.headM };
   return pump(project, 'pump:boiler', duty, {
     count: count.value,

@@ -4,14 +4,15 @@ import { criticalPathSteps } from '@/core/design/network/criticalPath';
 import type { CircuitKey, CircuitNetwork } from '@/core/design/network/types';
 import { warning } from '@/core/design/results';
 import { KVS_SERIES, mixerFlows, mixingSteps } from '@/core/formulas/mixing';
+import { flowStep } from '@/core/formulas/pump';
 import { kvFor, kvStep, valveDropKpa, valveDropStep } from '@/core/formulas/valve';
 import { editPlant, plantValue } from '@/core/project/plant';
 import { setting, type Project, type ProjectEdit } from '@/core/project/project';
-import { exceeds, smallestCovering } from '@/core/tolerance';
+import { atLeast, exceeds, smallestCovering } from '@/core/tolerance';
 import { KPA_PER_MWC, q } from '@/core/units';
-import { step } from '@/core/working';
+import { step, type Step } from '@/core/working';
 
-import type { PlantFinding, PlantMissing } from './codes';
+import type { EquipmentStepCode, PlantFinding, PlantMissing } from './codes';
 import type { Equipment, Figures } from './equipment';
 import { commonDrops, pump, sumStep, totalOf, type PumpDuty } from './pumps';
 import { assign, checkCapacity, disabled, installed, plantField, roundUp, type PlantInputs } from './sizing';
@@ -42,7 +43,19 @@ interface Circuit {
   key: CircuitKey;
   emitters: EmitterCircuit;
   network: CircuitNetwork;
+  glycolFactor: number;
   tooCool: DesignFinding[];
+}
+
+/** The flow is a sum over the rooms. The plain formula gives it too, unless the user has typed some loops' flows. */
+function flowSteps({ emitters, glycolFactor }: Circuit): Step<EquipmentStepCode>[] {
+  const { heatKw, flowM3h, supplyC, returnC } = emitters;
+  const plain = flowStep(heatKw, supplyC - returnC, glycolFactor);
+  const holds = atLeast(plain.result.value, flowM3h) && atLeast(flowM3h, plain.result.value);
+  return [
+    step('circuitHeat', null, {}, q(heatKw, 'kW')),
+    holds ? plain : step('circuitFlow', null, {}, q(flowM3h, 'm3h')),
+  ];
 }
 
 /** The smallest valve that passes the circuit's whole flow within the allowed drop. */
@@ -96,7 +109,7 @@ function designPump(project: Project, circuit: Circuit, mixerKpa: number | null)
     editAt: { screen: 'network', field: circuit.key },
     findings: [...circuit.tooCool, ...findings],
     steps: () => [
-      step('circuitFlow', null, {}, q(flowM3h, 'm3h')),
+      ...flowSteps(circuit),
       ...criticalPathSteps(circuit.network.solution),
       sumStep('plantRoomDrop', drops, 'kPa'),
       step('circuitHead', `({Δpn} + {Δpp}) / ${KPA_PER_MWC}`, terms, q(duty.headM, 'mWC')),
@@ -106,20 +119,16 @@ function designPump(project: Project, circuit: Circuit, mixerKpa: number | null)
 }
 
 /** The manifolds with their loops, or the radiators. They are sized room by room, so here they are only summed up. */
-function terminalEquipment(
-  { key, emitters, network, tooCool }: Circuit,
-  counts: Figures,
-  findings: DesignFinding[],
-): Equipment {
+function terminalEquipment(circuit: Circuit, counts: Figures, findings: DesignFinding[]): Equipment {
+  const { key, emitters, network, tooCool } = circuit;
   const heat = q(emitters.heatKw, 'kW');
-  const flow = q(emitters.flowM3h, 'm3h');
   return installed(CIRCUITS[key].terminals, {
     figures: {
       heat,
       output: q(emitters.capacityKw, 'kW'),
       supply: q(emitters.supplyC, 'C'),
       return: q(emitters.returnC, 'C'),
-      flow,
+      flow: q(emitters.flowM3h, 'm3h'),
       dn: q(network.mainSize.dn),
       ...counts,
       length: q(emitters.lengthM, 'm'),
@@ -127,7 +136,7 @@ function terminalEquipment(
     need: heat,
     editAt: { screen: 'rooms', field: key },
     findings: [...tooCool, ...findings],
-    steps: () => [step('circuitHeat', null, {}, heat), step('circuitFlow', null, {}, flow)],
+    steps: () => flowSteps(circuit),
   });
 }
 
@@ -160,7 +169,8 @@ export function designCircuit(inputs: PlantInputs, key: CircuitKey, water: Water
   }
 
   const tooCool = faults.tooCool[key];
-  const circuit = { key, emitters, network, tooCool: tooCool ? [tooCool] : [] };
+  const { glycolFactor } = inputs.emitters.basis[key === 'ufh' ? 'floor' : 'radiators']!;
+  const circuit = { key, emitters, network, glycolFactor, tooCool: tooCool ? [tooCool] : [] };
   const mixed = alwaysMixed || exceeds(water.headerC, emitters.supplyC);
   const { mixer, dropKpa } = mixed ? designMixer(project, circuit, water.headerC) : { mixer: noMixer, dropKpa: null };
   const [plant, circuitPump] = designPump(project, circuit, dropKpa);

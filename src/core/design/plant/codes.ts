@@ -21,7 +21,7 @@ export type PlantFormulaStepCode =
 
 // prettier-ignore
 export type PlantStepCode =
-  | 'oneBoilerOut' | 'oneOutShare' | 'components' | 'circuitFlow' | 'plantRoomDrop' | 'circuitHead'
+  | 'oneBoilerOut' | 'oneOutShare' | 'boilerComponents' | 'coilComponents' | 'recirculationValves' | 'circuitFlow' | 'plantRoomDrop' | 'circuitHead'
   | 'circuitHeat' | 'primaryFlow' | 'secondaryFlow' | 'flowAtDuty' | 'secondaryReturn' | 'separatorFlow' | 'exchangerDuty'
   | 'exchangerWithMargin' | 'pipeWater' | 'loopWater' | 'radiatorWater' | 'extraWater' | 'boilerWater' | 'headerWater' | 'coilWater' | 'systemVolume' | 'hottestWater' | 'chosenVessel'
   | 'chosenTapVessel' | 'chosenSetting' | 'chosenKvs' | 'lowestPressure' | 'coldWaterPressure';

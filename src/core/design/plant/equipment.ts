@@ -45,7 +45,7 @@ export const MAX_NUMBERED_UNITS = 16;
 export type FigureCode =
   | 'power' | 'totalPower' | 'heat' | 'oneOutPower' | 'oneOutShare' | 'reserve' | 'coil' | 'reheatPower'
   | 'supply' | 'return' | 'header' | 'primaryIn' | 'primaryOut' | 'secondaryIn' | 'secondaryOut' | 'lmtd' | 'area'
-  | 'flow' | 'head' | 'primaryFlow' | 'secondaryFlow' | 'hotFlow' | 'bypassFlow' | 'gasFlow' | 'gasMeter' | 'kvs' | 'drop'
+  | 'flow' | 'head' | 'primaryFlow' | 'pumpedFlow' | 'secondaryFlow' | 'hotFlow' | 'bypassFlow' | 'gasFlow' | 'gasMeter' | 'kvs' | 'drop'
   | 'volume' | 'totalVolume' | 'systemVolume' | 'precharge' | 'fill' | 'highestFill' | 'endPressure' | 'setting' | 'rating' | 'coldWater'
   | 'dn' | 'bodyBore' | 'manifolds' | 'loops' | 'radiators' | 'length' | 'output';
 

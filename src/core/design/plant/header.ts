@@ -114,6 +114,7 @@ function sizeExchanger(inputs: PlantInputs, water: Water): Sizing {
       secondaryIn: q(ends.coldInC, 'C'),
       secondaryOut: q(ends.coldOutC, 'C'),
       primaryFlow: q(primary.flowM3h, 'm3h'),
+      pumpedFlow: q(boilerFlow(inputs, water, inputs.draft.boilers.totalKw)!.flowM3h, 'm3h'),
       secondaryFlow: q(secondaryM3h, 'm3h'),
       lmtd: q(meanK, 'K'),
       area: q(exchangerAreaM2(power.value, uWm2K, meanK), 'm2'),

@@ -66,7 +66,7 @@ function tankPump(inputs: PlantInputs, size: TankSize, water: Water, tooCool: De
   if (!water.tankBranch) return installed('pump:tank', { findings: tooCool });
   const { flowM3h, heatKw, returnC } = water.tankBranch;
   const drops = { Δpw: plantValue(project.plant, 'coilDropKpa'), ...commonDrops(project) };
-  const head = estimatedHead(plantValue(project.plant, 'plantRunM'), drops);
+  const head = estimatedHead(plantValue(project.plant, 'plantRunM'), drops, 'coilComponents');
   const duty = { flowM3h, headM: head.headM };
   return pump(project, 'pump:tank', duty, {
     figures: {
@@ -89,7 +89,7 @@ function recirculationPump(project: Project, farthestM: number, size: TankSize):
   const sharePct = plantValue(plant, 'recirculationPct');
   const lossKw = recirculationLossKw(size.reheatKw.value, sharePct);
   const deltaTK = plantValue(plant, 'recirculationDeltaTK');
-  const head = estimatedHead(farthestM, { Δpr: plantValue(plant, 'recirculationDropKpa') });
+  const head = estimatedHead(farthestM, { Δpr: plantValue(plant, 'recirculationDropKpa') }, 'recirculationValves');
   const duty = { flowM3h: flowForLoad(lossKw, deltaTK), headM: head.headM };
   return pump(project, 'pump:recirculation', duty, {
     figures: { heat: q(lossKw, 'kW') },

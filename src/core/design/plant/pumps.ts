@@ -54,11 +54,12 @@ export function commonDrops({ plant, exchangerEnabled }: Project): Addends {
 export function estimatedHead(
   lengthM: number,
   dropsKpa: Addends,
+  dropsCode: EquipmentStepCode,
 ): { headM: number; steps: () => Step<EquipmentStepCode>[] } {
   const componentsKpa = totalOf(dropsKpa);
   return {
     headM: pumpHeadM({ lengthM }, componentsKpa),
-    steps: () => [sumStep('components', dropsKpa, 'kPa'), ...pumpHeadSteps({ lengthM }, componentsKpa)],
+    steps: () => [sumStep(dropsCode, dropsKpa, 'kPa'), ...pumpHeadSteps({ lengthM }, componentsKpa)],
   };
 }
 
