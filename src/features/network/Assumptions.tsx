@@ -2,6 +2,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 
 import { PIPE_SERIES_IDS } from '@/core/data/pipes';
+import { heatingFluid } from '@/core/design/heatingFluid';
 import { FLATS_PER_RISER, isHouse, mostUnitsOnAFloor, riserCountOf } from '@/core/design/network/placement';
 import { CIRCUIT_KEYS } from '@/core/design/network/types';
 import {
@@ -12,8 +13,6 @@ import {
   type NetworkAssumption,
   type SeriesSetting,
 } from '@/core/project/network';
-import { FLUIDS, PLANT_RULES, type PlantSettings } from '@/core/project/plant';
-import type { ProjectEdit } from '@/core/project/project';
 import { q } from '@/core/units';
 import { useProject } from '@/features/project/ProjectContext';
 import { useLocale } from '@/features/shared/contexts';
@@ -106,11 +105,9 @@ function BuildingSection(): ReactElement {
 const SUPPLY_FIELDS = { ufh: 'floorSupplyC', radiators: 'radiatorSupplyC' };
 
 function WaterSection(): ReactElement {
-  const { project, design, edit } = useProject();
-  const { t, number, symbol } = useLocale();
-  const editPlant =
-    (changes: Partial<PlantSettings>): ProjectEdit =>
-    (before) => ({ ...before, plant: { ...before.plant, ...changes } });
+  const { project, design } = useProject();
+  const { t, number, symbol, quantity } = useLocale();
+  const fluid = heatingFluid(project);
   return (
     <Section title={t(networkText.heatingWater)}>
       {CIRCUIT_KEYS.map((key) => {
@@ -126,21 +123,11 @@ function WaterSection(): ReactElement {
           )
         );
       })}
-      <SelectRow
-        label={t(networkText.fluid)}
-        options={FLUIDS.map((value) => ({ value, label: t(fluidNames[value]) }))}
-        value={project.plant.fluid}
-        onChange={(fluid) => edit(editPlant({ fluid }))}
+      <ListRow
+        title={t(networkText.fluid)}
+        value={t(fluidNames[fluid.kind]) + (fluid.kind === 'water' ? '' : ` ${quantity(q(fluid.glycolPct, 'pct'))}`)}
+        onPress={() => goToField(project.id, { screen: 'plant', field: 'fluid' })}
       />
-      {project.plant.fluid !== 'water' && (
-        <NumberField
-          field="glycolPct"
-          label={t(networkText.glycolShare)}
-          rule={PLANT_RULES.glycolPct}
-          value={project.plant.glycolPct}
-          onChange={(glycolPct, options) => edit(editPlant({ glycolPct }), options)}
-        />
-      )}
     </Section>
   );
 }

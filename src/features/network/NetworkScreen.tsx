@@ -13,7 +13,7 @@ import { useLocale } from '@/features/shared/contexts';
 import { useLinkTarget } from '@/features/shared/fieldLinks';
 import { unitName } from '@/i18n/names';
 import { terminalName } from '@/i18n/network';
-import { commonText, sectionText } from '@/i18n/text/common';
+import { commonText, sectionText, statusText } from '@/i18n/text/common';
 import { networkCircuitNames, networkText } from '@/i18n/text/network';
 import { Button } from '@/ui/Button';
 import { Segmented } from '@/ui/choices';
@@ -79,8 +79,10 @@ export function NetworkScreen(): ReactElement {
   const { project, design } = useProject();
   const { t } = useLocale();
   const { field } = useLinkTarget();
-  const [tab, setTab] = useState<Tab>(field === undefined || field === 'sizes' ? 'risers' : 'assumptions');
-  const [wanted, setWanted] = useState<CircuitKey>('ufh');
+  const linkedCircuit = CIRCUIT_KEYS.find((key) => key === field);
+  const linkedTab = linkedCircuit ? 'path' : field === undefined ? 'risers' : 'assumptions';
+  const [tab, setTab] = useState<Tab>(linkedTab);
+  const [wanted, setWanted] = useState<CircuitKey>(linkedCircuit ?? 'ufh');
   const [segment, setSegment] = useState<Segment | null>(null);
   const [flat, setFlat] = useState<number | null>(null);
   const { network } = design;
@@ -96,17 +98,21 @@ export function NetworkScreen(): ReactElement {
     );
   }
 
+  const circuitLabel = (key: CircuitKey): string => {
+    const warns = network[key]?.findings.some(({ severity }) => severity === 'warning');
+    return t(networkCircuitNames[key]) + (warns ? ` · ${t(statusText.warning)}` : '');
+  };
   const header = (
     <>
       {network.ufh && network.radiators && (
         <Segmented
           label={t(networkText.circuit)}
-          options={CIRCUIT_KEYS.map((value) => ({ value, label: t(networkCircuitNames[value]) }))}
+          options={CIRCUIT_KEYS.map((value) => ({ value, label: circuitLabel(value) }))}
           value={circuit.key}
           onChange={setWanted}
         />
       )}
-      <Findings findings={network.findings} here="network" />
+      <Findings findings={circuit.findings} here="network" />
     </>
   );
   const tabs = (Object.keys(TABS) as Tab[]).map((value) => ({ value, label: t(TABS[value]) }));

@@ -4,7 +4,7 @@ import { criticalPathSteps } from '@/core/design/network/criticalPath';
 import { q } from '@/core/units';
 import { useLocale } from '@/features/shared/contexts';
 import { Working } from '@/features/shared/Working';
-import { networkText } from '@/i18n/text/network';
+import { networkText, pathEndTitles } from '@/i18n/text/network';
 import { networkStepTitles } from '@/i18n/text/networkDesign';
 import { describeSteps } from '@/i18n/working';
 import { Bars } from '@/ui/Bars';
@@ -18,8 +18,9 @@ import { SegmentRow } from './SegmentRow';
 export function PathView({ circuit: { solution }, path, header, onSegment }: CircuitViewProps): ReactElement {
   const locale = useLocale();
   const { t, quantity } = locale;
+  const titles = { ...networkStepTitles, ...pathEndTitles[solution.key] };
   const bars = path.parts.map(({ part, dropKpa }) => ({
-    label: t(networkStepTitles[part]),
+    label: t(titles[part]),
     value: dropKpa,
     text: quantity(q(dropKpa, 'kPa')),
   }));
@@ -35,7 +36,7 @@ export function PathView({ circuit: { solution }, path, header, onSegment }: Cir
             <Inset>
               <Bars bars={bars} />
             </Inset>
-            <Working steps={() => describeSteps(criticalPathSteps(solution), networkStepTitles, locale)} />
+            <Working steps={() => describeSteps(criticalPathSteps(solution), titles, locale)} />
           </Section>
           <SectionTitle title={t(networkText.pathPipes)} />
         </>

@@ -3,7 +3,6 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { q } from '@/core/units';
 import { useLocale } from '@/features/shared/contexts';
 import { networkText, segmentText } from '@/i18n/text/network';
-import { Segmented } from '@/ui/choices';
 import { Column, Panel } from '@/ui/layout';
 import { List } from '@/ui/List';
 import { SelectRow } from '@/ui/SelectRow';
@@ -13,8 +12,6 @@ import type { CircuitViewProps } from './NetworkScreen';
 import { Legend } from './pipeDrawing';
 import { riserRows } from './riserRows';
 import { PlantRoomRow, StretchRow } from './StretchRow';
-
-const SEGMENTED_UP_TO = 4;
 
 /** One riser at a time, as it stands in the building. It opens on the one that holds the critical path. */
 export function RiserView({ circuit, path, header, onSegment, onFlat }: CircuitViewProps): ReactElement {
@@ -30,7 +27,6 @@ export function RiserView({ circuit, path, header, onSegment, onFlat }: CircuitV
     const label = t(segmentText.riser, { number: value + 1 });
     return flowM3h > 0 ? [{ value, label, description, figure: quantity(q(flowM3h, 'm3h')) }] : [];
   });
-  const choice = { label: t(networkText.riser), options, value: riser, onChange: setChosen };
   return (
     <List
       items={rows}
@@ -42,20 +38,18 @@ export function RiserView({ circuit, path, header, onSegment, onFlat }: CircuitV
           <PlantRoomRow circuit={circuit} />
         )
       }
+      footer={<Text kind="caption">{t(networkText.tapHint)}</Text>}
       header={
         <>
           {header}
           <Column gap="$s">
-            {options.length > SEGMENTED_UP_TO ? (
+            {options.length > 1 && (
               <Panel>
-                <SelectRow {...choice} />
+                <SelectRow label={t(networkText.riser)} options={options} value={riser} onChange={setChosen} />
               </Panel>
-            ) : (
-              options.length > 1 && <Segmented {...choice} />
             )}
-            <Column paddingHorizontal="$xs" gap="$xs">
+            <Column paddingHorizontal="$xs">
               <Legend />
-              <Text kind="caption">{t(networkText.tapHint)}</Text>
             </Column>
           </Column>
         </>

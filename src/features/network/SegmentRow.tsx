@@ -6,7 +6,7 @@ import type { Segment } from '@/core/design/network/detail';
 import { isOverLimits } from '@/core/design/network/runs';
 import { q } from '@/core/units';
 import { useLocale } from '@/features/shared/contexts';
-import { pipeName, segmentName } from '@/i18n/network';
+import { segmentName } from '@/i18n/network';
 import { commonText } from '@/i18n/text/common';
 import { networkText } from '@/i18n/text/network';
 import { Icon } from '@/ui/Icon';
@@ -41,7 +41,7 @@ export function SegmentRow({ solution, segment, onPress }: SegmentRowProps): Rea
   const { t, quantity } = locale;
   const over = isOverLimits(segment);
   const facts = [
-    pipeName(segment.size, locale),
+    segment.size.label,
     quantity(q(segment.lengthM, 'm')),
     quantity(q(segment.flowM3h, 'm3h')),
     segment.typed && t(commonText.typed),

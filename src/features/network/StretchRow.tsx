@@ -117,7 +117,7 @@ export function StretchRow({ solution, row, onSegment, onFlat }: StretchRowProps
     const above = !downwards && index === 0 ? leaving : arriving;
     const below = downwards && index === lineCount - 1 ? leaving : arriving;
     return (
-      <View key={index} style={styles.line}>
+      <View key={index} style={[styles.line, downwards && index === lineCount - 1 && styles.lastLine]}>
         {above && <RiserPair {...above} part="above" />}
         {below && <RiserPair {...below} part="below" />}
         <TeePair />
@@ -158,6 +158,7 @@ export function PlantRoomRow({ circuit }: { circuit: CircuitNetwork }): ReactEle
 const styles = StyleSheet.create({
   stretch: { paddingLeft: GUTTER.width, paddingRight: SPACE.m, paddingVertical: SPACE.s },
   line: { flexDirection: 'row', paddingLeft: GUTTER.width, paddingRight: SPACE.xs },
+  lastLine: { paddingBottom: SPACE.s },
   tile: {
     flexGrow: 1,
     marginRight: SPACE.s,

@@ -7,6 +7,18 @@ export const networkCircuitNames: Record<CircuitKey, Phrase> = {
   radiators: phrase('Radiators', 'Radyatörler'),
 };
 
+/** The last two parts of a critical path, in each circuit's own words. */
+export const pathEndTitles: Record<CircuitKey, Record<'terminal' | 'terminalValve', Phrase>> = {
+  ufh: {
+    terminal: phrase('Underfloor loop', 'Yerden ısıtma devresi'),
+    terminalValve: phrase('Loop valve and flowmeter', 'Devre vanası ve debimetre'),
+  },
+  radiators: {
+    terminal: phrase('Radiator and its pipes', 'Radyatör ve boruları'),
+    terminalValve: phrase('Radiator valve', 'Radyatör vanası'),
+  },
+};
+
 export const plantRoomNames: Record<NetworkSettings['plantRoom'], Phrase> = {
   basement: phrase('In the basement', 'Bodrumda'),
   roof: phrase('On the roof', 'Çatıda'),
@@ -39,10 +51,7 @@ export const networkChoiceNames = {
 };
 
 export const networkHints: Partial<Record<NetworkAssumption, Phrase>> = {
-  mains: phrase(
-    'Each leaves the plant room and serves its share of the risers.',
-    'Her biri kazan dairesinden çıkar ve kolonların bir bölümünü besler.',
-  ),
+  mains: phrase('They share the risers.', 'Kolonları paylaşırlar.'),
   fittingsPct: phrase(
     'As a share of the usual elbows, tees and valves.',
     'Olağan dirsek, te ve vana kayıplarının yüzdesi olarak.',
@@ -128,9 +137,8 @@ export const networkText = {
   ),
   sizingLimits: phrase('Upper limits for sizing', 'Çaplandırmada üst sınırlar'),
   valves: phrase('Valves and fittings', 'Vanalar ve özel dirençler'),
-  heatingWater: phrase('Heating water', 'Isıtma suyu'),
+  heatingWater: phrase('Heating water', 'Tesisat suyu'),
   fluid: phrase('Fluid', 'Akışkan'),
-  glycolShare: phrase('Glycol by mass', 'Glikol oranı (kütlece)'),
   resetSizes: phrase(
     'Reset the {count} sizes that you chose',
     'Elle seçilen {count} çapı sıfırla',

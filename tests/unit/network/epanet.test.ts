@@ -1,3 +1,7 @@
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
 import { CountType, LinkProperty, Project, Workspace } from 'epanet-js';
 import fc from 'fast-check';
 
@@ -6,6 +10,7 @@ import { emitterSetting } from '@/core/project/emitterSettings';
 import { editNetwork, setPipeSizes } from '@/core/project/network';
 import { writeInp } from '@/documents/epanet/writeInp';
 
+import { plumbcalc } from '../../support/cli';
 import { block } from '../../support/projects';
 import { buildings, circuitsOf, expectWithin, HEATING, withRooms } from './support';
 
@@ -68,6 +73,22 @@ test('it agrees with typed sizes, a typed load and radiators right beside their 
 
 test('it agrees for a tower on several mains', () => {
   expectDesignFlows(editNetwork({ mains: 2 })(withRooms(block({ floors: 30, flats: 14, ...HEATING.mixed }))));
+});
+
+test('from outside: the exported file gives the terminals and pump heads of design --json', () => {
+  const building = '--province 25 --floors 5 --flats 6 --area 110 --insulation old --emitter both --rooms 3+1 --tank';
+  const file = plumbcalc(['new', ...building.split(' ')]).stdout;
+  const { terminals, pumps } = JSON.parse(plumbcalc(['design', '-', '--json'], file).stdout);
+  const folder = mkdtempSync(join(tmpdir(), 'plumbcalc-'));
+  expect(plumbcalc(['export', '-', '--inp', join(folder, 'network.inp')], file).status).toBe(0);
+  const links = solve(readFileSync(join(folder, 'network.inp'), 'utf8'));
+  rmSync(folder, { recursive: true });
+
+  expect(new Set(terminals.map(({ id }) => id[0]))).toEqual(new Set(['L', 'R']));
+  for (const { id, flowLh } of terminals) expectWithin(links.get(id).flowLh, flowLh, 0.02);
+  const headM = (key) => pumps.find((pump) => pump.key === key).headM;
+  expectWithin(-links.get('ufh-pump').lossM, headM('pump:ufh'), 0.005);
+  expectWithin(-links.get('rad-pump').lossM, headM('pump:radiators'), 0.005);
 });
 
 test('the check has teeth: with its valves left open, the same network misses its flows', () => {

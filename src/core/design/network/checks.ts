@@ -15,10 +15,11 @@ import { q } from '@/core/units';
 import { cure, note, warning, type Cure, type FieldRef } from '../results';
 import type { Solution } from './circuit';
 import { flatBalance, flatSegments, mainSegment, riserSegment, type Segment } from './detail';
+import type { FlatSummary } from './flatPipes';
 import { groupOf, mainCountOf, mostUnitsOnAFloor, placeFlats, type Placement } from './placement';
 import { isOverLimits, type Run } from './runs';
 import { typedSizesOf } from './typedSizes';
-import type { NetworkCureCode, NetworkFinding } from './types';
+import type { CircuitKey, NetworkCureCode, NetworkFinding } from './types';
 
 /** Assumptions, each named in docs/methods/network.md. */
 const HIGH_DROP_KPA = 200;
@@ -26,7 +27,7 @@ const HARD_THROTTLE_KPA = 50;
 const FINEST_PRESET_KV = 0.03;
 const PPR_MAX_C = 80;
 
-const at = (field: keyof NetworkSettings): FieldRef => ({ screen: 'network', field });
+const at = (field: keyof NetworkSettings | CircuitKey): FieldRef => ({ screen: 'network', field });
 
 function steelCure(settings: NetworkSettings, names: SeriesSetting[]): Cure<NetworkCureCode>[] {
   const changes: Partial<Record<SeriesSetting, PipeSeriesId>> = {};
@@ -38,9 +39,11 @@ function steelCarries({ sizer, flowM3h }: Run): boolean {
   return atLeast(sizer.capacityM3h(PIPE_SERIES.steel[PIPE_SERIES.steel.length - 1]!), flowM3h);
 }
 
-function highestFlow<Item extends Run>(runs: readonly Item[]): Item {
-  return runs.reduce((highest, run) => (run.flowM3h > highest.flowM3h ? run : highest));
+function highestBy(runs: readonly Run[], valueOf: (run: Run) => number): Run {
+  return runs.reduce((highest, run) => (valueOf(run) > valueOf(highest) ? run : highest));
 }
+
+const highestFlow = (runs: readonly Run[]): Run => highestBy(runs, ({ flowM3h }) => flowM3h);
 
 function beyondParams({ sizer, flowM3h, size }: Run): NetworkFinding['params'] {
   return { flow: q(flowM3h, 'm3h'), size: size.label, capacity: q(sizer.capacityM3h(size), 'm3h') };
@@ -84,14 +87,19 @@ function checkTrunkSeries(solution: Solution): NetworkFinding[] {
   return [warning('trunkBeyondSeries', beyondParams(worst), cures, at('riserVelocityMs'))];
 }
 
-/** Like flats share their result, so each distinct one is looked at once. */
+const overLimitsBySummary = new WeakMap<FlatSummary, Segment[]>();
+
+/** Like flats share their summary, so each distinct one is looked at once. One with typed sizes shares it with none. */
 function flatSegmentsOverLimits(solution: Solution): Segment[] {
-  const seen = new Set<object>();
-  return solution.flats.flatMap((summary, flat) => {
-    if (!summary?.anyOverLimits || seen.has(summary)) return [];
-    seen.add(summary);
-    return flatSegments(flatBalance(solution, flat)!).filter(isOverLimits);
+  const distinct = new Set<Segment[]>();
+  solution.flats.forEach((summary, flat) => {
+    if (!summary?.anyOverLimits) return;
+    if (!overLimitsBySummary.has(summary)) {
+      overLimitsBySummary.set(summary, flatSegments(flatBalance(solution, flat)!).filter(isOverLimits));
+    }
+    distinct.add(overLimitsBySummary.get(summary)!);
   });
+  return [...distinct].flat();
 }
 
 function checkFlatSeries({ settings }: Solution, overLimits: Segment[]): NetworkFinding[] {
@@ -114,18 +122,18 @@ function typedTrunkSegments(solution: Solution): Segment[] {
   return segments.filter((segment): segment is Segment => !!segment?.typed);
 }
 
-function checkTypedSizes(overLimits: Segment[]): NetworkFinding[] {
+function checkTypedSizes(circuit: CircuitKey, overLimits: Segment[]): NetworkFinding[] {
   const small = overLimits.filter(({ typed }) => typed);
   if (small.length === 0) return [];
-  const excess = ({ sizer, flowM3h, size }: Run): number => flowM3h / sizer.capacityM3h(size);
-  const worst = small.reduce((most, run) => (excess(run) > excess(most) ? run : most));
+  const speedMs = ({ flowM3h, size }: Run): number => velocityMs(flowM3h, size.boreMm);
+  const worst = highestBy(small, speedMs);
   const params = {
     ...beyondParams(worst),
     count: small.length,
-    velocity: q(velocityMs(worst.flowM3h, worst.size.boreMm), 'ms'),
+    velocity: q(speedMs(worst), 'ms'),
   };
   const keys = small.map(({ key }) => key);
-  return [warning('typedPipesTooSmall', params, [cure('resetSizes', {}, setPipeSizes(keys, null))], at('sizes'))];
+  return [warning('typedPipesTooSmall', params, [cure('resetSizes', {}, setPipeSizes(keys, null))], at(circuit))];
 }
 
 function checkSizes(solution: Solution): NetworkFinding[] {
@@ -134,7 +142,7 @@ function checkSizes(solution: Solution): NetworkFinding[] {
   return [
     ...checkTrunkSeries(solution),
     ...checkFlatSeries(solution, inFlats),
-    ...checkTypedSizes([...typedTrunkSegments(solution).filter(isOverLimits), ...inFlats]),
+    ...checkTypedSizes(solution.key, [...typedTrunkSegments(solution).filter(isOverLimits), ...inFlats]),
   ];
 }
 

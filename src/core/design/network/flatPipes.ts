@@ -118,10 +118,12 @@ export function solveFlat(flat: FlatEmitters, rules: FlatRules, typed?: SizesByP
   let criticalTerminal = 0;
   let anyOverLimits = false;
 
-  for (const manifold of manifolds) {
+  // Counted loops: without a JIT, as on a phone, `for … of` takes a third of the time here.
+  for (let at = 0; at < manifolds.length; at++) {
+    const manifold = manifolds[at]!;
     const { terminals, storey } = manifold;
     let manifoldM3h = 0;
-    for (const { flowLh } of terminals) manifoldM3h += flowLh / 1000;
+    for (let port = 0; port < terminals.length; port++) manifoldM3h += terminals[port]!.flowLh / 1000;
     flowM3h += manifoldM3h;
 
     let feedKpa = 0;
@@ -134,7 +136,8 @@ export function solveFlat(flat: FlatEmitters, rules: FlatRules, typed?: SizesByP
       anyOverLimits ||= isOverLimits(feed);
     }
 
-    for (const terminal of terminals) {
+    for (let port = 0; port < terminals.length; port++) {
+      const terminal = terminals[port]!;
       const terminalM3h = terminal.flowLh / 1000;
       let pathKpa = feedKpa;
       let openValveKpa = rules.radiatorValveKpa;
@@ -159,9 +162,10 @@ export function solveFlat(flat: FlatEmitters, rules: FlatRules, typed?: SizesByP
 
   let index = 0;
   let finestKv = Infinity;
-  for (const { terminals } of manifolds) {
-    for (const { flowLh } of terminals) {
-      const kv = kvFor(flowLh / 1000, worstKpa - valveKv[index]!, densityKgM3);
+  for (let at = 0; at < manifolds.length; at++) {
+    const { terminals } = manifolds[at]!;
+    for (let port = 0; port < terminals.length; port++) {
+      const kv = kvFor(terminals[port]!.flowLh / 1000, worstKpa - valveKv[index]!, densityKgM3);
       valveKv[index++] = kv;
       if (kv < finestKv) finestKv = kv;
     }
