@@ -51,8 +51,15 @@ export function compareMoney(a: Money, b: Money): number {
   return compare(a, b);
 }
 
+/** Adds the minor units in one pass: thousands of `plus` calls took a third of a large comparison. */
 export function totalOf(amounts: readonly Money[], code: Currency): Money {
-  return amounts.reduce(plus, money(0, code));
+  let sum = 0n;
+  for (const amount of amounts) {
+    const { amount: minorUnits, currency: own } = amount.toJSON();
+    if (own.code !== code) throw new TypeError(`${own.code} cannot be added to ${code}`);
+    sum += minorUnits;
+  }
+  return money(sum, code);
 }
 
 /** An exact fraction. Quantities, percentages and rates become one before they touch money. */

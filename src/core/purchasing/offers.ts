@@ -4,7 +4,7 @@ import type { Currency } from '@/core/settings';
 
 import { quotesFor, type Book } from './book';
 import { goodsAmount, shippingAmount, withVat } from './cost';
-import { compareMoney, minorOf, plus, totalOf, type Money } from './money';
+import { compareMoney, currencyOf, minorOf, totalOf, type Money } from './money';
 import type { PartLine } from './partLine';
 import { stockOf, supplierKey, type Quote, type Stock } from './quote';
 import { canExchange, exchanged } from './rates';
@@ -86,7 +86,8 @@ export function newestOf(quotes: Iterable<Quote>): Quote {
 }
 
 function withPurchases(order: Omit<Order, 'purchases' | 'total'>, purchases: Purchase[]): Order {
-  return { ...order, purchases, total: purchases.reduce((sum, { cost }) => plus(sum, cost), order.shipping) };
+  const amounts = [order.shipping, ...purchases.map(({ cost }) => cost)];
+  return { ...order, purchases, total: totalOf(amounts, currencyOf(order.shipping)) };
 }
 
 export function supplierOffers(

@@ -12,12 +12,13 @@ export interface Bid {
 export interface Split {
   /** The supplier of each line. */
   supplierOfLine: number[];
-  /** False only where the search was cut short, which takes more than 13 suppliers. */
+  /** False only where the search was cut short, which takes more than 15 suppliers. */
   exact: boolean;
 }
 
-/** More than the 2^14 − 1 nodes that a search over 13 suppliers can have. It keeps a far larger one from hanging. */
-const MAX_NODES = 20_000;
+/** The search can grow as 2^suppliers. Beyond this many, it stops after so many looks at a line, and says so. */
+const ALWAYS_EXACT_SUPPLIERS = 15;
+const MAX_LINE_VISITS = 2_000_000;
 
 const UNDECIDED = 0;
 const IN = 1;
@@ -47,7 +48,11 @@ function worthwhile(bids: readonly Bid[], shipping: readonly bigint[]): Choices 
   return { suppliers: kept.map(({ supplier }) => supplier), excess: kept.map(({ excess }) => excess) };
 }
 
+/** What is known once some suppliers are in and some are out. */
 interface Survey {
+  /** The lines that an undecided supplier could still win, and what all the others come to. */
+  open: Choices[];
+  settled: number;
   /** Shipping of those who are in, plus each line from whoever is cheapest and not out. */
   floor: number;
   /** Shipping of those who are in, plus each line from the cheapest of them; Infinity while they lack a line. */
@@ -57,32 +62,41 @@ interface Survey {
   mostSaving: number[];
 }
 
-function survey(lines: readonly Choices[], shipping: readonly number[], states: Uint8Array): Survey {
+type Remainder = Pick<Survey, 'open' | 'settled'>;
+
+function survey(remainder: Remainder, shipping: readonly number[], states: Uint8Array): Survey {
   const leastSaving = shipping.map(() => 0);
   const mostSaving = shipping.map(() => 0);
+  const open: Choices[] = [];
+  let { settled } = remainder;
   let floor = shipping.reduce((sum, charge, supplier) => (states[supplier] === IN ? sum + charge : sum), 0);
   let cost = floor;
-  for (const { suppliers, excess } of lines) {
-    const count = suppliers.length;
+  for (const line of remainder.open) {
+    const { suppliers, excess } = line;
+    // Past the end there is no supplier and so no state, which ends each of these loops.
     let best = 0;
-    while (best < count && states[suppliers[best]!] === OUT) best++;
-    if (best === count) return { floor: Infinity, cost: Infinity, leastSaving, mostSaving };
-    let firstIn = best;
-    while (firstIn < count && states[suppliers[firstIn]!] !== IN) firstIn++;
-    const paid = excess[firstIn] ?? Infinity;
-    floor += excess[best]!;
-    cost += paid;
-    if (firstIn === best) continue;
+    while (states[suppliers[best]!] === OUT) best++;
+    const cheapest = excess[best] ?? Infinity;
+    if (states[suppliers[best]!] !== UNDECIDED) {
+      settled += cheapest;
+      continue;
+    }
+    open.push(line);
     let second = best + 1;
-    while (second < count && states[suppliers[second]!] === OUT) second++;
-    leastSaving[suppliers[best]!]! += (excess[second] ?? Infinity) - excess[best]!;
+    while (states[suppliers[second]!] === OUT) second++;
+    let firstIn = second;
+    while (firstIn < suppliers.length && states[suppliers[firstIn]!] !== IN) firstIn++;
+    const paid = excess[firstIn] ?? Infinity;
+    floor += cheapest;
+    cost += paid;
+    leastSaving[suppliers[best]!]! += (excess[second] ?? Infinity) - cheapest;
     for (let bid = best; bid < firstIn; bid++) mostSaving[suppliers[bid]!]! += paid - excess[bid]!;
   }
-  return { floor, cost, leastSaving, mostSaving };
+  return { open, settled, floor: floor + settled, cost: cost + settled, leastSaving, mostSaving };
 }
 
 /** Takes out, one at a time, each supplier whose shipping is not earned back. */
-function pruned(lines: readonly Choices[], shipping: readonly number[], start: Uint8Array): Uint8Array {
+function pruned(lines: Remainder, shipping: readonly number[], start: Uint8Array): Uint8Array {
   const states = start.slice();
   let { cost } = survey(lines, shipping, states);
   // The dearest shipping is tried first.
@@ -98,16 +112,19 @@ function pruned(lines: readonly Choices[], shipping: readonly number[], start: U
 
 /** Every line needs at least one bid. */
 export function cheapestSplit(bidsByLine: readonly (readonly Bid[])[], shippingBySupplier: readonly bigint[]): Split {
-  const lines = bidsByLine.map((bids) => worthwhile(bids, shippingBySupplier));
+  const lines = { open: bidsByLine.map((bids) => worthwhile(bids, shippingBySupplier)), settled: 0 };
   const shipping = shippingBySupplier.map(Number);
   let best = pruned(lines, shipping, new Uint8Array(shipping.length).fill(IN));
   let bestCost = survey(lines, shipping, best).cost;
-  let nodes = 0;
+  let visitsLeft = shipping.length > ALWAYS_EXACT_SUPPLIERS ? MAX_LINE_VISITS : Infinity;
+  let exact = true;
 
-  const search = (states: Uint8Array): void => {
-    if (++nodes > MAX_NODES) return;
-    for (;;) {
-      const { floor, cost, leastSaving, mostSaving } = survey(lines, shipping, states);
+  const search = (states: Uint8Array, from: Remainder): void => {
+    exact &&= visitsLeft > 0;
+    if (!exact) return;
+    for (let known = survey(from, shipping, states); ; known = survey(known, shipping, states)) {
+      const { floor, cost, leastSaving, mostSaving } = known;
+      visitsLeft -= known.open.length + shipping.length;
       if (cost < bestCost) {
         best = states.slice();
         bestCost = cost;
@@ -128,7 +145,10 @@ export function cheapestSplit(bidsByLine: readonly (readonly Bid[])[], shippingB
         if (gain <= 0 || leastSaving[supplier]! >= charge) {
           states[supplier] = gain <= 0 ? OUT : IN;
           fixed = true;
-        } else if (next < 0 || isMorePromising(supplier, next, leastSaving, mostSaving, shipping)) next = supplier;
+        } else if (next < 0 || (charge - shipping[next]! || mostSaving[supplier]! - mostSaving[next]!) > 0) {
+          // Deciding on the dearest shipping first moves the bounds furthest.
+          next = supplier;
+        }
       }
       if (boundFromBelow >= bestCost || (cost < Infinity && boundFromAbove >= bestCost)) return;
       if (fixed) continue;
@@ -136,28 +156,17 @@ export function cheapestSplit(bidsByLine: readonly (readonly Bid[])[], shippingB
       for (const state of [IN, OUT]) {
         const branch = states.slice();
         branch[next] = state;
-        search(branch);
+        search(branch, known);
       }
       return;
     }
   };
-  search(new Uint8Array(shipping.length));
+  search(new Uint8Array(shipping.length), lines);
 
   // Between equally cheap splits, leave out a supplier who adds nothing.
   const chosen = pruned(lines, shipping, best);
   return {
-    supplierOfLine: lines.map(({ suppliers }) => suppliers.find((supplier) => chosen[supplier] === IN)!),
-    exact: nodes <= MAX_NODES,
+    supplierOfLine: lines.open.map(({ suppliers }) => suppliers.find((supplier) => chosen[supplier] === IN)!),
+    exact,
   };
-}
-
-function isMorePromising(
-  a: number,
-  b: number,
-  leastSaving: readonly number[],
-  mostSaving: readonly number[],
-  shipping: readonly number[],
-): boolean {
-  const saving = mostSaving[a] === mostSaving[b] ? leastSaving : mostSaving;
-  return saving[a]! - shipping[a]! > saving[b]! - shipping[b]!;
 }

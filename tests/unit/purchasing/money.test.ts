@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { quoteTotal, rankQuotes, commonCurrency } from '@/core/purchasing/compare';
 import { chainedDiscountPct, goodsAmount, mixesVatBases, withoutVat, withVat } from '@/core/purchasing/cost';
-import { currencyOf, minorOf, money, plus } from '@/core/purchasing/money';
+import { currencyOf, minorOf, money, plus, totalOf } from '@/core/purchasing/money';
 import { productSchema } from '@/core/purchasing/product';
 import { isExpired, quoteSchema, stockOf } from '@/core/purchasing/quote';
 import { exchanged } from '@/core/purchasing/rates';
@@ -135,6 +135,7 @@ describe('totals', () => {
 describe('currencies', () => {
   test('are never added', () => {
     expect(() => plus(money(1, 'TRY'), money(1, 'EUR'))).toThrow();
+    expect(() => totalOf([money(1, 'TRY'), money(1, 'EUR')], 'TRY')).toThrow();
   });
 
   test('a rate serves both ways, exactly, and never through a third currency', () => {
