@@ -102,7 +102,7 @@ export function putCircuit(room: RoomEmitters, circuit: Circuit): LayoutEdit {
 }
 
 export function nextCircuitNumber(room: RoomEmitters): number {
-  return (circuitsOf(room).at(-1)?.number ?? 0) + 1;
+  return circuitsOf(room).reduce((highest, { number }) => Math.max(highest, number), 0) + 1;
 }
 
 export function removeCircuit(room: RoomEmitters, number: number): LayoutEdit {
