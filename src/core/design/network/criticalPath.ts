@@ -40,7 +40,7 @@ export function trunkPathTo(solution: Solution, flat: number): { mains: Segment[
   return { mains: mainsTo(solution, riser), riser: whole.slice(0, last + 1) };
 }
 
-export function dropOf(segments: readonly Segment[]): number {
+function dropOf(segments: readonly Segment[]): number {
   return sumOf(segments, ({ dropKpa }) => dropKpa);
 }
 

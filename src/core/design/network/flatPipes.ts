@@ -118,7 +118,7 @@ export function solveFlat(flat: FlatEmitters, rules: FlatRules, typed?: SizesByP
   let criticalTerminal = 0;
   let anyOverLimits = false;
 
-  // Counted loops: without a JIT, as on a phone, `for … of` takes a third of the time here.
+  // Counted loops, because `for … of` is slower without a JIT, as on a phone.
   for (let at = 0; at < manifolds.length; at++) {
     const manifold = manifolds[at]!;
     const { terminals, storey } = manifold;

@@ -27,7 +27,7 @@ export function floorAlongRiser(passed: number, floors: number, { plantRoom }: N
 }
 
 /** Whether this riser is the first on its main, which then comes straight from the plant room. */
-export function startsMain(riser: number, risers: number, mains: number): boolean {
+function startsMain(riser: number, risers: number, mains: number): boolean {
   return riser === 0 || groupOf(riser, risers, mains) !== groupOf(riser - 1, risers, mains);
 }
 
