@@ -23,12 +23,12 @@ const CIRCLE_CORNERS = 32;
 const COLOUR_NUMBERS: Partial<Record<Ink | LayerName, number>> = {
   flow: 1,
   return: 150,
-  cold: 3,
+  cold: 94,
   hot: 30,
-  recirculation: 6,
+  recirculation: 202,
   gas: 42,
   flue: 8,
-  drain: 4,
+  drain: 134,
   control: 8,
   muted: 8,
   faint: 9,
@@ -85,7 +85,6 @@ export function writeDxf(scene: Scene): string {
   };
 
   for (const { name, primitives } of scene.layers) {
-    if (name === 'halos') continue;
     const layerColour = COLOUR_NUMBERS[name] ?? FOREGROUND;
     const layer = dxf.addLayer(name.toUpperCase(), layerColour);
     const styled = (ink: Ink, dash?: Stroke['dash']): CommonEntityOptions => {

@@ -20,7 +20,7 @@ interface Track {
   decimals: number | null;
 }
 
-const WIDTH = { least: 9, most: 52, writeIn: 16 };
+const WIDTH = { least: 6, most: 52, writeIn: 16 };
 
 function tracksOf({ columns, rows }: Sheet, locale: Locale): Track[] {
   const given = columns.filter(({ productOf }) => !productOf);
@@ -41,7 +41,7 @@ function tracksOf({ columns, rows }: Sheet, locale: Locale): Track[] {
       letter: String.fromCharCode(65 + index),
       title: symbol ? `${column.title} (${symbol})` : column.title,
       values: factor === 1 ? raw : raw.map((value) => (typeof value === 'number' ? value * factor : value)),
-      numeric: numbers.length > 0 || Boolean(column.money),
+      numeric: numbers.length > 0 || column.unit !== undefined || Boolean(column.money),
       decimals: column.money ? 2 : column.mixed || numbers.length === 0 ? null : decimals,
     };
   });
@@ -53,7 +53,7 @@ function widthOf({ column, title, values, numeric }: Track): number {
     ...title.split(' ').map(({ length }) => length + 2),
   );
   for (const value of values) if (typeof value === 'string') longest = Math.max(longest, value.length);
-  return Math.min(numeric ? Math.max(longest, column.summed ? 13 : 11) : longest, WIDTH.most) + 2;
+  return Math.min(numeric ? Math.max(longest, column.summed ? 12 : 8) : longest, WIDTH.most) + 3;
 }
 
 /** Formulas carry their values too, because previews on phones do not calculate. */
@@ -103,7 +103,7 @@ export function sheetXml(sheet: Sheet, textIndex: TextIndex, locale: Locale): st
     rows.push(`<row r="${row}">${cells}</row>`);
   }
   if (sheet.rows.length > 0 && tracks.some(({ column }) => column.summed)) {
-    rows.push(`<row r="${lastRow + 1}">${tracks.map(totalCell).join('')}</row>`);
+    rows.push(`<row r="${lastRow + 1}" ht="20" customHeight="1">${tracks.map(totalCell).join('')}</row>`);
   }
   sheet.below?.forEach((text, index) => rows.push(line(lastRow + 3 + index, 'remark', text)));
 

@@ -86,7 +86,7 @@ function scaledNote({ design: { loads, emitters }, locale }: Kit): string[] {
 
 function loads(kit: Kit): Contents {
   const { kinds, column, total } = kit;
-  const count = column(columnText.count, undefined, { summed: true });
+  const count = column(columnText.likeFlats, undefined, { summed: true });
   const [area, load] = [column(columnText.area, 'm2'), column(columnText.load, 'kW')];
   return {
     columns: [
@@ -105,7 +105,7 @@ function loads(kit: Kit): Contents {
 
 function rooms(kit: Kit): Contents {
   const { kinds, locale, column, total } = kit;
-  const [count, loss] = [column(columnText.count), column(columnText.loss, 'W')];
+  const [count, loss] = [column(columnText.likeFlats), column(columnText.loss, 'W')];
   return {
     columns: [
       column(columnText.units),
@@ -136,7 +136,7 @@ function rooms(kit: Kit): Contents {
 
 function terminals({ key, solution }: CircuitNetwork, { kinds, locale, column, total }: Kit): Contents {
   const isFloor = key === 'ufh';
-  const count = column(columnText.count);
+  const count = column(columnText.likeFlats);
   const length = column(isFloor ? columnText.length : columnText.radiatorLength, isFloor ? 'm' : 'mm');
   const flow = column(columnText.flow, 'Lh');
   const ownValues = (port: Port): Value[] =>

@@ -1,4 +1,4 @@
-import { strToU8, zipSync } from 'fflate';
+import { strToU8 } from 'fflate';
 
 import type { Progress } from '@/documents/progress';
 import { escapedForXml } from '@/documents/xml';
@@ -7,10 +7,14 @@ import type { Locale } from '@/i18n/locale';
 import type { Sheet } from './sheet';
 import { sheetXml } from './sheetXml';
 import { stylesXml } from './styles';
+import { zipParts } from './zipParts';
 
 const SCHEMAS = 'http://schemas.openxmlformats.org';
 const SPREADSHEET = `${SCHEMAS}/spreadsheetml/2006/main`;
 const RELATIONS = `${SCHEMAS}/officeDocument/2006/relationships`;
+
+/** Of the whole time; the rest is packing. */
+const WRITING_SHARE = 0.15;
 
 function part(root: string, namespace: string, content: string): Uint8Array {
   const declaration = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>';
@@ -38,7 +42,7 @@ export async function writeXlsx(sheets: readonly Sheet[], locale: Locale, progre
   for (const [index, sheet] of sheets.entries()) {
     const bytes = part('worksheet', SPREADSHEET, sheetXml(sheet, textIndex, locale));
     parts.push({ type: 'worksheet', path: `worksheets/sheet${index + 1}.xml`, bytes });
-    await progress?.((index + 1) / (sheets.length + 3));
+    await progress?.(((index + 1) / sheets.length) * WRITING_SHARE);
   }
   const sharedTexts = [...texts.keys()].map(sharedText).join('');
   parts.push(
@@ -57,7 +61,7 @@ export async function writeXlsx(sheets: readonly Sheet[], locale: Locale, progre
     '<Default Extension="rels" ContentType="application/vnd.openxmlformats-package.relationships+xml"/>' +
     '<Default Extension="xml" ContentType="application/xml"/>';
   const workbook = `<bookViews><workbookView/></bookViews><sheets xmlns:r="${RELATIONS}">${names.join('')}</sheets>`;
-  return zipSync(
+  return zipParts(
     {
       '[Content_Types].xml': part('Types', `${SCHEMAS}/package/2006/content-types`, defaults + contentTypes.join('')),
       '_rels/.rels': relations([{ type: 'officeDocument', path: 'xl/workbook.xml' }]),
@@ -65,6 +69,6 @@ export async function writeXlsx(sheets: readonly Sheet[], locale: Locale, progre
       'xl/_rels/workbook.xml.rels': relations(parts),
       ...Object.fromEntries(parts.map(({ path, bytes }) => [`xl/${path}`, bytes])),
     },
-    { level: 1 },
+    (share) => progress?.(WRITING_SHARE + share * (1 - WRITING_SHARE)),
   );
 }

@@ -29,6 +29,7 @@ export const columnText = {
   units: phrase('Flat or shop', 'Bağımsız bölüm'),
   type: phrase('Type', 'Tip'),
   count: phrase('Count', 'Adet'),
+  likeFlats: phrase('Like flats', 'Aynı daire sayısı'),
   area: phrase('Area', 'Alan'),
   totalArea: phrase('Total area', 'Toplam alan'),
   load: phrase('Heat load', 'Isı yükü'),
