@@ -5,7 +5,6 @@ import { useState, type ReactElement } from 'react';
 import { isInUse, RESTS_ON } from '@/core/design/plant/assumptions';
 import { findEquipment, type Equipment } from '@/core/design/plant/equipment';
 import type { FieldRef } from '@/core/design/results';
-import { PictureView } from '@/features/calculators/pictures/PictureView';
 import { Findings } from '@/features/project/Findings';
 import { useProject } from '@/features/project/ProjectContext';
 import { useLocale } from '@/features/shared/contexts';
@@ -13,7 +12,6 @@ import { goToField } from '@/features/shared/fieldLinks';
 import { StatusBadge } from '@/features/shared/StatusBadge';
 import { Working } from '@/features/shared/Working';
 import { equipmentFigures, equipmentReason, equipmentSteps } from '@/i18n/equipment';
-import { pictureText } from '@/i18n/text/calculators/pictures';
 import { commonText, sectionText, statusText } from '@/i18n/text/common';
 import { equipmentText } from '@/i18n/text/plantSettings';
 import { Column, Inset } from '@/ui/layout';
@@ -23,7 +21,7 @@ import { Disclosure, Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 
 import { CapacitySection } from './CapacitySection';
-import { pictureOf } from './pictureOf';
+import { EquipmentPicture } from './EquipmentPicture';
 import { PlantNumberField } from './PlantNumberField';
 import { RatingPlate } from './RatingPlate';
 
@@ -80,9 +78,7 @@ function DesignData({ equipment, here, onLeave }: { equipment: Equipment } & Lea
 }
 
 function Installed({ equipment, ...leaving }: { equipment: Equipment } & Leaving): ReactElement {
-  const { t } = useLocale();
   const { findings, missing } = equipment;
-  const picture = pictureOf(equipment);
   // What typing brings about appears under the fields, so that they stay where the finger is.
   const [atOpening] = useState(() => new Set(findings.map(({ code }) => code)));
   return (
@@ -92,11 +88,7 @@ function Installed({ equipment, ...leaving }: { equipment: Equipment } & Leaving
       <Reason equipment={equipment} />
       {equipment.capacities.length > 0 && <CapacitySection equipment={equipment} onLeave={leaving.onLeave} />}
       <Findings findings={findings.filter(({ code }) => !atOpening.has(code))} {...leaving} />
-      {picture && (
-        <Section title={t(pictureText[picture.kind])}>
-          <PictureView picture={picture} />
-        </Section>
-      )}
+      <EquipmentPicture equipment={equipment} />
       <DesignData equipment={equipment} {...leaving} />
     </>
   );

@@ -1,16 +1,22 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { calculatedValue } from '@/core/design/plant/assumptions';
 import { editPlant, PLANT_RULES, type PlantNumber } from '@/core/project/plant';
-import { useProject } from '@/features/project/ProjectContext';
+import { useProject, type ProjectView } from '@/features/project/ProjectContext';
 import { useLocale } from '@/features/shared/contexts';
 import { NumberField } from '@/features/shared/NumberField';
 import { plantNumberHints, plantNumberNames } from '@/i18n/text/plantSettings';
 
-export function PlantNumberField({ field }: { field: PlantNumber }): ReactElement {
-  const { project, design, edit } = useProject();
+interface FieldProps {
+  field: PlantNumber;
+  value: number | null;
+  calculated: number | null;
+  edit: ProjectView['edit'];
+}
+
+/** Takes plain numbers, so that a keystroke renders one field and not the twenty around it. */
+const Field = memo(function Field({ field, value, calculated, edit }: FieldProps) {
   const { t } = useLocale();
-  const calculated = calculatedValue(design.plant, field);
   const hint = plantNumberHints[field];
   return (
     <NumberField
@@ -18,9 +24,16 @@ export function PlantNumberField({ field }: { field: PlantNumber }): ReactElemen
       label={t(plantNumberNames[field])}
       hint={hint && t(hint)}
       rule={PLANT_RULES[field]}
-      value={project.plant[field]}
+      value={value}
       fallback={calculated === null ? undefined : { kind: 'calculated', value: calculated }}
-      onChange={(value, options) => edit(editPlant({ [field]: value }), options)}
+      onChange={(typed, options) => edit(editPlant({ [field]: typed }), options)}
     />
+  );
+});
+
+export function PlantNumberField({ field }: { field: PlantNumber }): ReactElement {
+  const { project, design, edit } = useProject();
+  return (
+    <Field field={field} value={project.plant[field]} calculated={calculatedValue(design.plant, field)} edit={edit} />
   );
 }
