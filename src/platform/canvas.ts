@@ -7,10 +7,13 @@ export type WheelHandler = (x: number, y: number, turn: number) => void;
 /** Phones have no wheel. */
 export const useWheel: (view: RefObject<View | null>, onWheel: WheelHandler) => void = () => undefined;
 
-/** The props that scale and then move an SVG group without a render. Its native view takes a matrix. */
+/**
+ * The props that scale and then move an SVG group without a render. Its native view reads only the matrix. Reanimated
+ * later hands settled props to React, where `G` ignores a matrix and makes its own from the other three.
+ */
 export function groupTransform(scale: number, x: number, y: number): object {
   'worklet';
-  return { matrix: [scale, 0, 0, scale, x, y] };
+  return { matrix: [scale, 0, 0, scale, x, y], scale, x, y };
 }
 
 export const CLIPPED: ViewStyle = { overflow: 'hidden' };

@@ -35,7 +35,8 @@ export function groupTransform(scale: number, x: number, y: number): object {
 /** With `hidden`, a browser would still scroll the box to whatever takes the focus. */
 export const CLIPPED = { overflow: 'clip' } as unknown as ViewStyle;
 
-export const COMPOSITED = { willChange: 'transform' } as ViewStyle;
+/** Without geometric precision, Chromium lays out every SVG text again at each step of a pinch. */
+export const COMPOSITED = { willChange: 'transform', textRendering: 'geometricPrecision' } as ViewStyle;
 
 /** A browser's system font may be far wider than the ones that the labels are measured for. */
 export const DRAWING_FONT = 'Roboto, Arial, Helvetica, sans-serif';

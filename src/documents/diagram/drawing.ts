@@ -5,9 +5,9 @@ import { memoByIdentity } from '@/core/memo';
 
 import { shiftOf, type Arrangement } from './arrangement';
 import { boxAround, boxOf, plus, shifted, unionOf, type Box } from './geometry';
-import type { DiagramNode, Label, NoteName, Pipe, Plan } from './graph';
+import { STACK_SHARES, type DiagramNode, type Label, type NoteName, type Pipe, type Plan } from './graph';
 import { PIPE_STROKES } from './inks';
-import { shrunkTo, text, textBox } from './lettering';
+import { LINE_HEIGHT, shrunkTo, text, textBox } from './lettering';
 import { badge, badgePoint, greyed, halo } from './marks';
 import { pipePen } from './pipework';
 import { LAYERS, type Layer, type LayerName, type Primitive, type Text } from './primitives';
@@ -39,7 +39,6 @@ export interface Selection {
 
 export const EVERYTHING: Selection = { node: () => true, pipe: () => true, marked: () => true };
 
-const LINE_HEIGHT = 16;
 const JUNCTION_RADIUS = 3.6;
 
 function labelLines(label: Label, words: Words): Text[] {
@@ -56,7 +55,7 @@ function labelLines(label: Label, words: Words): Text[] {
 
 export function lettered(label: Label, words: Words): Text[] {
   const lines = labelLines(label, words);
-  const above = (lines.length - 1) * { down: 0, around: 0.5, up: 1 }[label.stack];
+  const above = (lines.length - 1) * STACK_SHARES[label.stack];
   return lines.map((line, index) =>
     shrunkTo(label.width, { ...line, at: plus(line.at, { x: 0, y: LINE_HEIGHT }, index - above) }),
   );
@@ -72,7 +71,7 @@ const junctionsOf = memoByIdentity(({ pipes }: Plan) => {
   });
 });
 
-export function layered(entries: readonly (readonly [LayerName, readonly Primitive[]])[]): Layer[] {
+function layered(entries: readonly (readonly [LayerName, readonly Primitive[]])[]): Layer[] {
   const byName = groupsOf(entries, ([name]) => name);
   return LAYERS.map((name) => ({ name, primitives: (byName.get(name) ?? []).flatMap(([, some]) => some) })).filter(
     ({ primitives }) => primitives.length > 0,

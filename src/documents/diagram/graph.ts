@@ -7,7 +7,10 @@ import { placedShape, type SymbolName } from './symbols/symbols';
 
 /** A piece of equipment that can be tapped and moved. */
 export interface DiagramNode {
-  /** Its key, and `@2` on the second copy of something that each boiler or tank has. Moves are stored under it. */
+  /**
+   * What its move is stored under: its key, with `@2` on the second copy of something that each boiler or tank has, or
+   * with `@off` while it is greyed, since it then stands elsewhere.
+   */
   id: string;
   key: EquipmentKey;
   box: Box;
@@ -57,6 +60,9 @@ export interface Slot {
   width: number;
   stack: 'down' | 'up' | 'around';
 }
+
+/** How many of a label's further lines stand above its place. */
+export const STACK_SHARES = { down: 0, around: 0.5, up: 1 };
 
 export interface Label extends Slot, Carried {
   subject: { key: EquipmentKey; tagOnly: boolean } | { note: NoteName };
@@ -151,7 +157,8 @@ export class PlanBuilder {
 
   private asNode(key: EquipmentKey, part: Part, off: boolean): Part {
     const copies = this.plan.nodes.filter((node) => node.key === key).length;
-    part.node = { id: copies === 0 ? key : `${key}@${copies + 1}`, key, box: part.box, carrier: this.node, off };
+    const id = off ? `${key}@off` : copies === 0 ? key : `${key}@${copies + 1}`;
+    part.node = { id, key, box: part.box, carrier: this.node, off };
     this.plan.nodes.push(part.node);
     return part;
   }

@@ -18,7 +18,11 @@ const ADVANCE_OF = new Map(ADVANCES.flatMap(([letters, em]) => [...letters].map(
 const WIDEST_EM = 1;
 const BOLD_WIDENING = 1.08;
 
-export function textWidth({ text, size, bold }: Pick<Text, 'text' | 'size' | 'bold'>): number {
+export const LINE_HEIGHT = 16;
+/** How much of a line lies to the left of its anchor. */
+export const ANCHOR_SHARES = { start: 0, middle: 0.5, end: 1 };
+
+function textWidth({ text, size, bold }: Pick<Text, 'text' | 'size' | 'bold'>): number {
   let ems = 0;
   for (const letter of text) ems += ADVANCE_OF.get(letter) ?? WIDEST_EM;
   return ems * size * (bold ? BOLD_WIDENING : 1);
@@ -26,7 +30,7 @@ export function textWidth({ text, size, bold }: Pick<Text, 'text' | 'size' | 'bo
 
 export function textBox(text: Text): Box {
   const width = textWidth(text);
-  const left = text.at.x - width * { start: 0, middle: 0.5, end: 1 }[text.anchor];
+  const left = text.at.x - width * ANCHOR_SHARES[text.anchor];
   return { left, right: left + width, top: text.at.y - text.size * 0.8, bottom: text.at.y + text.size * 0.2 };
 }
 

@@ -1,86 +1,107 @@
 import type { EquipmentKey } from '@/core/design/plant/equipment';
 
-import { nodeBox, type Arrangement } from './arrangement';
-import type { Selection, Words } from './drawing';
-import { boxAround, centreOf, grown, overlap, plus, unionOf, type Box } from './geometry';
-import { letters, textBox } from './lettering';
+import { nodeBox, symbolBoxes, type Arrangement } from './arrangement';
+import type { Caption, Selection, Words } from './drawing';
+import { boxAround, centreOf, grown, overlap, plus, STEPS, unionOf, type Box, type Side } from './geometry';
+import { letters, shrunkTo, textBox } from './lettering';
 import { badge, BADGE_RADIUS, badgePoint } from './marks';
 import type { Point, Primitive, Text } from './primitives';
 import { rounded } from './shapes';
 
-/** What tells one plant from another at a glance, and the side on which each has room. */
-const LANDMARKS: readonly { matches: RegExp; side: 'on' | 'above' | 'below' }[] = [
-  { matches: /^(boiler|tank):/, side: 'on' },
-  { matches: /^(manifold:ufh|radiators)$/, side: 'above' },
-  { matches: /^(separator|heatExchanger)$/, side: 'below' },
-];
+interface Marked extends Caption {
+  key: EquipmentKey;
+  box: Box;
+  off: boolean;
+}
 
-const sideOf = (key: EquipmentKey) => LANDMARKS.find(({ matches }) => matches.test(key))?.side;
+const hasBody = ({ key, off }: Marked): boolean => !off && /^(boiler|tank):/.test(key);
+/** With boilers and tanks, these tell one plant from another at a glance. */
+const isLandmark = ({ key, off }: Marked): boolean => !off && /^(manifold|radiators|separator|heatExchanger)/.test(key);
 
-function stacked(lines: readonly string[], middle: Point, size: number, off: boolean): Text[] {
+/** Of the overview's size: a figure that had to be smaller than this could not be read. */
+const SMALLEST_SHARE = 0.62;
+const SIDES: readonly Side[] = ['right', 'left', 'down', 'up'];
+/** Distances from a symbol at which a label is tried. The further ones clear a vent or a drain. */
+const GAPS = [8, 36, 64];
+
+function stacked(lines: readonly string[], middle: Point, size: number, bold: boolean): Text[] {
   return lines.map((line, index) => {
-    const at = plus(middle, { x: 0, y: size * 1.05 }, index - (lines.length - 1) / 2);
-    return letters(line, at, index === 0 ? size : size * 0.9, { bold: index === 0, ink: off ? 'muted' : 'ink' });
+    const at = plus(middle, { x: 0, y: size * 0.98 }, index - (lines.length - 1) / 2);
+    return letters(line, at, index === 0 ? size : size * 0.85, {
+      bold: bold && index === 0,
+      ink: bold ? 'ink' : 'muted',
+    });
   });
+}
+
+const boxOfLines = (lines: readonly Text[]): Box => unionOf(lines.map(textBox));
+
+/** On a boiler or tank, over its flames or coil. */
+function onBody({ tag, figures, box }: Marked, size: number): Primitive[] {
+  const inside = grown(box, -3);
+  const lines = stacked([tag, ...figures.slice(0, 1)], centreOf(box), size, true)
+    .map((line) => shrunkTo(inside.right - inside.left, line))
+    .filter((line) => line.bold || line.size >= size * SMALLEST_SHARE);
+  const { top, bottom } = boxOfLines(lines);
+  const cover = { ...inside, top: Math.max(top, inside.top), bottom: Math.min(bottom + 20, inside.bottom) };
+  return [rounded(cover, 4, { fill: 'body' }), ...lines];
+}
+
+function beside(box: Box, lines: readonly string[], size: number, bold: boolean, side: Side, gap: number): Text[] {
+  const own = boxOfLines(stacked(lines, centreOf(box), size, bold));
+  const step = STEPS[side];
+  const span = step.x === 0 ? box.bottom - box.top + own.bottom - own.top : box.right - box.left + own.right - own.left;
+  return stacked(lines, plus(centreOf(box), step, span / 2 + gap), size, bold);
+}
+
+/** Boilers in a row share their warnings, so a badge that would cover another is left out. */
+function largeBadges(nodes: readonly Marked[], scale: number): Primitive[] {
+  const taken: Box[] = [];
+  return nodes.flatMap(({ status, box }) => {
+    const room = boxAround(badgePoint(box), BADGE_RADIUS * scale * 0.8);
+    if (status === 'ok' || status === 'disabled' || taken.some((other) => overlap(room, other))) return [];
+    taken.push(room);
+    return badge(status, plus(badgePoint(box), { x: scale * 2, y: -scale * 3 }), scale);
+  });
+}
+
+export interface OverviewOptions {
+  size: number;
+  /** No label leaves it. */
+  within: Box;
+  shows: Selection['node'];
 }
 
 /**
  * Stands in for the labels while the drawing is too small to read them: the main equipment with its first figure, other
  * tags where they find room, and a large badge on whatever needs attention.
  */
-export function drawOverview(
-  arrangement: Arrangement,
-  words: Words,
-  size: number,
-  shows: Selection['node'],
-): Primitive[] {
-  const nodes = arrangement.plan.nodes.filter(shows).map((node) => ({
-    ...words.captionOf(node.key),
-    box: nodeBox(node, arrangement),
-    side: node.off ? 'below' : sideOf(node.key),
-    off: node.off,
-  }));
-  const drawn: Primitive[] = [];
-  const taken: Box[] = [];
-  const write = (lines: Text[], keepClearOf: readonly Box[]): boolean => {
-    const box = grown(unionOf(lines.map(textBox)), size / 16);
-    if ([...taken, ...keepClearOf].some((other) => overlap(box, other))) return false;
+export function drawOverview(arrangement: Arrangement, words: Words, options: OverviewOptions): Primitive[] {
+  const { size, within, shows } = options;
+  const nodes = arrangement.plan.nodes
+    .filter(shows)
+    .map((node): Marked => ({ ...words.captionOf(node.key), ...node, box: nodeBox(node, arrangement) }));
+  const taken = symbolBoxes(arrangement.plan, arrangement.moved).concat(nodes.map(({ box }) => box));
+  const written: Primitive[] = nodes.filter(hasBody).flatMap((node) => onBody(node, size));
+  const write = (lines: Text[]): boolean => {
+    const box = boxOfLines(lines);
+    const outside = box.left < within.left || box.right > within.right || box.top < within.top;
+    if (outside || taken.some((other) => overlap(box, other))) return false;
     taken.push(box);
-    drawn.push(rounded(box, size / 6, { fill: 'paper' }), ...lines);
+    written.push(rounded(box, size / 6, { fill: 'paper' }), ...lines);
     return true;
   };
 
-  for (const { tag, figures, box, side, off } of nodes) {
-    if (!side) continue;
-    const place = (lines: readonly string[]): Text[] => {
-      const reach = (box.bottom - box.top) / 2 + lines.length * size * 0.55 + 14;
-      return stacked(lines, plus(centreOf(box), { x: 0, y: reach }, { on: 0, above: -1, below: 1 }[side]), size, off);
-    };
-    if (off || !write(place([tag, ...figures.slice(0, 1)]), [])) write(place([tag]), []);
+  for (const { tag, figures, box } of nodes.filter(isLandmark)) {
+    [[tag, ...figures.slice(0, 1)], [tag]].some((lines) =>
+      (['up', 'down'] as const).some((side) => GAPS.some((gap) => write(beside(box, lines, size, true, side, gap)))),
+    );
   }
-  const symbols = nodes.map(({ box }) => box);
   const tagged = new Set<string>();
-  for (const { tag, box, side } of nodes) {
-    if (side || tagged.has(tag)) continue;
-    const [line] = stacked([tag], centreOf(box), size * 0.85, false) as [Text];
-    const { left, right } = textBox(line);
-    const across = (box.right - box.left + right - left) / 2 + 10;
-    const down = (box.bottom - box.top + size) / 2 + 6;
-    const steps = [
-      { x: across, y: 0 },
-      { x: -across, y: 0 },
-      { x: 0, y: down },
-      { x: 0, y: -down },
-    ];
-    if (steps.some((step) => write([{ ...line, bold: false, at: plus(line.at, step) }], symbols))) tagged.add(tag);
+  for (const node of nodes) {
+    if (hasBody(node) || isLandmark(node) || tagged.has(node.tag)) continue;
+    if (SIDES.some((side) => write(beside(node.box, [node.tag], size * 0.85, false, side, GAPS[0]!))))
+      tagged.add(node.tag);
   }
-  const badgeScale = size / 13;
-  const badges: Box[] = [];
-  for (const { status, box } of nodes) {
-    const room = boxAround(badgePoint(box), BADGE_RADIUS * badgeScale * 0.7);
-    if (status === 'ok' || status === 'disabled' || badges.some((other) => overlap(room, other))) continue;
-    badges.push(room);
-    drawn.push(...badge(status, badgePoint(box), badgeScale));
-  }
-  return drawn;
+  return [...written, ...largeBadges(nodes, size / 15)];
 }

@@ -5,6 +5,7 @@ import type { Port } from './symbols/shape';
 /** What a route keeps clear of, where it can. */
 export interface Surroundings {
   symbols: readonly Box[];
+  labels: readonly Box[];
   /** The segments of other pipes, which it may cross but should not run along. */
   pipes: readonly Box[];
 }
@@ -13,8 +14,10 @@ export interface Surroundings {
 const CLEARANCE = 10;
 const SEARCH_MARGIN = 90;
 /** In units of length. */
-const COSTS = { bend: 30, throughSymbol: 3000, alongPipe: 600 };
+const COSTS = { bend: 30, throughSymbol: 3000, alongPipe: 600, throughLabel: 50 };
 const PIPE_SPACING = 4;
+const SIDE_STEPS = [0, 24, -24];
+const DETOUR_CHANNELS = 8;
 
 /** Without repeated and in-line points; null where it doubles back on itself. */
 function tidied(points: readonly Point[]): Point[] | null {
@@ -33,7 +36,8 @@ function tidied(points: readonly Point[]): Point[] | null {
 
 const isUpright = (box: Box): boolean => box.left === box.right;
 
-function clashCost(route: readonly Point[], { symbols, pipes }: Surroundings): number {
+/** Stops counting at `limit`. */
+function clashCost(route: readonly Point[], { symbols, labels, pipes }: Surroundings, limit: number): number {
   let cost = 0;
   for (const segment of segmentsOf(route)) {
     const box = boxOf(segment);
@@ -42,16 +46,89 @@ function clashCost(route: readonly Point[], { symbols, pipes }: Surroundings): n
       ? { ...box, left: box.left - PIPE_SPACING, right: box.right + PIPE_SPACING }
       : { ...box, top: box.top - PIPE_SPACING, bottom: box.bottom + PIPE_SPACING };
     for (const symbol of symbols) if (overlap(box, symbol)) cost += COSTS.throughSymbol;
-    for (const pipe of pipes) if (isUpright(pipe) === upright && overlap(lane, pipe)) cost += COSTS.alongPipe;
+    if (cost >= limit) break;
+    for (const label of labels) if (overlap(box, label)) cost += COSTS.throughLabel;
+    for (const pipe of pipes) if (overlap(lane, pipe) && isUpright(pipe) === upright) cost += COSTS.alongPipe;
   }
   return cost;
 }
 
-/** Lines on one axis that a route may run along: between its ends first, then round the symbols. */
-function channels(from: number, to: number, edges: readonly number[]): number[] {
+type Axis = 'x' | 'y';
+const AXES: readonly Axis[] = ['x', 'y'];
+
+interface Choice {
+  route: Point[];
+  cost: number;
+  clash: number;
+}
+
+/** A way along a channel that lies at `place` on an axis, entered and left a side-step from its ends. */
+interface Way {
+  axis: Axis;
+  place: number;
+  first: number;
+  last: number;
+}
+
+/** The ends of a route, and the points a stub away from them between which it is free to turn. */
+interface Ends {
+  from: Point;
+  start: Point;
+  end: Point;
+  to: Point;
+}
+
+function pointsAlong({ from, start, end, to }: Ends, { axis, place, first, last }: Way): Point[] {
+  const along = axis === 'x' ? STEPS.down : STEPS.right;
+  const [entry, exit] = [plus(start, along, first), plus(end, along, last)];
+  const onChannel = ({ x, y }: Point): Point => (axis === 'x' ? { x: place, y } : { x, y: place });
+  return [from, start, entry, onChannel(entry), onChannel(exit), exit, end, to];
+}
+
+function lengthAlong({ start, end }: Ends, { axis, place, first, last }: Way): number {
+  const along = axis === 'x' ? 'y' : 'x';
+  const across = Math.abs(place - start[axis]) + Math.abs(place - end[axis]);
+  return across + Math.abs(first) + Math.abs(last) + Math.abs(end[along] + last - start[along] - first);
+}
+
+/** Short ways are tried first, so that most of the others need not even be built. */
+function cheapest(ends: Ends, ways: readonly Way[], near: Surroundings, toBeat: Choice): Choice {
+  let best = toBeat;
+  const byLength = ways.map((way) => ({ way, length: lengthAlong(ends, way) })).sort((a, b) => a.length - b.length);
+  for (const { way, length } of byLength) {
+    if (length >= best.cost) break;
+    const route = tidied(pointsAlong(ends, way));
+    if (!route) continue;
+    const cost = length + (route.length - 2) * COSTS.bend;
+    const clash = cost < best.cost ? clashCost(route, near, best.cost - cost) : 0;
+    if (cost + clash < best.cost) best = { route, cost: cost + clash, clash };
+  }
+  return best;
+}
+
+/** Where a channel may lie on an axis: between the ends first, then beside what is in the way. */
+function channels(start: Point, end: Point, axis: Axis, obstacles: readonly Box[]): number[] {
+  const [from, to] = [start[axis], end[axis]];
   const middle = Math.round((from + to) / 2);
-  const beside = [0, 1, -1, 2, -2].flatMap((lanes) => [middle, from, to].map((line) => line + lanes * CLEARANCE));
-  return [...new Set([...beside, ...edges])];
+  const between = [0, 1, -1, 2, -2].flatMap((lanes) => [middle, from, to].map((line) => line + lanes * CLEARANCE));
+  const round = obstacles.flatMap(({ left, top, right, bottom }) =>
+    axis === 'x' ? [left - CLEARANCE, right + CLEARANCE] : [top - CLEARANCE, bottom + CLEARANCE],
+  );
+  return [...new Set([...between, ...round])];
+}
+
+/** For an end that is boxed in: the nearest channels that are free, reached by a side-step. */
+function detours(start: Point, end: Point, axis: Axis, symbols: readonly Box[]): Way[] {
+  const distance = (place: number): number => Math.abs(place - start[axis]) + Math.abs(place - end[axis]);
+  const isFree = (place: number): boolean => {
+    const channel = boxOf([start, end].map((point) => ({ ...point, [axis]: place })));
+    return !symbols.some((symbol) => overlap(channel, symbol));
+  };
+  return channels(start, end, axis, symbols)
+    .filter(isFree)
+    .sort((a, b) => distance(a) - distance(b))
+    .slice(0, DETOUR_CHANNELS)
+    .flatMap((place) => SIDE_STEPS.flatMap((first) => SIDE_STEPS.map((last) => ({ axis, place, first, last }))));
 }
 
 /** The plain way between two ports that face each other or meet in one bend. */
@@ -68,38 +145,26 @@ export function findRoute(from: Port, to: Port, surroundings: Surroundings): Poi
   const stub = facing ? Math.min(CLEARANCE, ahead / 2) : CLEARANCE;
   const [start, end] = [plus(from.at, out, stub), plus(to.at, into, stub)];
   const area = grown(boxOf([start, end]), SEARCH_MARGIN);
-  const symbols = surroundings.symbols.filter((box) => overlap(box, area));
-  const near = { symbols, pipes: surroundings.pipes.filter((box) => overlap(box, area)) };
-  const clear = symbols.map((box) => grown(box, CLEARANCE));
+  const inArea = (boxes: readonly Box[]): Box[] => boxes.filter((box) => overlap(box, area));
+  const near = {
+    symbols: inArea(surroundings.symbols),
+    labels: inArea(surroundings.labels),
+    pipes: inArea(surroundings.pipes),
+  };
+  const ends = { from: from.at, start, end, to: to.at };
 
-  const xs = channels(
-    start.x,
-    end.x,
-    clear.flatMap(({ left, right }) => [left, right]),
+  const obstacles = [...near.symbols, ...near.labels];
+  const plain = AXES.flatMap((axis) =>
+    channels(start, end, axis, obstacles).map((place) => ({ axis, place, first: 0, last: 0 })),
   );
-  const ys = channels(
-    start.y,
-    end.y,
-    clear.flatMap(({ top, bottom }) => [top, bottom]),
-  );
-  const middles = [
-    ...xs.map((x) => [
-      { x, y: start.y },
-      { x, y: end.y },
-    ]),
-    ...ys.map((y) => [
-      { x: start.x, y },
-      { x: end.x, y },
-    ]),
-  ];
-  let best = { cost: Infinity, route: directRoute(from, to) };
-  for (const middle of middles) {
-    const route = tidied([from.at, start, ...middle, end, to.at]);
-    if (!route) continue;
-    let cost = route.length * COSTS.bend;
-    for (const [a, b] of segmentsOf(route)) cost += runLength(a, b);
-    if (cost < best.cost) cost += clashCost(route, near);
-    if (cost < best.cost) best = { cost, route };
-  }
-  return best.route;
+  const best = cheapest(ends, plain, near, { route: directRoute(from, to), cost: Infinity, clash: Infinity });
+  // An end that the user has put on top of a symbol has no clear way out.
+  const buried = near.symbols.some((symbol) => [start, end].some((point) => overlap(boxOf([point]), symbol)));
+  if (best.clash < COSTS.alongPipe || buried) return best.route;
+  return cheapest(
+    ends,
+    AXES.flatMap((axis) => detours(start, end, axis, near.symbols)),
+    near,
+    best,
+  ).route;
 }

@@ -20,6 +20,7 @@ export interface TitleBlock {
   subtitle: string;
   load: string;
   date: string;
+  revision: string;
 }
 
 interface LegendEntry {
@@ -88,7 +89,7 @@ function drawTitleBlock(block: TitleBlock, { left, top, right, bottom }: Box, { 
     return [
       ...(column > 0 ? [line([x, y, x, y + 36], HAIRLINE)] : []),
       text(name, { x: x + PADDING, y: y + 13 }, { size: 10, ink: 'muted' }),
-      ...filled.map((figure) => shrunkTo(third - 2 * PADDING, figure)),
+      ...filled.map((figure) => clippedTo(third - 2 * PADDING, figure)),
     ];
   };
   const middle = (top + titleY) / 2;
@@ -102,7 +103,7 @@ function drawTitleBlock(block: TitleBlock, { left, top, right, bottom }: Box, { 
     ...cell(1, cellsY, t(drawingText.date), block.date),
     ...cell(2, cellsY, t(drawingText.scale), t(drawingText.notToScale)),
     ...cell(0, signY, t(drawingText.checkedBy)),
-    ...cell(2, signY, t(drawingText.revision)),
+    ...cell(2, signY, t(drawingText.revision), block.revision),
     wide(t(drawingText.sample), noteY + 18, { size: 12, bold: true }),
     wide(t(drawingText.makerFirst), noteY + 33, { size: 12, ink: 'muted' }),
   ];
@@ -145,7 +146,7 @@ export interface Sheet {
   primitives: Primitive[];
   /** The paper's edge. */
   box: Box;
-  /** The part of it that the plant takes. */
+  /** Inside the frame, what the plant takes. */
   field: Box;
 }
 
@@ -157,7 +158,7 @@ export function drawSheet({ plan, extent, block, statuses, forPaper }: SheetCont
   const parts = forPaper && paperNeeded(beside) < paperNeeded(below) ? beside : below;
   return {
     box: grown(parts.frame, BORDER),
-    field: grown(field, BORDER),
+    field,
     primitives: [
       ...Object.values(parts).map((box): Primitive => ({ kind: 'polygon', points: cornersOf(box), stroke: HEAVY })),
       ...drawLegend(entries, parts.legend, locale),

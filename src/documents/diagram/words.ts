@@ -1,10 +1,16 @@
 import type { Design } from '@/core/design/design';
-import { findEquipment, type Equipment, type EquipmentType, type Figures } from '@/core/design/plant/equipment';
+import {
+  findEquipment,
+  tagRange,
+  type Equipment,
+  type EquipmentType,
+  type Figures,
+} from '@/core/design/plant/equipment';
 import { placeName, placeOf } from '@/core/data/places';
 import { buildingTotals } from '@/core/project/building';
 import type { Project } from '@/core/project/project';
 import { q, type Quantity } from '@/core/units';
-import { equipmentLabel, equipmentName, tagRange } from '@/i18n/equipment';
+import { equipmentLabel, equipmentName } from '@/i18n/equipment';
 import type { Locale } from '@/i18n/locale';
 import { sectionText, statusText } from '@/i18n/text/common';
 import { drawingText } from '@/i18n/text/drawing';
@@ -97,5 +103,6 @@ export function titleBlockOf(project: Project, design: Design, { t, quantity, da
     subtitle: t(project.exchangerEnabled ? drawingText.withExchanger : drawingText.withSeparator),
     load: quantity(q(design.loads.loadKw.value, 'kW')),
     date: date(project.updatedAt),
+    revision: project.revision.trim(),
   };
 }

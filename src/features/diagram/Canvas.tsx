@@ -3,21 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { moveNode } from '@/core/project/diagram';
-import { movesWith, nodeBox } from '@/documents/diagram/arrangement';
-import { drawPlant } from '@/documents/diagram/drawing';
-import { centreOf, cornersOf, ORIGIN, plus, STEPS } from '@/documents/diagram/geometry';
+import { nodeBox } from '@/documents/diagram/arrangement';
+import { centreOf, ORIGIN, plus, STEPS } from '@/documents/diagram/geometry';
 import type { DiagramNode } from '@/documents/diagram/graph';
-import { drawOverview } from '@/documents/diagram/overview';
-import type { Point, Primitive } from '@/documents/diagram/primitives';
+import type { Point } from '@/documents/diagram/primitives';
 import type { Diagram } from '@/documents/diagram/scene';
 import { useProject } from '@/features/project/ProjectContext';
 import { CLIPPED, useWheel } from '@/platform/canvas';
-import { SPACE } from '@/ui/theme';
+import { SPACE, usePalette } from '@/ui/theme';
 
 import { NudgeControls, ZoomControls } from './Controls';
-import { GRID, offsetAfter, splitByDrag } from './dragging';
+import { GRID, offsetAfter } from './dragging';
 import { DragLayer, type Drag } from './DragLayer';
-import { DrawingWindow, OVERVIEWS } from './DrawingWindow';
+import { DrawingWindow } from './DrawingWindow';
 import { centredOn, onScreen, stageOf, ZOOM, type Lens, type Size } from './lens';
 import { NodeTargets } from './NodeTargets';
 import { useCamera } from './useCamera';
@@ -40,14 +38,16 @@ export interface CanvasProps {
 }
 
 const READING_SCALE = 0.9;
+const CLICK_AFTER_PAN_MS = 100;
 /** Pixels of the wheel that double the zoom. */
 const WHEEL_DOUBLING = 360;
 
 export function Canvas({ ref, diagram, viewport, editing, selected, onSelect, panelWidth }: CanvasProps): ReactElement {
   const { edit } = useProject();
+  const { panel } = usePalette();
   const { arrangement, words, sheet } = diagram;
   const { nodes } = arrangement.plan;
-  const camera = useCamera(useMemo(() => stageOf(viewport, sheet.box, sheet.field), [viewport, sheet]));
+  const camera = useCamera(useMemo(() => stageOf(viewport, sheet), [viewport, sheet]));
   const boxes = useMemo(() => nodes.map((node) => nodeBox(node, arrangement)), [nodes, arrangement]);
   const [drag, setDrag] = useState<Drag | null>(null);
 
@@ -102,11 +102,13 @@ export function Canvas({ ref, diagram, viewport, editing, selected, onSelect, pa
     },
     [nodes, move],
   );
-  const { gesture, moved } = useDiagramGesture({ camera, boxes, editing, onTap, onDrag, onDrop });
+  const { gesture, releasedAt } = useDiagramGesture({ camera, boxes, editing, onTap, onDrag, onDrop });
   // A mouse that pans from a node also clicks it, since the node travels with the pointer.
   const onActivate = useCallback(
-    (index: number): void => (moved.get() ? moved.set(false) : onTap(index)),
-    [moved, onTap],
+    (index: number): void => {
+      if (Date.now() - releasedAt.get() > CLICK_AFTER_PAN_MS) onTap(index);
+    },
+    [releasedAt, onTap],
   );
   const surface = useRef<View>(null);
   useWheel(
@@ -114,19 +116,6 @@ export function Canvas({ ref, diagram, viewport, editing, selected, onSelect, pa
     useCallback((x, y, turn) => camera.zoomBy(2 ** (-turn / WHEEL_DOUBLING), { x, y }), [camera]),
   );
 
-  const dragged = drag?.node;
-  const plant = useMemo(
-    () => (dragged ? drawPlant(arrangement, words, splitByDrag(dragged).staying) : diagram.plant),
-    [diagram, arrangement, words, dragged],
-  );
-  const overviews = useMemo(
-    () =>
-      OVERVIEWS.map(({ size }) =>
-        drawOverview(arrangement, words, size, (node) => !dragged || !movesWith(node, dragged)),
-      ),
-    [arrangement, words, dragged],
-  );
-  const paper = useMemo((): Primitive[] => [{ kind: 'polygon', points: cornersOf(sheet.box), fill: 'paper' }], [sheet]);
   const targets = useMemo(
     () => nodes.map(({ id, key }, index) => ({ id, box: boxes[index]!, spoken: words.captionOf(key).spoken })),
     [nodes, boxes, words],
@@ -134,17 +123,10 @@ export function Canvas({ ref, diagram, viewport, editing, selected, onSelect, pa
   const nudged = editing && selected;
   return (
     <>
-      <View ref={surface} testID="diagram" style={[StyleSheet.absoluteFill, CLIPPED]}>
+      <View ref={surface} testID="diagram" style={[StyleSheet.absoluteFill, CLIPPED, { backgroundColor: panel }]}>
         <GestureDetector gesture={gesture}>
           <View collapsable={false} style={StyleSheet.absoluteFill}>
-            <DrawingWindow
-              camera={camera}
-              viewport={viewport}
-              paper={paper}
-              sheet={sheet.primitives}
-              plant={plant}
-              overviews={overviews}
-            />
+            <DrawingWindow camera={camera} viewport={viewport} diagram={diagram} dragged={drag?.node ?? null} />
             <NodeTargets
               camera={camera}
               paper={sheet.box}

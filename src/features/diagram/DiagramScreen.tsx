@@ -22,7 +22,7 @@ import { goBack } from '@/features/shared/navigation';
 import { commonText } from '@/i18n/text/common';
 import { diagramText } from '@/i18n/text/diagram';
 import { Button, IconButton } from '@/ui/Button';
-import { useIsTablet } from '@/ui/layout';
+import { Divider, useIsTablet } from '@/ui/layout';
 import { screenStyles } from '@/ui/Screen';
 import { SPACE, usePalette } from '@/ui/theme';
 
@@ -40,7 +40,7 @@ export default function DiagramScreen({ fullScreen }: { fullScreen: boolean }): 
   const { project, design, edit, undo, canUndo } = useProject();
   const locale = useLocale();
   const { t } = locale;
-  const { ground } = usePalette();
+  const { panel } = usePalette();
   const tablet = useIsTablet();
   const diagram = useMemo(() => diagramOf(project, design, locale), [project, design, locale]);
   const { nodes } = diagram.arrangement.plan;
@@ -50,7 +50,7 @@ export default function DiagramScreen({ fullScreen }: { fullScreen: boolean }): 
   const canvas = useRef<CanvasHandle>(null);
 
   // An edit in the sheet may take its node out of the drawing, as a fifth boiler does the second. The sheet stays.
-  const selected = nodes.find(({ id }) => id === chosen?.id) ?? null;
+  const selected = nodes.find(({ id }) => id === chosen?.id) ?? nodes.find(({ key }) => key === chosen?.key) ?? null;
   const opened = chosen && !editing ? findEquipment(design.equipment, chosen.key) : null;
   const onLayout = useCallback(({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
     // A screen under another measures nothing on the web.
@@ -77,7 +77,7 @@ export default function DiagramScreen({ fullScreen }: { fullScreen: boolean }): 
 
   const stage = (
     <GestureHandlerRootView style={screenStyles.fill}>
-      <View style={screenStyles.fill} onLayout={onLayout}>
+      <View testID="diagram-stage" style={screenStyles.fill} onLayout={onLayout}>
         {viewport && (
           <Canvas
             ref={canvas}
@@ -98,7 +98,7 @@ export default function DiagramScreen({ fullScreen }: { fullScreen: boolean }): 
     const leave = (): void => goBack(sectionPath(project.id, 'diagram'));
     return (
       <KeyboardAvoidingView behavior={Platform.OS === 'web' ? undefined : 'padding'} style={screenStyles.fill}>
-        <SafeAreaView style={[screenStyles.fill, { backgroundColor: ground }]}>
+        <SafeAreaView style={[screenStyles.fill, { backgroundColor: panel }]}>
           <View style={screenStyles.fill}>
             {stage}
             <View style={styles.floating}>
@@ -126,6 +126,7 @@ export default function DiagramScreen({ fullScreen }: { fullScreen: boolean }): 
   return (
     <ProjectScreen section="diagram" scroll={false} footer={footer}>
       {editing ? <Hint tone="note" message={t(diagramText.editHint)} /> : <Summary onJump={jumpTo} />}
+      <Divider />
       {stage}
     </ProjectScreen>
   );

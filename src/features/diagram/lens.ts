@@ -1,5 +1,6 @@
-import type { Box } from '@/documents/diagram/geometry';
+import { grown, type Box } from '@/documents/diagram/geometry';
 import type { Point } from '@/documents/diagram/primitives';
+import type { Sheet } from '@/documents/diagram/sheet';
 
 /** A point of the drawing shows at `point × scale + (x, y)` in the viewport. */
 export interface Lens {
@@ -36,7 +37,8 @@ export function centredOn({ x, y }: Point, scale: number, { width, height }: Siz
 }
 
 /** Fitted, the whole plant shows, and the legend under it as far as there is room. */
-export function stageOf(viewport: Size, paper: Box, plant: Box): Stage {
+export function stageOf(viewport: Size, { box: paper, field }: Pick<Sheet, 'box' | 'field'>): Stage {
+  const plant = grown(field, field.top - paper.top);
   const whole = Math.min(viewport.width / (plant.right - plant.left), viewport.height / (plant.bottom - plant.top));
   const unitScale = Math.min(USUAL_UNIT_SCALE, whole / ZOOM.min);
   const scale = Math.min(whole, unitScale * ZOOM.max);
@@ -64,8 +66,15 @@ export function confined(stage: Stage, { scale, x, y }: Lens): Lens {
 export function zoomed(stage: Stage, lens: Lens, factor: number, focus: Point): Lens {
   'worklet';
   const scale = clamp(lens.scale * factor, stage.unitScale * ZOOM.min, stage.unitScale * ZOOM.max);
-  const grown = scale / lens.scale;
-  return confined(stage, { scale, x: focus.x - (focus.x - lens.x) * grown, y: focus.y - (focus.y - lens.y) * grown });
+  const growth = scale / lens.scale;
+  return confined(stage, { scale, x: focus.x - (focus.x - lens.x) * growth, y: focus.y - (focus.y - lens.y) * growth });
+}
+
+/** The same point stays in the middle when the screen turns. */
+export function carriedOver({ scale, x, y }: Lens, before: Stage, after: Stage): Lens {
+  const { width, height } = after.viewport;
+  const kept = { scale, x: x + (width - before.viewport.width) / 2, y: y + (height - before.viewport.height) / 2 };
+  return zoomed(after, kept, 1, { x: width / 2, y: height / 2 });
 }
 
 export function onScreen({ left, top, right, bottom }: Box, { scale, x, y }: Lens): Box {

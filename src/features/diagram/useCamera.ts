@@ -3,10 +3,12 @@ import { makeMutable, withDecay, withTiming, type SharedValue } from 'react-nati
 
 import type { Point } from '@/documents/diagram/primitives';
 
-import { confined, travelOf, zoomed, type Lens, type Stage } from './lens';
+import { carriedOver, confined, travelOf, zoomed, type Lens, type Stage } from './lens';
 
 /** The lens, held outside React so that panning and zooming render nothing. Every function is a worklet. */
 export interface Camera {
+  /** For a first render, which may not read the shared values. */
+  opening: Lens;
   scale: SharedValue<number>;
   x: SharedValue<number>;
   y: SharedValue<number>;
@@ -41,6 +43,7 @@ function createCamera(first: Stage): Camera {
     y.set(to.y);
   };
   return {
+    opening: first.fitted,
     scale,
     x,
     y,
@@ -78,8 +81,9 @@ function createCamera(first: Stage): Camera {
 export function useCamera(stage: Stage): Camera {
   const [camera] = useState(() => createCamera(stage));
   useEffect(() => {
+    const before = camera.stage.get();
     camera.stage.set(stage);
-    camera.jumpTo(camera.fitted.get() ? stage.fitted : zoomed(stage, camera.lens(), 1, { x: 0, y: 0 }));
+    camera.jumpTo(camera.fitted.get() ? stage.fitted : carriedOver(camera.lens(), before, stage));
   }, [camera, stage]);
   return camera;
 }

@@ -14,10 +14,7 @@ export const diagramText = {
     'Drag equipment, or tap it and use the arrows. Its pipes follow.',
     'Ekipmanı sürükleyin veya dokunup okları kullanın. Borular onu izler.',
   ),
-  allInOrder: phrase(
-    'No warnings. Tap equipment to see how it was sized.',
-    'Uyarı yok. Hesabını görmek için bir ekipmana dokunun.',
-  ),
+  allInOrder: phrase('No warnings. Tap equipment for its details.', 'Uyarı yok. Ayrıntı için ekipmana dokunun.'),
   toCheck: phrase('Warnings and missing data', 'Uyarılar ve eksik bilgiler'),
   left: phrase('Move left', 'Sola taşı'),
   right: phrase('Move right', 'Sağa taşı'),

@@ -63,12 +63,12 @@ export function addTransfer(sheet: PlanBuilder, outline: PlantOutline, boiler: P
   const dirtSeparator = sheet.place('dirtSeparator', x + 198, RETURN_Y, 'left');
   const secondaryReturn = [dirtSeparator, fill, addVessel(sheet, 'expansion:main', x + 104)];
   if (!exchanger) {
-    if (outline.switchedOff.includes('heatExchanger')) sheet.switchedOff('heatExchanger', 'exchanger', x + 30, 222);
+    if (outline.switchedOff.includes('heatExchanger')) sheet.switchedOff('heatExchanger', 'exchanger', x + 44, 222);
     const unit = addSeparator(sheet, x);
     return { unit, primaryFlow: [], primaryReturn: [], secondaryFlow: [sensorTee], secondaryReturn, fillTees: [fill] };
   }
 
-  if (outline.switchedOff.includes('separator')) sheet.switchedOff('separator', 'separator', x - 8, 216);
+  if (outline.switchedOff.includes('separator')) sheet.switchedOff('separator', 'separator', x + 4, 216);
   const unit = sheet.equipment('heatExchanger', 'exchanger', x, MIDDLE_Y);
   const own = sheet.with(unit);
   own.caption(unit, slot(x, 544, 'middle', 128));
