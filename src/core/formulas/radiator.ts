@@ -6,9 +6,9 @@ import { step, type Step } from '@/core/working';
 import { logExcessStep, logMeanExcessK, temperatureTerms, type EmitterTemperatures } from './excessTemperature';
 
 export const RADIATOR_EXPONENT = 1.3;
-export const RATED_EXCESS_K = 50;
-export const LENGTH_STEP_MM = 100;
-export const MIN_RADIATOR_MM = 400;
+const RATED_EXCESS_K = 50;
+const LENGTH_STEP_MM = 100;
+const MIN_RADIATOR_MM = 400;
 /** Below this (return − room) / (supply − room), the arithmetic mean overstates the output. */
 const LOG_MEAN_BELOW = 0.7;
 
@@ -17,7 +17,7 @@ function needsLogMean({ supplyC, returnC, roomC }: EmitterTemperatures): boolean
 }
 
 /** Mean water minus room temperature. Null unless room < return ≤ supply. */
-export function radiatorExcessK(temperatures: EmitterTemperatures): number | null {
+function radiatorExcessK(temperatures: EmitterTemperatures): number | null {
   const { supplyC, returnC, roomC } = temperatures;
   const logMeanK = logMeanExcessK(supplyC, returnC, roomC);
   return logMeanK === null || needsLogMean(temperatures) ? logMeanK : (supplyC + returnC) / 2 - roomC;

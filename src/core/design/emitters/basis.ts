@@ -16,7 +16,7 @@ export interface FloorPipe {
   roughnessMm: number;
 }
 
-export function floorPipeOf(size: EmitterSettings['floorPipe']): FloorPipe {
+function floorPipeOf(size: EmitterSettings['floorPipe']): FloorPipe {
   const [outerMm, wallMm] = size.split('x').map(Number) as [number, number];
   return { outerMm, wallMm, boreMm: outerMm - 2 * wallMm, roughnessMm: ROUGHNESS_MM.plastic };
 }

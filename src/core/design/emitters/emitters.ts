@@ -13,7 +13,7 @@ import { designFlat, noTerminals } from './flat';
 import type { EmitterCircuit, Emitters, FlatEmitters, TerminalTotals, UfhCircuit } from './types';
 
 /** Loops and radiators that differ from one another; those of like flats count once. More would exhaust a phone's memory. */
-export const MAX_DISTINCT_TERMINALS = 300_000;
+const MAX_DISTINCT_TERMINALS = 300_000;
 
 const internBasis = interner<EmitterBasis>(3);
 

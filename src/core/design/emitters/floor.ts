@@ -41,7 +41,7 @@ function ceilingsWm2(load: RoomLoad, basis: FloorBasis, covering: Covering, spac
 }
 
 /** The most that the room's free floor would give if it were built so. */
-export function capacityWith(load: RoomLoad, basis: FloorBasis, covering: Covering, spacingCm: SpacingCm): number {
+function capacityWith(load: RoomLoad, basis: FloorBasis, covering: Covering, spacingCm: SpacingCm): number {
   const { water, surface } = ceilingsWm2(load, basis, covering, spacingCm);
   return Math.min(water, surface) * freeFloorM2(load.room);
 }

@@ -20,7 +20,7 @@ function editManifolds(flat: FlatEmitters, edit: (manifolds: Manifold[]) => Mani
   return (layout) => ({ ...layout, manifolds: edit(storedManifolds(layout, flat)) });
 }
 
-export function nextManifoldId(flat: FlatEmitters): string {
+function nextManifoldId(flat: FlatEmitters): string {
   return idMaker('m', storedManifolds(flat.load.layout, flat))();
 }
 

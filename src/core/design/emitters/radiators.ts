@@ -8,7 +8,7 @@ import type { RadiatorBasis } from './basis';
 import type { Radiator } from './types';
 
 /** With less, the flow would grow without bound. */
-export const MIN_RADIATOR_DROP_K = 2;
+const MIN_RADIATOR_DROP_K = 2;
 
 /** Null where the water cannot heat this room. */
 export function outputWmIn(load: RoomLoad, basis: RadiatorBasis): number | null {
