@@ -10,7 +10,7 @@ import type { Network, NetworkFinding } from './network/types';
 import type { PlantFinding, PlantMissingCode } from './plant/codes';
 import type { Equipment } from './plant/equipment';
 import { designPlant, type Plant } from './plant/plant';
-import type { MissingInput } from './results';
+import { warningsFirst, type MissingInput } from './results';
 import type { TankFinding, TankMissingCode } from './tank';
 
 export type DesignFinding = BoilerFinding | TankFinding | EmitterFinding | NetworkFinding | PlantFinding;
@@ -33,10 +33,8 @@ export const designOf = memoByIdentity((project: Project): Design => {
   const emitters = designEmitters(project, draft.climate, draft.loads);
   const network = designNetwork(project, emitters);
   const { plant, equipment } = designPlant({ project, draft, emitters, network });
-  const findings = [
-    ...new Set([...equipment.flatMap((item) => item.findings), ...emitters.findings, ...network.findings]),
-  ];
-  findings.sort((a, b) => Number(b.severity === 'warning') - Number(a.severity === 'warning'));
+  const ofEquipment = equipment.flatMap((item) => item.findings);
+  const findings = warningsFirst(new Set([...ofEquipment, ...emitters.findings, ...network.findings]));
   const missing = [...new Set(equipment.flatMap((item) => item.missing))];
   return { ...draft, emitters, network, plant, equipment, findings, missing };
 });

@@ -68,6 +68,11 @@ export function note<Code extends string, CureCode extends string = never>(
   return { code, severity: 'note', params, cures, at };
 }
 
+/** Otherwise in the order given. */
+export function warningsFirst<Item extends Finding>(findings: Iterable<Item>): Item[] {
+  return [...findings].sort((a, b) => Number(b.severity === 'warning') - Number(a.severity === 'warning'));
+}
+
 export type Status = 'disabled' | 'missing' | 'warning' | 'ok';
 
 export function statusOf(enabled: boolean, missing: readonly MissingInput[], findings: readonly Finding[]): Status {

@@ -50,7 +50,7 @@ function rowsOf(items: Equipment[], locale: Locale): Row[] {
       equipmentKey: item.key,
       tag: tagRange(item),
       name: equipmentName(item, locale),
-      summary: equipmentSummary(item, locale),
+      summary: item.switchOn ? '' : equipmentSummary(item, locale) || locale.t(equipmentText.notSized),
       status: item.status,
     })),
   );

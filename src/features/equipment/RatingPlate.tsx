@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { tagRange, type Equipment } from '@/core/design/plant/equipment';
 import { useLocale } from '@/features/shared/contexts';
-import { equipmentRatings } from '@/i18n/equipment';
+import { equipmentRatings, figureText } from '@/i18n/equipment';
 import { equipmentText } from '@/i18n/text/plantSettings';
 import { Plate } from '@/ui/Plate';
 
@@ -23,9 +23,15 @@ export function RatingPlate({ equipment }: { equipment: Equipment }): ReactEleme
   const { number, unit } = splitUnit(main.value);
   // A valve's need is a setting, which does not add up. Without a capacity, or for gas, the need is the main figure.
   const summed = count > 1 && type !== 'safetyValve';
+  const [capacity] = capacities;
   const needs =
-    need && capacities.length > 0 && type !== 'gas'
-      ? [{ label: t(summed ? equipmentText.totalNeed : equipmentText.needShort), value: locale.quantity(need) }]
+    need && capacity && type !== 'gas'
+      ? [
+          {
+            label: t(summed ? equipmentText.totalNeed : equipmentText.needShort),
+            value: figureText(capacity.code, need, locale),
+          },
+        ]
       : [];
   return (
     <Plate

@@ -140,7 +140,7 @@ export const figureNames: Record<FigureCode, Phrase> = {
   bypassFlow: phrase('From the return (B)', 'Dönüşten (B)'),
   gasFlow: phrase('Gas flow', 'Gaz debisi'),
   gasMeter: phrase('Meter capacity', 'Sayaç kapasitesi'),
-  kvs: phrase('Kvs', 'Kvs'),
+  kvs: phrase('Flow coefficient (Kvs)', 'Debi katsayısı (Kvs)'),
   drop: phrase('Pressure drop', 'Basınç kaybı'),
   volume: phrase('Volume', 'Hacim'),
   totalVolume: phrase('Installed volume', 'Kurulu hacim'),

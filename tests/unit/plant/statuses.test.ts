@@ -168,6 +168,7 @@ describe('pressure', () => {
   it('offers the exchanger above that, which leaves the boilers under a 3 bar valve', () => {
     const project = plantOf({ floors: 13 });
     expect(keysWith(project, 'warning')).toEqual(['boiler:1', 'safetyValve:boiler']);
+    expect(piece(project, 'boiler:1').findings[0].code).toBe('boilersOverRated');
     const after = cured(project, 'boilersOverRated');
     expect(warningsOf(after)).toEqual([]);
     expect(['safetyValve:boiler', 'safetyValve:secondary'].map((key) => figure(after, key, 'setting'))).toEqual([3, 8]);

@@ -1,7 +1,7 @@
 import type { Draft } from '@/core/design/draft';
 import type { Emitters } from '@/core/design/emitters/types';
 import type { Network } from '@/core/design/network/types';
-import { cure, note, statusOf, warning, type FieldRef } from '@/core/design/results';
+import { cure, note, statusOf, warning, warningsFirst, type FieldRef } from '@/core/design/results';
 import { ruleBreach, type NumberRule } from '@/core/numberRule';
 import { MAX_CAPACITY, setCapacity, type PlantNumber } from '@/core/project/plant';
 import type { Project, ProjectEdit } from '@/core/project/project';
@@ -52,7 +52,7 @@ function entry(kind: EquipmentKind, number: number, sizing: Sizing, switchOn: Pr
     need: sizing.need ?? null,
     capacities: sizing.capacities ?? [],
     editAt: sizing.editAt ?? null,
-    findings,
+    findings: findings.length > 1 ? warningsFirst(findings) : findings,
     missing,
     steps: sizing.steps ?? noSteps,
     switchOn,
