@@ -10,15 +10,16 @@ import { BASIS_RULES } from '@/core/project/basis';
 import { CALCULATOR_IDS, type CalculatorId, type GivenInputs, type InputValue } from '@/core/project/calculations';
 import { calculationAsText, CalculatorWords, describeCalculation } from '@/i18n/calculation';
 import { createLocale } from '@/i18n/locale';
-import { entryProblem } from '@/i18n/numberEntry';
+import { entryProblem, readEntry, type Entry } from '@/i18n/numberEntry';
 import { LANGUAGES, type Language } from '@/i18n/phrase';
 
-import { english, InputError, numberArgument } from './input';
+import { english, InputError } from './input';
 
 /** Of a name or value that is quoted back in an error. */
 const MAX_QUOTED = 60;
 
-const quoted = (value: unknown): string => (JSON.stringify(value) ?? 'nothing').slice(0, MAX_QUOTED);
+const quoted = (value: unknown): string =>
+  (typeof value === 'number' ? String(value) : (JSON.stringify(value) ?? 'nothing')).slice(0, MAX_QUOTED);
 
 function calculatorId(id: unknown): CalculatorId {
   if (isCalculatorId(id)) return id;
@@ -27,10 +28,14 @@ function calculatorId(id: unknown): CalculatorId {
 
 /** A JSON number is taken as it is; text is read as a field in the app reads it. */
 function readNumber(name: string, value: unknown, rule: NumberRule): number {
-  if (typeof value === 'string') return numberArgument(name, value.slice(0, MAX_QUOTED), rule);
-  const kind = typeof value === 'number' ? ruleBreach(value, rule) : 'notANumber';
-  if (kind) throw new InputError(`${name} ${quoted(value)}: ${entryProblem({ kind }, rule, english)}`);
-  return value as number;
+  let entry: Entry = { kind: 'notANumber' };
+  if (typeof value === 'string') entry = readEntry(value, rule);
+  if (typeof value === 'number') {
+    const breach = ruleBreach(value, rule);
+    entry = breach ? { kind: breach } : { kind: 'value', value };
+  }
+  if (entry.kind !== 'value') throw new InputError(`${name} ${quoted(value)}: ${entryProblem(entry, rule, english)}`);
+  return entry.value;
 }
 
 function readValue(name: string, value: unknown, spec: InputSpec): InputValue {

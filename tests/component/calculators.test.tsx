@@ -1,7 +1,16 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
+import { startApp } from '../support/app';
 import { renderApp } from './support/renderApp';
+
+// Jest has no dynamic import.
+jest.mock('@/features/calculators/routes', () => {
+  const screens = () => require('@/features/calculators/screens');
+  const route = (name) => () => require('react').createElement(screens()[`${name}Screen`]);
+  const names = ['Calculators', 'Calculator', 'SavedCalculations', 'ProjectCalculation'];
+  return Object.fromEntries(names.map((name) => [`${name}Route`, route(name)]));
+});
 
 const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -23,11 +32,16 @@ test('a calculator answers as it is typed in, draws its curve and hands its text
   expect(share).toHaveBeenCalledWith({ message: expect.stringMatching(/^Circulation pump: 4\.3 m³\/h/) });
 });
 
-test('a typed volume takes the place of the example’s occupants, but not of typed ones', async () => {
-  await renderApp({ url: '/calculator/tank' });
+test('a typed volume takes the place of the example’s occupants, but not of typed ones, and a restart finds both', async () => {
+  const { driver } = await renderApp({ url: '/calculator/tank' });
   await type('Installed volume', '300');
   expect(screen.getByLabelText('Occupants')).toHaveDisplayValue('');
   await type('Occupants', '10');
   await type('Installed volume', '400');
   expect(screen.getByText(/100.L short/)).toBeOnTheScreen();
+
+  await waitFor(async () => {
+    const { preferences } = await startApp(driver);
+    expect(preferences.get({ key: 'calculator:tank' }).inputs).toMatchObject({ occupants: 10, volumeL: 400 });
+  });
 });

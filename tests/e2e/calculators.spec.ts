@@ -14,7 +14,6 @@ async function open(app, title) {
 
 test('acceptance 7: 100 kW show 4.3 m³/h at 20 K in Quick mode, and both modes keep what was typed', async ({
   app,
-  page,
 }) => {
   await open(app, 'Circulation pump');
   await expect(app.radio('Quick mode')).toBeChecked();
@@ -34,10 +33,9 @@ test('acceptance 7: 100 kW show 4.3 m³/h at 20 K in Quick mode, and both modes 
   await expect(app.byId('changed-assumptions')).toBeVisible();
   await expect(app.byId('assumptions')).toContainText(/\(R\)Changed300\sPa\/m/);
 
-  await expect(async () => {
-    await page.reload();
-    await expect(app.plate()).toContainText(/4\.3\sm³\/h.*4\.42\smSS/, { timeout: 5000 });
-  }).toPass();
+  await app.back();
+  await app.tap('Circulation pump');
+  await expect(app.plate()).toContainText(/4\.3\sm³\/h.*4\.42\smSS/);
   await app.tap('Reset the assumptions');
   await expect(app.plate()).toContainText(/3\.23\smSS/);
 

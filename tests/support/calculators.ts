@@ -21,6 +21,7 @@ export function expectOutputs(calculation, expected, relativeTolerance = 5e-4) {
 export function expectRefusal(calculation, code) {
   expect(calculation).toMatchObject({ status: 'invalid', refusal: { code }, steps: [], picture: null, table: null });
   expect(calculation.outputs).toEqual({});
+  expect(calculation.inputs.filter(({ typed, fallback }) => !typed && fallback?.kind === 'calculated')).toEqual([]);
 }
 
 function valueArbitrary(spec, extreme) {

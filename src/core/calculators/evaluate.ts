@@ -65,7 +65,11 @@ export function refused(
   refusal: Notice<RefusalCode>,
 ): Calculation {
   const nothing = { outputs: {}, steps: [], flags: [], missing: [], table: null, picture: null, quickPart: null };
-  return { status: 'invalid', inputs: calculation.inputs, unused: calculation.unused, refusal, ...nothing };
+  // A calculated value in an empty field is a result too. Under a typed one it stays, as the way back.
+  const inputs = calculation.inputs.map((input) =>
+    input.fallback?.kind === 'calculated' && !input.typed ? { ...input, value: undefined, fallback: null } : input,
+  );
+  return { status: 'invalid', inputs, unused: calculation.unused, refusal, ...nothing };
 }
 
 /** Runs a calculator. It has no modes: whatever is given takes effect, and the rest takes its assumption. */
@@ -97,15 +101,16 @@ export function evaluate(calculator: Calculator, given: GivenInputs, basis = DEF
   }
 
   if (!sheet.refusal) calculator.calculate(known as Parameters<Calculator['calculate']>[0], sheet);
-  if (sheet.refusal) return refused({ inputs, unused }, sheet.refusal);
 
-  flagUnusual(inputs, sheet);
   for (const input of inputs) {
     const value = sheet.calculated[input.name];
     if (value === undefined) continue;
     input.fallback = { kind: 'calculated', value };
     input.value ??= value;
   }
+  if (sheet.refusal) return refused({ inputs, unused }, sheet.refusal);
+
+  flagUnusual(inputs, sheet);
   const { outputs, steps, flags, missing, table, picture, quickPart } = sheet;
   const status = calculator.answer.some((name) => name in outputs) ? 'ok' : 'missing';
   return { status, inputs, unused, refusal: null, outputs, steps, flags, missing, table, picture, quickPart };

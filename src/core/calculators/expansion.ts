@@ -78,6 +78,7 @@ const outputs = {
   endBar: 'bar',
   nominalL: 'L',
   nominalAt1BarL: 'L',
+  setPrechargeBar: 'bar',
   nextSizeL: 'L',
   vessels: 'none',
   vesselL: 'L',
@@ -169,7 +170,7 @@ export const expansion = calculator({
   inputs,
   outputs,
   answer: ['nominalL'],
-  figures: ['vesselL', 'prechargeBar', 'expansionL'],
+  figures: ['vesselL', 'setPrechargeBar', 'expansionL'],
   calculate(values, sheet) {
     const { staticHeightM, safetyValveBar, marginBar, loadKw } = values;
     const systemVolumeL = volumeOf(values, sheet);
@@ -209,6 +210,7 @@ export const expansion = calculator({
       vesselNeed: 'nominalL',
     });
     const need = needToSelectFor(input, plain, sheet);
+    sheet.state('setPrechargeBar', need.prechargeBar);
     checkValve(need, safetyValveBar, sheet);
     chooseVessel(values, need, sheet);
     if (loadKw === undefined) return;

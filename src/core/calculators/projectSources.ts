@@ -164,7 +164,7 @@ const SOURCES: Record<Exclude<CalculatorId, 'converter'>, Sources> = {
     maxTempC: Math.max(plantValue(project.plant, 'maxWaterC'), design.plant.water.boilerSupplyC.value),
     staticHeightM: design.network.staticHeightM,
     safetyValveBar: figure('setting'),
-    loadKw: design.boilers.totalKw,
+
     ...fluidFacts(project),
   })),
   plateHx: (project, design) => {

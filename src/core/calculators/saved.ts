@@ -85,37 +85,42 @@ export type Staleness =
   | { reason: 'projectChanged'; changes: Change[]; updated: CalcRecord }
   | { reason: 'sourceGone' | 'resultsDiffer'; updated: CalcRecord };
 
+/** What has changed between two states of a source, and the inputs that follow it. */
+function followSource(
+  record: CalcRecord,
+  then: GivenInputs,
+  now: GivenInputs,
+): { changes: Change[]; inputs: GivenInputs } {
+  const calculator = CALCULATORS[record.calcType];
+  const values = valuesInForce(evaluate(calculator, record.inputs));
+  const inputs = { ...record.inputs };
+  const changes: Change[] = [];
+  for (const name of Object.keys(calculator.inputs)) {
+    const [from, to] = [then[name], now[name]];
+    if (isSame(from, to)) continue;
+    const unsaid = !(name in record.inputs) && (from === undefined || !(name in values));
+    const followed = unsaid || isSame(values[name], from, SAME_FIGURE);
+    if (followed && to !== undefined) inputs[name] = to;
+    else if (followed) delete inputs[name];
+    changes.push({ name, from, to, followed });
+  }
+  // An input that applies neither before nor after, such as plain water's temperature, changes nothing.
+  const after = valuesInForce(evaluate(calculator, inputs));
+  for (const [name, value] of Object.entries(now)) if (name in after && !(name in values)) inputs[name] = value;
+  return { changes: changes.filter(({ name }) => name in values || name in after), inputs };
+}
+
 /** Why a saved calculation is out of date, with the record that is not; null while it is current. */
 export function stalenessOf(record: CalcRecord, project: Project, design: Design): Staleness | null {
-  const calculator = CALCULATORS[record.calcType];
-  const calculation = evaluate(calculator, record.inputs);
-  const results = numericOutputs(calculation);
+  const resultsFor = (inputs: GivenInputs) => numericOutputs(evaluate(CALCULATORS[record.calcType], inputs));
+  const results = resultsFor(record.inputs);
   if (record.source) {
-    const { key, inputs: then } = record.source;
+    const { key } = record.source;
     const now = projectSource(record.calcType, key, project, design)?.inputs();
     if (!now) return { reason: 'sourceGone', updated: { ...record, results, source: null } };
-
-    const values = valuesInForce(calculation);
-    const changes = Object.keys(calculator.inputs)
-      .filter((name) => !isSame(then[name], now[name]))
-      .map((name) => {
-        const followed = !(name in record.inputs) || isSame(values[name], then[name], SAME_FIGURE);
-        return { name, from: then[name], to: now[name], followed };
-      });
-    if (changes.length > 0) {
-      const inputs = { ...record.inputs };
-      for (const { name, to } of changes.filter(({ followed }) => followed)) {
-        if (to === undefined) delete inputs[name];
-        else inputs[name] = to;
-      }
-      const updated = {
-        ...record,
-        inputs,
-        results: numericOutputs(evaluate(calculator, inputs)),
-        source: { key, inputs: now },
-      };
-      return { reason: 'projectChanged', changes, updated };
-    }
+    const { changes, inputs } = followSource(record, record.source.inputs, now);
+    const updated = { ...record, inputs, results: resultsFor(inputs), source: { key, inputs: now } };
+    if (changes.length > 0) return { reason: 'projectChanged', changes, updated };
   }
   const differs = Object.entries(record.results).some(([name, value]) => !isSame(results[name], value, 1e-6));
   return differs ? { reason: 'resultsDiffer', updated: { ...record, results } } : null;

@@ -56,7 +56,7 @@ describe('expansion', () => {
 
   test('a height of 0 is a height: both sizes are given, and the one at 1 bar is chosen for', () => {
     const calculation = calc('expansion', { systemVolumeL: 1000, expansionRatio: 0.025, staticHeightM: 0 });
-    expectOutputs(calculation, { nominalL: (30 * 3.5) / 2.3, nominalAt1BarL: 70 });
+    expectOutputs(calculation, { nominalL: (30 * 3.5) / 2.3, nominalAt1BarL: 70, setPrechargeBar: 1 });
     expect(calculation.outputs.vesselL).toBeGreaterThan(70);
     expect(calc('expansion', { systemVolumeL: 1000 })).toMatchObject({ status: 'missing', missing: ['staticHeightM'] });
   });

@@ -98,6 +98,18 @@ describe('a saved calculation', () => {
     expect(staleIn(savingCalculation(staleness.updated)(changed))).toBeNull();
   });
 
+  test('ignores a figure that it does not use, and takes up glycol with its share', () => {
+    const project = block();
+    const source = sourcesOf('pump', project)[0];
+    const inputs = filledInputs('pump', source.inputs(), {}, DEFAULT_BASIS);
+    const floor = saveTo(project, 'pump', inputs);
+    const [record] = floor.calculations;
+    const warmer = { ...record, source: { ...record.source, inputs: { ...record.source.inputs, tempC: 50 } } };
+    expect(staleIn({ ...floor, calculations: [warmer] })).toBeNull();
+    const { updated } = staleIn(editPlant({ fluid: 'ethylene', glycolPct: 40 })(floor));
+    expect(updated.inputs).toMatchObject({ fluid: 'ethylene', glycolPct: 40, tempC: source.inputs().tempC });
+  });
+
   test('keeps figures of the user’s own', () => {
     const own = { ...saveTo(block({ loadOverrideKw: 100 }), 'cascade', { loadKw: 12 }), loadOverrideKw: 150 };
     expect(staleIn(own)).toMatchObject({

@@ -122,7 +122,7 @@ describe('cold-water tank', () => {
 });
 
 describe('converter', () => {
-  // The exact factors are those of NIST Special Publication 811.
+  // From the units’ definitions.
   test.each([
     [
       { value: 100, from: 'kW' },
