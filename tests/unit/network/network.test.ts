@@ -82,6 +82,10 @@ describe('typed sizes', () => {
         const typed = setPipeSizes([segment.key], 'copper-54')(project);
         const after = networkOf(typed)[circuit].solution;
         expect(segmentAgain(after, segment)).toMatchObject({ typed: true, size: { id: 'copper-54' } });
+        expect(networkOf(typed).totals().pipes.at(-1)).toEqual({
+          size: segmentAgain(after, segment).size,
+          lengthM: 2 * segment.lengthM,
+        });
         expect(flatPipesOf(after, 4).branch.typed).toBe(false);
         expect(networkOf(setPipeSizes([segment.key], null)(typed))[circuit].dropKpa).toBe(dropKpa);
       }

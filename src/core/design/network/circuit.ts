@@ -5,7 +5,15 @@ import { memoByIdentity, memoLast } from '@/core/memo';
 import type { Apartment } from '@/core/project/building';
 import { networkValue, type NetworkSettings } from '@/core/project/network';
 
-import { flatRulesOf, solveFlat, type FlatFacts, type FlatPipes, type FlatRules, type FlatSummary } from './flatPipes';
+import {
+  flatRulesOf,
+  solveFlat,
+  terminalCount,
+  type FlatFacts,
+  type FlatPipes,
+  type FlatRules,
+  type FlatSummary,
+} from './flatPipes';
 import { isHouse, placementOf, riserCountOf, type Placement } from './placement';
 import { solveTrunk, type Trunk } from './trunk';
 import { typedSizesOf, type SizesByPlace } from './typedSizes';
@@ -44,7 +52,9 @@ export function flatPipesOf(solution: Solution, flat: number): FlatPipes | null 
   if (!summary) return null;
   let pipes = pipesBySummary.get(summary);
   if (!pipes) {
-    pipes = solveFlat(solution.emitters[flat]!, solution.rules, typedSizesIn(solution, flat))!;
+    const emitters = solution.emitters[flat]!;
+    const valveKv = new Float64Array(terminalCount(emitters, solution.key));
+    pipes = solveFlat(emitters, solution.rules, valveKv, typedSizesIn(solution, flat));
     pipesBySummary.set(summary, pipes);
   }
   return pipes;
@@ -57,8 +67,13 @@ export function typedSizesIn({ key, settings, apartments }: Solution, flat: numb
 /** Keeps solved flats for as long as the rules stay the same, so that an edit costs only the flats that it changes. */
 function flatSolver(facts: FlatFacts) {
   const rules = flatRulesOf(facts);
+  let valveKv = new Float64Array(0);
   // Only the summary is kept: holding every pipe of every flat costs more than solving the few that are looked at again.
-  const summarise = (flat: FlatEmitters, typed?: SizesByPlace) => solveFlat(flat, rules, typed)?.summary ?? null;
+  const summarise = (flat: FlatEmitters, typed?: SizesByPlace): FlatSummary | null => {
+    const count = terminalCount(flat, facts.circuit);
+    if (count > valveKv.length) valveKv = new Float64Array(2 * count);
+    return count === 0 ? null : solveFlat(flat, rules, valveKv, typed).summary;
+  };
   const plain = memoByIdentity(summarise);
   const withSizes = memoByIdentity((typed: SizesByPlace) => memoLast((flat: FlatEmitters) => summarise(flat, typed)));
   return { facts, rules, plain, withSizes };

@@ -1,4 +1,4 @@
-import type { PipeSeriesId, PipeSize } from '@/core/data/pipes';
+import type { PipeSeriesId } from '@/core/data/pipes';
 import type { FlatEmitters, Loop, ManifoldGroup, Terminal } from '@/core/design/emitters/types';
 import type { FluidProperties } from '@/core/formulas/fluid';
 import { manifoldGroups, MAX_PORTS } from '@/core/formulas/loops';
@@ -65,26 +65,20 @@ export interface FlatSummary {
   anyOverLimits: boolean;
 }
 
-/** One flat on one circuit, balanced within itself. The lists run through its manifolds' terminals in order. */
+/** One flat on one circuit, balanced within itself. */
 export interface FlatPipes {
   summary: FlatSummary;
   branch: Run;
   manifolds: ManifoldPipes[];
-  /** The setting of each loop's or radiator's valve. */
-  valveKv: number[];
-  /** Empty for loops. */
-  leadSizes: PipeSize[];
+  /** The setting of each loop's or radiator's valve, in the order of the manifolds' terminals. */
+  valveKv: Float64Array;
   /** The terminal whose valve is the least throttled. */
   criticalTerminal: number;
 }
 
-function loopManifolds(flat: FlatEmitters): ManifoldPipes[] {
-  const manifolds: ManifoldPipes[] = [];
-  for (const group of flat.manifolds) {
-    const { id, storey, loops } = group;
-    if (loops.length > 0) manifolds.push({ id, group, storey, terminals: loops, feed: null });
-  }
-  return manifolds;
+function loopManifolds({ manifolds }: FlatEmitters): ManifoldPipes[] {
+  const used = manifolds.length === 1 ? manifolds : manifolds.filter(({ loops }) => loops.length > 0);
+  return used.map((group) => ({ id: group.id, group, storey: group.storey, terminals: group.loops, feed: null }));
 }
 
 /** Each radiator has its own pair of pipes from a manifold on its storey, the usual way in Turkish flats. */
@@ -103,15 +97,21 @@ function radiatorManifolds({ radiators, load }: FlatEmitters): ManifoldPipes[] {
   return manifolds;
 }
 
-/** Null for a flat with nothing on this circuit. */
-export function solveFlat(flat: FlatEmitters, rules: FlatRules, typed?: SizesByPlace): FlatPipes | null {
+export function terminalCount(flat: FlatEmitters, circuit: CircuitKey): number {
+  return (circuit === 'ufh' ? flat.floorTotals : flat.radiatorTotals).count;
+}
+
+/** For a flat with terminals on this circuit. Their settings are written to `valveKv`, which many flats can reuse. */
+export function solveFlat(
+  flat: FlatEmitters,
+  rules: FlatRules,
+  valveKv: Float64Array,
+  typed?: SizesByPlace,
+): FlatPipes {
   const hasLoops = rules.circuit === 'ufh';
-  if ((hasLoops ? flat.floorTotals : flat.radiatorTotals).count === 0) return null;
   const manifolds = hasLoops ? loopManifolds(flat) : radiatorManifolds(flat);
   const { densityKgM3 } = rules.fluid;
-  const leadSizes: PipeSize[] = [];
-  // Holds each path's drop without its valve, until the worst path is known.
-  const valveKv: number[] = [];
+  let count = 0;
   let flowM3h = 0;
   let volumeL = 0;
   let worstKpa = 0;
@@ -147,16 +147,16 @@ export function solveFlat(flat: FlatEmitters, rules: FlatRules, typed?: SizesByP
       } else {
         const typedSize = typed?.get(PLACES.lead(terminal.id));
         const size = typedSize ?? rules.lead.suggest(terminalM3h);
-        leadSizes.push(size);
         pathKpa += rules.lead.dropKpa(terminalM3h, terminal.supplyLenM, size);
         volumeL += pairVolumeL(terminal.supplyLenM, size);
         anyOverLimits ||= rules.lead.isOverLimits(terminalM3h, size, typedSize !== undefined);
       }
       if (pathKpa + openValveKpa > worstKpa) {
         worstKpa = pathKpa + openValveKpa;
-        criticalTerminal = valveKv.length;
+        criticalTerminal = count;
       }
-      valveKv.push(pathKpa);
+      // Until the worst path is known, this holds the path's drop without its valve.
+      valveKv[count++] = pathKpa;
     }
   }
 
@@ -179,5 +179,5 @@ export function solveFlat(flat: FlatEmitters, rules: FlatRules, typed?: SizesByP
     finestKv,
     anyOverLimits: anyOverLimits || isOverLimits(branch),
   };
-  return { summary, branch, manifolds, valveKv, leadSizes, criticalTerminal };
+  return { summary, branch, manifolds, valveKv, criticalTerminal };
 }

@@ -1,10 +1,11 @@
 import { PIPE_SIZES, type PipeSize } from '@/core/data/pipes';
 import { portsFor } from '@/core/formulas/loops';
 
-import { flatPipesOf, type Solution } from './circuit';
+import { flatPipesOf, typedSizesIn, type Solution } from './circuit';
 import { terminalLinkId } from './detail';
-import type { FlatPipes } from './flatPipes';
+import type { FlatSummary } from './flatPipes';
 import type { Run } from './runs';
+import { PLACES } from './typedSizes';
 import { VALVE_KINDS, type NetworkTotals, type Terminal, type ValveKind } from './types';
 
 function addTo<Key>(tally: Map<Key, number>, key: Key, amount: number): void {
@@ -30,9 +31,15 @@ export function totalsOf(solutions: readonly Solution[]): NetworkTotals {
       if (run?.sizer.kind === 'riserFoot') addValves('riserShutOff', run, 2);
     }
 
-    const alike = new Map<FlatPipes, number>();
-    flats.forEach((summary, flat) => summary && addTo(alike, flatPipesOf(solution, flat)!, 1));
-    alike.forEach((times, { branch, manifolds: groups, leadSizes }) => {
+    const alike = new Map<FlatSummary, { flat: number; times: number }>();
+    flats.forEach((summary, flat) => {
+      const known = summary && alike.get(summary);
+      if (known) known.times++;
+      else if (summary) alike.set(summary, { flat, times: 1 });
+    });
+    alike.forEach(({ flat, times }) => {
+      const { branch, manifolds: groups } = flatPipesOf(solution, flat)!;
+      const typed = key === 'radiators' ? typedSizesIn(solution, flat) : undefined;
       addRun(branch, times);
       addValves('flatShutOff', branch, 2 * times);
       addValves('strainer', branch, times);
@@ -40,13 +47,15 @@ export function totalsOf(solutions: readonly Solution[]): NetworkTotals {
         addValves('flatBalancing', branch, times);
         addValves('heatMeter', branch, times);
       }
-      let lead = 0;
       for (const { feed, terminals } of groups) {
         addRun(feed, times);
         if (feed) addValves('flatShutOff', feed, 2 * times);
         if (key !== 'radiators') continue;
         addTo(manifolds, portsFor(terminals.length), times);
-        for (const { supplyLenM } of terminals) addTo(metres, leadSizes[lead++]!, 2 * supplyLenM * times);
+        for (const { id, flowLh, supplyLenM } of terminals) {
+          const size = typed?.get(PLACES.lead(id)) ?? solution.rules.lead.suggest(flowLh / 1000);
+          addTo(metres, size, 2 * supplyLenM * times);
+        }
       }
     });
   }
