@@ -1,1 +1,3 @@
-export { NewProjectWizard as default } from '@/features/wizard/NewProjectWizard';
+import { lazyComponent } from '@/features/shared/lazyComponent';
+
+export default lazyComponent(async () => (await import('@/features/wizard/NewProjectWizard')).NewProjectWizard);

@@ -1,1 +1,3 @@
-export { CalculatorsRoute as default } from '@/features/calculators/routes';
+import { lazyComponent } from '@/features/shared/lazyComponent';
+
+export default lazyComponent(async () => (await import('@/features/calculators/screens')).CalculatorsScreen);

@@ -1,1 +1,3 @@
-export { ProductsScreen as default } from '@/features/products/ProductsScreen';
+import { lazyComponent } from '@/features/shared/lazyComponent';
+
+export default lazyComponent(async () => (await import('@/features/products/ProductsScreen')).ProductsScreen);

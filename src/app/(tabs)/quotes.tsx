@@ -1,1 +1,3 @@
-export { QuotesScreen as default } from '@/features/quotes/QuotesScreen';
+import { lazyComponent } from '@/features/shared/lazyComponent';
+
+export default lazyComponent(async () => (await import('@/features/quotes/QuotesScreen')).QuotesScreen);

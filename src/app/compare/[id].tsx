@@ -1,1 +1,3 @@
-export { CompareScreen as default } from '@/features/quotes/Compare';
+import { lazyComponent } from '@/features/shared/lazyComponent';
+
+export default lazyComponent(async () => (await import('@/features/quotes/Compare')).CompareScreen);

@@ -1,1 +1,3 @@
-export { ProductScreen as default } from '@/features/products/ProductDetail';
+import { lazyComponent } from '@/features/shared/lazyComponent';
+
+export default lazyComponent(async () => (await import('@/features/products/ProductDetail')).ProductScreen);

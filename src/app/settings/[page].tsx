@@ -1,1 +1,3 @@
-export { SettingsPageScreen as default } from '@/features/settings/SettingsScreen';
+import { lazyComponent } from '@/features/shared/lazyComponent';
+
+export default lazyComponent(async () => (await import('@/features/settings/SettingsScreen')).SettingsPageScreen);

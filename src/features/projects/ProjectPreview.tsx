@@ -4,7 +4,7 @@ import { Overview } from '@/features/overview/Overview';
 import { LiveProject, ProjectProvider } from '@/features/project/ProjectContext';
 
 /** A project's overview beside the list, on a tablet. */
-export default function ProjectPreview({ id }: { id: string }): ReactElement {
+export function ProjectPreview({ id }: { id: string }): ReactElement {
   return (
     <ProjectProvider id={id}>
       <LiveProject>

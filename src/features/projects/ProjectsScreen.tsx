@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 
 import { placeName, placeOf } from '@/core/data/places';
 import { memoByIdentity } from '@/core/memo';
@@ -11,10 +11,11 @@ import { foldText, searchFor } from '@/core/search';
 import { BackupReminder } from '@/features/backup/BackupReminder';
 import { ImportButton } from '@/features/backup/ImportButton';
 import { useApp, useLocale } from '@/features/shared/contexts';
+import { lazyComponent } from '@/features/shared/lazyComponent';
 import { commonText, tabText } from '@/i18n/text/common';
 import { projectsText } from '@/i18n/text/projects';
 import { Button } from '@/ui/Button';
-import { EmptyState, Loading } from '@/ui/EmptyState';
+import { EmptyState } from '@/ui/EmptyState';
 import { useIsTablet } from '@/ui/layout';
 import { List } from '@/ui/List';
 import { Screen } from '@/ui/Screen';
@@ -25,7 +26,7 @@ import { SearchField } from '@/ui/TextField';
 import { ProjectActions } from './ProjectActions';
 import { ProjectRow } from './ProjectRow';
 
-const ProjectPreview = lazy(() => import('./ProjectPreview'));
+const ProjectPreview = lazyComponent(async () => (await import('./ProjectPreview')).ProjectPreview);
 
 const searchTextOf = memoByIdentity((summary: ProjectSummary) =>
   foldText(`${summary.name} ${summary.client} ${placeName(placeOf(summary))}`),
@@ -83,10 +84,5 @@ export const ProjectsScreen = observer(function ProjectsScreen() {
       {actions}
     </Screen>
   );
-  const preview = (
-    <Suspense fallback={<Loading />}>
-      <ProjectPreview id={previewId} />
-    </Suspense>
-  );
-  return <SplitView list={list} detail={preview} />;
+  return <SplitView list={list} detail={<ProjectPreview id={previewId} />} />;
 });

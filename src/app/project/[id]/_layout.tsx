@@ -1,1 +1,3 @@
-export { ProjectLayout as default } from '@/features/project/ProjectLayout';
+import { lazyComponent } from '@/features/shared/lazyComponent';
+
+export default lazyComponent(async () => (await import('@/features/project/ProjectLayout')).ProjectLayout);

@@ -1,1 +1,3 @@
-export { ProjectBasisScreen as default } from '@/features/basis/ProjectBasisScreen';
+import { lazyComponent } from '@/features/shared/lazyComponent';
+
+export default lazyComponent(async () => (await import('@/features/basis/ProjectBasisScreen')).ProjectBasisScreen);

@@ -1,1 +1,3 @@
-export { BuildingScreen as default } from '@/features/building/BuildingScreen';
+import { lazyComponent } from '@/features/shared/lazyComponent';
+
+export default lazyComponent(async () => (await import('@/features/building/BuildingScreen')).BuildingScreen);

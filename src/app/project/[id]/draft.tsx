@@ -1,1 +1,3 @@
-export { DraftScreen as default } from '@/features/draft/DraftScreen';
+import { lazyComponent } from '@/features/shared/lazyComponent';
+
+export default lazyComponent(async () => (await import('@/features/draft/DraftScreen')).DraftScreen);

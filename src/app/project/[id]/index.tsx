@@ -1,1 +1,3 @@
-export { OverviewScreen as default } from '@/features/overview/Overview';
+import { lazyComponent } from '@/features/shared/lazyComponent';
+
+export default lazyComponent(async () => (await import('@/features/overview/Overview')).OverviewScreen);

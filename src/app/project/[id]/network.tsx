@@ -1,1 +1,3 @@
-export { NetworkScreen as default } from '@/features/network/NetworkScreen';
+import { lazyComponent } from '@/features/shared/lazyComponent';
+
+export default lazyComponent(async () => (await import('@/features/network/NetworkScreen')).NetworkScreen);

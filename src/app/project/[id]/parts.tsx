@@ -1,1 +1,3 @@
-export { PartsScreen as default } from '@/features/parts/PartsScreen';
+import { lazyComponent } from '@/features/shared/lazyComponent';
+
+export default lazyComponent(async () => (await import('@/features/parts/PartsScreen')).PartsScreen);

@@ -1,1 +1,3 @@
-export { PlantScreen as default } from '@/features/equipment/PlantScreen';
+import { lazyComponent } from '@/features/shared/lazyComponent';
+
+export default lazyComponent(async () => (await import('@/features/equipment/PlantScreen')).PlantScreen);

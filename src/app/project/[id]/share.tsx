@@ -1,1 +1,3 @@
-export { ShareScreen as default } from '@/features/share/ShareScreen';
+import { lazyComponent } from '@/features/shared/lazyComponent';
+
+export default lazyComponent(async () => (await import('@/features/share/ShareScreen')).ShareScreen);

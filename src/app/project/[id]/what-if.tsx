@@ -1,1 +1,3 @@
-export { WhatIfScreen as default } from '@/features/draft/WhatIfScreen';
+import { lazyComponent } from '@/features/shared/lazyComponent';
+
+export default lazyComponent(async () => (await import('@/features/draft/WhatIfScreen')).WhatIfScreen);

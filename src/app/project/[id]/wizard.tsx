@@ -1,1 +1,3 @@
-export { RevisitWizard as default } from '@/features/wizard/RevisitWizard';
+import { lazyComponent } from '@/features/shared/lazyComponent';
+
+export default lazyComponent(async () => (await import('@/features/wizard/RevisitWizard')).RevisitWizard);

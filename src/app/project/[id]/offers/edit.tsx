@@ -1,1 +1,3 @@
-export { OfferScreen as default } from '@/features/offers/OfferScreen';
+import { lazyComponent } from '@/features/shared/lazyComponent';
+
+export default lazyComponent(async () => (await import('@/features/offers/OfferScreen')).OfferScreen);

@@ -1,1 +1,3 @@
-export { OffersScreen as default } from '@/features/offers/OffersScreen';
+import { lazyComponent } from '@/features/shared/lazyComponent';
+
+export default lazyComponent(async () => (await import('@/features/offers/OffersScreen')).OffersScreen);

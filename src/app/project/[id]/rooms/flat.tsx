@@ -1,1 +1,3 @@
-export { FlatScreen as default } from '@/features/rooms/FlatScreen';
+import { lazyComponent } from '@/features/shared/lazyComponent';
+
+export default lazyComponent(async () => (await import('@/features/rooms/FlatScreen')).FlatScreen);

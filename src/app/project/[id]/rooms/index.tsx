@@ -1,1 +1,3 @@
-export { RoomsScreen as default } from '@/features/rooms/RoomsScreen';
+import { lazyComponent } from '@/features/shared/lazyComponent';
+
+export default lazyComponent(async () => (await import('@/features/rooms/RoomsScreen')).RoomsScreen);

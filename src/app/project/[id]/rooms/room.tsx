@@ -1,1 +1,3 @@
-export { RoomScreen as default } from '@/features/rooms/RoomScreen';
+import { lazyComponent } from '@/features/shared/lazyComponent';
+
+export default lazyComponent(async () => (await import('@/features/rooms/RoomScreen')).RoomScreen);

@@ -1,1 +1,5 @@
-export { EmitterSettingsScreen as default } from '@/features/rooms/EmitterSettingsScreen';
+import { lazyComponent } from '@/features/shared/lazyComponent';
+
+export default lazyComponent(
+  async () => (await import('@/features/rooms/EmitterSettingsScreen')).EmitterSettingsScreen,
+);

@@ -1,0 +1,5 @@
+import 'expo-router/entry';
+
+import { loadSharedChunkOnDemand } from '@/platform/sharedChunk';
+
+loadSharedChunkOnDemand();
