@@ -1,7 +1,7 @@
 import { object, string, type ObjectSchema } from 'yup';
 
 import { wholeNumber } from './numberRule';
-import { numberSchema, textSchema } from './schemas';
+import { MAX_NOTES_LENGTH, numberSchema, textSchema } from './schemas';
 
 /** A PNG, so that a transparent ground stays transparent. */
 export interface Logo {
@@ -19,6 +19,8 @@ export interface Firm {
   phone: string;
   email: string;
   logo: Logo | null;
+  /** Validity, payment and the like, printed under every offer. */
+  offerTerms?: string;
 }
 
 /** The stored preference. */
@@ -39,6 +41,7 @@ export const firmSchema: ObjectSchema<Firm> = object({
   address: textSchema(),
   phone: textSchema(),
   email: textSchema(),
+  offerTerms: textSchema(MAX_NOTES_LENGTH).optional(),
   logo: object({
     base64: string()
       .strict()

@@ -80,6 +80,7 @@ export function clientOffer(job: Job): Paper {
     priced && t(text.withoutVat),
     ...offer.rates.map((rate) => t(text.rate, { rate: rateText(rate, locale) })),
     t(reportText.notListed),
+    ...(firm.offerTerms ?? '').split('\n').map((term) => term.trim()),
   );
   const figures = [
     { label: totalLabel, value: moneyText(offer.total, locale) },

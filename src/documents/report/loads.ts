@@ -34,7 +34,10 @@ function flatsTable({ project, design, locale }: Job, kinds: readonly FlatKind[]
   const [units, area, load] = [column(columnText.units), column(columnText.area, 'm2'), column(columnText.load, 'kW')];
   const kwOf = (kind: FlatKind): number => kind.emitters.load.loadW / 1000;
   if (kinds.length > MAX_FULL_ROWS) {
-    const rows = kinds.map((kind) => [kind.units, kind.areaM2, kwOf(kind)]);
+    const rows = kinds.map((kind) => {
+      const title = kindTitle(kind, locale);
+      return [title === kind.units ? title : `${title}: ${kind.units}`, kind.areaM2, kwOf(kind)];
+    });
     const total = [locale.t(commonText.total), areaM2, totalKw];
     return [abreast([units, area, load], rows, 3), { columns: [units, area, load], rows: [], totals: [total] }];
   }

@@ -28,9 +28,13 @@ function relations(targets: readonly { type: string; path: string }[]): Uint8Arr
   return part('Relationships', `${SCHEMAS}/package/2006/relationships`, lines.join(''));
 }
 
+/** Excel refuses a file with a cell of over 32,767 letters, which only a list of hundreds of named flats reaches. */
+const MAX_CELL_LENGTH = 32_000;
+
 /** Excel reads `_x0041_` as a letter's code unless its first sign is itself written that way. */
 function sharedText(text: string): string {
-  const literal = text.replaceAll('\u00a0', ' ').replace(/_(?=x[0-9a-f]{4}_)/gi, '_x005F_');
+  const fitting = text.length > MAX_CELL_LENGTH ? `${text.slice(0, MAX_CELL_LENGTH)}…` : text;
+  const literal = fitting.replaceAll('\u00a0', ' ').replace(/_(?=x[0-9a-f]{4}_)/gi, '_x005F_');
   return `<si><t xml:space="preserve">${escapedForXml(literal)}</t></si>`;
 }
 

@@ -4,7 +4,7 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
 import { FIRM, LOGO_BOX, type Firm } from '@/core/firm';
-import { MAX_NAME_LENGTH } from '@/core/schemas';
+import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '@/core/schemas';
 import { useApp, useLocale } from '@/features/shared/contexts';
 import { commonText } from '@/i18n/text/common';
 import { firmText } from '@/i18n/text/firm';
@@ -43,7 +43,7 @@ export const FirmSettings = observer(function FirmSettings() {
   const field = (name: Exclude<keyof Firm, 'logo'>) => ({
     label: t(firmText[name]),
     maxLength: MAX_NAME_LENGTH,
-    value: firm[name],
+    value: firm[name] ?? '',
     onChangeText: (text: string) => change({ [name]: text }),
   });
 
@@ -67,6 +67,9 @@ export const FirmSettings = observer(function FirmSettings() {
         <TextField {...field('address')} multiline />
         <TextField {...field('phone')} inputMode="tel" />
         <TextField {...field('email')} inputMode="email" autoCapitalize="none" autoCorrect={false} />
+      </Section>
+      <Section>
+        <TextField {...field('offerTerms')} maxLength={MAX_NOTES_LENGTH} multiline hint={t(firmText.offerTermsHint)} />
       </Section>
     </>
   );

@@ -18,5 +18,10 @@ export const firmText = {
   engineerHint: phrase('Name, title and chamber number', 'Ad, unvan ve oda sicil no'),
   address: phrase('Address', 'Adres'),
   phone: phrase('Phone', 'Telefon'),
+  offerTerms: phrase('Terms of your offers', 'Teklif koşulları'),
+  offerTermsHint: phrase(
+    'One on each line: validity, payment, delivery',
+    'Her satıra bir koşul: geçerlilik, ödeme, teslim',
+  ),
   email: phrase('E-mail', 'E-posta'),
 };

@@ -219,7 +219,7 @@ export const clientOfferText = {
   subtotal: phrase('Subtotal', 'Ara toplam'),
   vat: phrase('VAT {pct}', 'KDV {pct}'),
   beforeVat: phrase('Without VAT', 'KDV hariç'),
-  terms: phrase('Terms', 'Açıklamalar'),
+  terms: phrase('Terms', 'Koşullar'),
   total: phrase('Total, with VAT', 'Genel toplam, KDV dahil'),
   partialTotal: phrase('Priced lines only, with VAT', 'Yalnız fiyatlı kalemler, KDV dahil'),
   noPrices: phrase('No line has a price yet.', 'Henüz hiçbir kalemin fiyatı yok.'),

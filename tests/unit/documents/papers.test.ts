@@ -238,7 +238,8 @@ describe('the client’s offer', () => {
   test('sells at cost plus margin, adds VAT, and shows neither cost, supplier nor margin', async () => {
     const { project, book } = priced(block(), { priceOf: () => 123_400 });
     const parts = partsOf(project, designOf(project));
-    const offer = await paper('offer', project, { book, firm: OFFICE });
+    const firm = { ...OFFICE, offerTerms: 'Valid for 15 days.\n\nHalf on order.' };
+    const offer = await paper('offer', project, { book, firm });
     const money = (value) => value.toLocaleString('en', { minimumFractionDigits: 2, maximumFractionDigits: 2 });
     // 1,234.00 and 80,000.00 of labour, each plus 25 %.
     const subtotal = parts.reduce((sum, { quantity }) => sum + quantity * 1542.5, 100_000);
@@ -254,6 +255,7 @@ describe('the client’s offer', () => {
         `Total, with VAT ${money(subtotal * 1.2)}`,
       ]),
     );
+    expect(offer.text).toContain('• Valid for 15 days. • Half on order.');
     expect(offer.text).not.toMatch(/Yıldız|Bayi notu|1,234\.00|80,000|25 ?%|[Mm]argin|Missing/);
     expectNothingCutOrOverprinted(offer);
   });
