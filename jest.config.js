@@ -10,6 +10,9 @@ const transformIgnorePatterns = [`/node_modules/(?!(${ES_MODULE_PACKAGES}))`];
 
 const phone = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [, options] = preset.transform['\\.[jt]sx?$'];
+  // Metro runs `import()` for the app; here it has to become `require`.
+  const babel = ['babel-jest', { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] }];
   return {
     ...shared,
     displayName: platform,
@@ -17,7 +20,7 @@ const phone = (platform) => {
     testMatch: ['<rootDir>/tests/component/**/*.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: [...shared.setupFiles, 'react-native-gesture-handler/jestSetup'],
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },
     transformIgnorePatterns,
   };
 };
