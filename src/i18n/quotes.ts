@@ -31,6 +31,14 @@ export function shippingText(shipping: Money, locale: Locale): string {
   return locale.t(quoteText.shippingOf, { amount: moneyText(shipping, locale) });
 }
 
+const SHOWN_NOTE_LENGTH = 80;
+
+/** The start of a note, which often holds what the price does not: payment terms, or who to call. */
+export function noteText({ notes }: Quote): string {
+  const flat = [...notes.trim().replace(/\s+/g, ' ')];
+  return flat.length > SHOWN_NOTE_LENGTH ? `${flat.slice(0, SHOWN_NOTE_LENGTH).join('')}…` : flat.join('');
+}
+
 export function unitPriceText({ unitPrice, currency }: Quote, locale: Locale): string {
   return moneyText(money(unitPrice, currency), locale);
 }

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import type { DateInputProps } from './DateInput';
 
 const FONT = { font: '600 16px Roboto, system-ui, sans-serif' };
-const FRAME = { ...FONT, display: 'grid', alignItems: 'center', justifyItems: 'end', width: 150, minHeight: 44 };
+const FRAME = { ...FONT, display: 'grid', alignItems: 'center', justifyItems: 'end', width: 130, minHeight: 44 };
 const LAYER = { gridArea: '1 / 1' };
 const INPUT = { ...LAYER, ...FONT, width: '100%', minHeight: 44, padding: 0, border: 'none', background: 'none' };
 

@@ -16,8 +16,12 @@ interface BookRow {
 }
 
 export async function loadBook(storage: Storage): Promise<Book> {
-  const load = async (table: 'products' | 'quotes') =>
-    (await storage.rows<BookRow>(table, LIVE)).map(({ data }) => JSON.parse(data));
+  // As one text, because each row crosses from SQLite to JavaScript by itself, and there may be 10,000.
+  const load = async (table: 'products' | 'quotes') => {
+    const joined = Q.unsafeSqlQuery(`select group_concat(data) as data from ${table} where deleted_at is null`);
+    const [all] = await storage.rows<BookRow>(table, joined);
+    return JSON.parse(`[${all?.data ?? ''}]`);
+  };
   const [products, quotes] = await Promise.all([load('products'), load('quotes')]);
   return { products, quotes };
 }

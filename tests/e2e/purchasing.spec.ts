@@ -69,7 +69,7 @@ test('the Ankara job: three offers, one in euros, become the cheapest split and 
   app,
   page,
 }) => {
-  await app.createProject({ floors: 8, flats: 3 });
+  const path = await app.createProject({ floors: 8, flats: 3 });
   await app.section('draft');
   await app.toggle('Hot-water tank').click();
   await app.section('offers');
@@ -91,6 +91,11 @@ test('the Ankara job: three offers, one in euros, become the cheapest split and 
     await page.keyboard.insertText(listPrice(key).toLocaleString('tr-TR'));
     await page.keyboard.press('Enter');
   }
+  // The phone closes the app while the supplier's PDF is open, and nothing has to be typed again.
+  await expect(app.plate()).toContainText(`${lines.length} of ${lines.length} lines priced`);
+  await app.saved();
+  await page.goto(`${path}/offers`);
+  await app.tap('Continue');
   await app.tap('Save');
   // In kuruş, without VAT. 40+5 leaves 57 %.
   const net = (keys) => keys.reduce((sum, key) => sum + listPrice(key) * 57 * quantityOf[key], 500_000);
@@ -118,6 +123,7 @@ test('the Ankara job: three offers, one in euros, become the cheapest split and 
   await expect(app.plate()).toContainText(lira(Math.round(gross((cost * 11) / 10))));
   await expect(app.plate()).toContainText(/All \d+ lines priced · 1.EUR = 50.TRY/);
 
+  await expect(app.button('Continue')).toHaveCount(0);
   await app.tap('Buy from');
   await app.radio('Başkent Mekanik').click();
   await expect(app.byId('plan-total')).toContainText(lira(gross(net(everything))));

@@ -1,7 +1,7 @@
 import type { Design } from '@/core/design/design';
 import { emitterQuantities } from '@/core/design/emitters/quantities';
 import type { ValveKind } from '@/core/design/network/types';
-import { findEquipment, installedEquipment, type Equipment } from '@/core/design/plant/equipment';
+import { findEquipment, installedEquipment, tagRange, type Equipment } from '@/core/design/plant/equipment';
 import { groupsOf, sumOf } from '@/core/lists';
 import type { Project } from '@/core/project/project';
 import { PURCHASING_RULES } from '@/core/project/purchasing';
@@ -65,14 +65,13 @@ const isBought = (item: Equipment): item is Equipment & { kind: DesignedKind } =
 
 /** Equipment that could not be sized keeps its line, without a size, so that it is not forgotten in the price. */
 function plantRoomParts(installed: readonly Equipment[]): PartNeed[] {
-  return installed.filter(isBought).map((item) => {
-    const numbered = item.key !== item.kind && item.count > 1;
-    return need(item.kind, null, Math.max(1, item.count), {
-      tag: numbered ? `${item.tag}–${item.tag.replace(/\d+$/, String(item.count))}` : item.tag,
+  return installed.filter(isBought).map((item) =>
+    need(item.kind, null, Math.max(1, item.count), {
+      tag: tagRange(item),
       specs: specsOf(item, installed).filter((spec) => spec !== undefined),
       equipmentKey: item.key,
-    });
-  });
+    }),
+  );
 }
 
 const VALVE_KINDS = {

@@ -31,7 +31,7 @@ function ownNeed(line: OwnLine): PartNeed {
 const sameLines = memoLast((json: string): PartLine[] => JSON.parse(json));
 
 /** Every line in the order of its category, struck ones too. */
-export function allPartsOf(project: Project, design: Design): readonly PartLine[] {
+export const allPartsOf = memoLast((project: Project, design: Design): readonly PartLine[] => {
   const { edits, ownLines } = project.purchasing;
   const needs = [...designedParts(project, design), ...ownLines.map(ownNeed)];
   needs.sort((a, b) => CATEGORIES.indexOf(a.category) - CATEGORIES.indexOf(b.category));
@@ -40,7 +40,7 @@ export function allPartsOf(project: Project, design: Design): readonly PartLine[
     return { ...need, quantity: quantity ?? need.calculated, typedQuantity: quantity, struck, productId };
   });
   return sameLines(JSON.stringify(lines));
-}
+});
 
 const unstruck = memoByIdentity((lines: readonly PartLine[]) => lines.filter(({ struck }) => !struck));
 

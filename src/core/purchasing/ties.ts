@@ -20,7 +20,7 @@ export function capacitiesOf({ equipmentKey }: PartLine, { equipment }: Design):
 const asTyped = (unit: Unit): Unit => (unit === 'kv' ? 'm3h' : unit);
 
 /** What the product gives for this capacity, in the capacity's unit; null where it says nothing that can be used. */
-export function ratingFor(product: Product, { code, rule }: Capacity): number | null {
+function ratingFor(product: Product, { code, rule }: Capacity): number | null {
   const given = code === 'head' && product.headM !== null ? q(product.headM, 'mWC') : capacityOf(product);
   if (!given || !canConvert(asTyped(given.unit), asTyped(rule.unit))) return null;
   const value = convert(given.value, asTyped(given.unit), asTyped(rule.unit));

@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 
+import type { ProjectEdit } from '@/core/project/project';
 import { editPricing } from '@/core/purchasing/edits';
 import type { PricedJob } from '@/core/purchasing/job';
 import { minorOf, minus } from '@/core/purchasing/money';
 import type { Order } from '@/core/purchasing/offers';
 import { totalLabel } from '@/features/parts/useJob';
-import { useProject } from '@/features/project/ProjectContext';
 import { DetailRow } from '@/features/purchasing/DetailRow';
 import { useToday } from '@/features/purchasing/useBook';
 import { useLocale } from '@/features/shared/contexts';
@@ -21,8 +21,13 @@ import { SelectRow } from '@/ui/SelectRow';
 
 import { riskBadges } from './SupplierRow';
 
+export interface BuyingPlanProps extends Pick<PricedJob, 'comparison' | 'favoured' | 'plan'> {
+  edit: (change: ProjectEdit) => void;
+  onOpen: (orderKey: string) => void;
+}
+
 /** How the plan stands against the other way of buying. */
-function verdict({ comparison: { split, bestSingle }, favoured, plan }: PricedJob, locale: Locale): string {
+function verdict({ comparison: { split, bestSingle }, favoured, plan }: BuyingPlanProps, locale: Locale): string {
   const { t } = locale;
   if (favoured) {
     const extra = minus(plan.total, split.total);
@@ -42,12 +47,11 @@ function leadDaysOf({ purchases }: Order): number | null {
   return known.length > 0 ? Math.max(...known) : null;
 }
 
-export function BuyingPlan({ job, onOpen }: { job: PricedJob; onOpen: (order: Order) => void }): ReactElement {
+export const BuyingPlan = memo(function BuyingPlan(props: BuyingPlanProps) {
   const locale = useLocale();
   const { t } = locale;
-  const { edit } = useProject();
   const today = useToday();
-  const { comparison, favoured, plan } = job;
+  const { comparison, favoured, plan, edit, onOpen } = props;
   const ways = [
     { value: '', label: t(offersText.split), description: t(offersText.splitHint) },
     ...comparison.offers
@@ -88,17 +92,17 @@ export function BuyingPlan({ job, onOpen }: { job: PricedJob; onOpen: (order: Or
                 deliveryTermsText({ leadDays: leadDaysOf(order), validUntil: null }, locale),
               )}
               badges={badges.length > 0 && badges}
-              onPress={() => onOpen(order)}
+              onPress={() => onOpen(order.key)}
             />
           );
         })}
         <ValueRow
           testID="plan-total"
-          label={totalLabel(offersText.youPay, job, locale)}
-          note={hasChoice ? verdict(job, locale) : undefined}
+          label={totalLabel(offersText.youPay, plan, locale)}
+          note={hasChoice ? verdict(props, locale) : undefined}
           value={moneyText(plan.total, locale)}
         />
       </Section>
     </>
   );
-}
+});

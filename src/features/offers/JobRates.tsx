@@ -21,22 +21,21 @@ import { Section } from '@/ui/Section';
 export const JobRates = observer(function JobRates({ job: { comparison } }: { job: PricedJob }) {
   const locale = useLocale();
   const { t } = locale;
-  const { preferences } = useApp();
+  const { preferences, settings } = useApp();
   const { project, edit } = useProject();
   const { rates, labour } = project.purchasing.pricing;
   const home = comparison.currency;
   const inUse = new Set([home, labour?.currency]);
   for (const { quotes } of comparison.offers) for (const { currency } of quotes.values()) inUse.add(currency);
-  const currencies = CURRENCIES.filter((currency) => inUse.has(currency));
-  const foreign = currencies.filter((currency) => currency !== home);
-  if (foreign.length === 0) return null;
+  const currencies = CURRENCIES.filter((currency) => inUse.has(currency) || currency === settings.currency);
+  const foreign = currencies.filter((currency) => inUse.has(currency) && currency !== home);
+  if (currencies.length === 1) return null;
 
   const remembered = preferences.get(EXCHANGE_RATES);
   const lacking = foreign.filter((currency) => !rateBetween(rates, currency, home));
   const change = (currency: Currency, next: ExchangeRate[], options?: EditOptions): void => {
     edit(editPricing({ rates: next }, home), options);
-    const typed = rateBetween(next, currency, home);
-    if (typed) preferences.set(EXCHANGE_RATES, withRate(remembered, [currency, home], typed));
+    preferences.set(EXCHANGE_RATES, withRate(remembered, [currency, home], rateBetween(next, currency, home)));
   };
   const takeOver = lacking.flatMap((currency) => {
     const known = rateBetween(remembered, currency, home);

@@ -4,27 +4,22 @@ import { observer } from 'mobx-react-lite';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 
-import { money } from '@/core/purchasing/money';
-import { supplierOffers } from '@/core/purchasing/offers';
 import { partsOf } from '@/core/purchasing/parts';
-import { quoteSchema, type Quote } from '@/core/purchasing/quote';
+import { quoteSchema, supplierKey } from '@/core/purchasing/quote';
 import { tie } from '@/core/purchasing/ties';
 import { useProject } from '@/features/project/ProjectContext';
 import { sectionPath } from '@/features/project/sections';
 import { CurrencyField } from '@/features/purchasing/AmountInput';
 import { faultyLabels, problemsOf, useForm } from '@/features/purchasing/form';
 import { SaveProblem } from '@/features/purchasing/FormSheet';
-import { MoneyPlate } from '@/features/purchasing/MoneyPlate';
 import { BookGate, calendarDateOf, usePriceBook } from '@/features/purchasing/useBook';
 import { useUndoableChange } from '@/features/purchasing/useUndoableChange';
-import { TERMS_LABELS, termsSchema, type Terms } from '@/features/quotes/termsDraft';
+import { TERMS_LABELS, termsSchema } from '@/features/quotes/termsDraft';
 import { OptionalTerms, ShippingField, SupplierField } from '@/features/quotes/TermsFields';
 import { useApp, useLocale } from '@/features/shared/contexts';
 import { LeaveGuard } from '@/features/shared/LeaveGuard';
 import { goBack } from '@/features/shared/navigation';
 import { useTask } from '@/features/shared/useTask';
-import { moneyText } from '@/i18n/money';
-import { dotted } from '@/i18n/parts';
 import { priceTermsText } from '@/i18n/quotes';
 import { commonText } from '@/i18n/text/common';
 import { offerText } from '@/i18n/text/offers';
@@ -37,36 +32,33 @@ import { Screen } from '@/ui/Screen';
 import { Section, SectionTitle } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 
-import { offerChange, offerRows, readOffer, storedOffer, type OfferRow, type StoredOffer } from './offerDraft';
+import {
+  offerChange,
+  offerRows,
+  readOffer,
+  storedOffer,
+  type OfferDraft,
+  type OfferRow,
+  type StoredOffer,
+} from './offerDraft';
+import { OfferTotal } from './OfferTotal';
 import { PriceRow, rowLabel, type PriceRowProps } from './PriceRow';
+import { unfinishedOfferIn, useKeptOffer } from './unfinishedOffer';
 
 const isReadable = ({ unitPrice, stockQty }: { unitPrice: number | null; stockQty: number | null }): boolean =>
   !Number.isNaN(unitPrice) && !Number.isNaN(stockQty);
 
-/** Goods and shipping with their VAT, by the very sum that compares the offers. */
-function OfferTotal(props: { rows: readonly OfferRow[]; quotes: Quote[]; terms: Terms }): ReactElement {
-  const { rows, quotes, terms } = props;
-  const locale = useLocale();
-  const { rates } = useProject().project.purchasing.pricing;
-  const lines = rows.map(({ line, product }) => ({ ...line, productId: product.id }));
-  const [offer] = supplierOffers(lines, { products: [], quotes }, terms.currency, rates);
-  const note = dotted(
-    ...(offer?.withoutRate ?? []).map(({ total }) => `+ ${moneyText(total, locale)}`),
-    locale.t(offerText.progress, { count: offer?.quotes.size ?? 0, total: rows.length }),
-  );
-  const amount = offer?.order?.total ?? money(0, terms.currency);
-  return <MoneyPlate label={locale.t(offerText.offerTotal)} amount={amount} note={note} />;
-}
-
 interface OfferFormProps {
   rows: readonly OfferRow[];
   stored: StoredOffer;
+  /** What had been typed when the app was closed. */
+  resumed?: OfferDraft;
   /** What a supplier has quoted for these rows already. */
   offerOf: (supplier: string) => StoredOffer;
   onSwitch: (stored: StoredOffer) => void;
 }
 
-const OfferForm = observer(function OfferForm({ rows, stored, offerOf, onSwitch }: OfferFormProps) {
+const OfferForm = observer(function OfferForm({ rows, stored, resumed, offerOf, onSwitch }: OfferFormProps) {
   const locale = useLocale();
   const { t } = locale;
   const { services } = useApp();
@@ -74,11 +66,13 @@ const OfferForm = observer(function OfferForm({ rows, stored, offerOf, onSwitch 
   const priceBook = usePriceBook();
   const write = useUndoableChange();
   const task = useTask();
-  const { draft, change, dirty, tried, setTried } = useForm(() => stored.draft);
-  const [withStock, setWithStock] = useState(() => Object.values(stored.draft.stocks).some(Boolean));
+  const { draft, change, dirty, tried, setTried } = useForm(() => stored.draft, resumed);
+  const [withStock, setWithStock] = useState(() => Object.values(draft.stocks).some(Boolean));
   const [stage, setStage] = useState<'editing' | 'deleting' | 'done'>('editing');
   const inputs = useRef<(TextInput | null)[]>([]);
   const offersPath = sectionPath(project.id, 'offers');
+  const unsaved = dirty && stage !== 'done';
+  useKeptOffer(stored.terms.supplier, unsaved ? draft : null, rows);
   // After the render in which the guard has stood down.
   useEffect(() => {
     if (stage === 'done') router.dismissTo(offersPath);
@@ -195,7 +189,7 @@ const OfferForm = observer(function OfferForm({ rows, stored, offerOf, onSwitch 
           );
         }}
       />
-      <LeaveGuard unsaved={dirty && stage !== 'done'} />
+      <LeaveGuard unsaved={unsaved} />
       {stage === 'deleting' && (
         <Question
           title={t(offerText.deleteTitle, { supplier: stored.terms.supplier })}
@@ -211,14 +205,21 @@ const OfferForm = observer(function OfferForm({ rows, stored, offerOf, onSwitch 
 const Offer = observer(function Offer() {
   const locale = useLocale();
   const { supplier = '' } = useLocalSearchParams<{ supplier?: string }>();
-  const { services, settings } = useApp();
+  const { services, settings, preferences } = useApp();
   const { project, design } = useProject();
   const { book } = usePriceBook();
-  const [rows] = useState(() => offerRows(partsOf(project, design), design, book, locale, services.newId));
+  const [kept] = useState(() => preferences.get(unfinishedOfferIn(project.id)));
+  const [rows] = useState(() =>
+    offerRows(partsOf(project, design), design, book, locale, services.newId, kept?.products),
+  );
   const currency = project.purchasing.pricing.currency ?? settings.currency;
   const offerOf = (name: string): StoredOffer => storedOffer(rows, book, name, currency, locale);
   const [stored, setStored] = useState(() => offerOf(supplier));
-  return <OfferForm key={stored.terms.supplier} rows={rows} stored={stored} offerOf={offerOf} onSwitch={setStored} />;
+  const resumed =
+    kept && supplierKey(kept.supplier) === supplierKey(stored.terms.supplier)
+      ? { ...kept.draft, prices: { ...stored.draft.prices, ...kept.draft.prices } }
+      : undefined;
+  return <OfferForm key={stored.terms.supplier} {...{ rows, stored, resumed, offerOf }} onSwitch={setStored} />;
 });
 
 export function OfferScreen(): ReactElement {

@@ -33,6 +33,7 @@ import { JobRates } from './JobRates';
 import { openOffer } from './offerRoute';
 import { OrderSheet } from './OrderSheet';
 import { lineNames, SupplierRow } from './SupplierRow';
+import { UnfinishedOfferNotice } from './unfinishedOffer';
 
 function PricePlate({ job }: { job: PricedJob }): ReactElement {
   const locale = useLocale();
@@ -46,7 +47,7 @@ function PricePlate({ job }: { job: PricedJob }): ReactElement {
     !offer.labour && t(offersText.labourLeftOut),
     ...offer.rates.map((rate) => rateText(rate, locale)),
   );
-  return <MoneyPlate label={totalLabel(offersText.clientPrice, job, locale)} amount={offer.total} note={note} />;
+  return <MoneyPlate label={totalLabel(offersText.clientPrice, plan, locale)} amount={offer.total} note={note} />;
 }
 
 /** Whatever would make the total mislead. */
@@ -84,17 +85,22 @@ const Cautions = observer(function Cautions({ job: { plan, comparison } }: { job
 
 const Offers = observer(function Offers() {
   const { t } = useLocale();
-  const { project } = useProject();
+  const { project, edit } = useProject();
   const job = useJob();
-  const { comparison } = job;
+  const { comparison, favoured, plan } = job;
   const [orderKey, setOrderKey] = useState<string | null>(null);
-  const order = job.plan.orders.find(({ key }) => key === orderKey);
+  const order = plan.orders.find(({ key }) => key === orderKey);
   const enter = { label: t(offersText.enterOffer), icon: Plus, onPress: () => openOffer(project.id) };
-  const known = <KnownProducts lines={comparison.lines} />;
+  const reminders = (
+    <>
+      <UnfinishedOfferNotice />
+      <KnownProducts lines={comparison.lines} />
+    </>
+  );
   if (comparison.offers.length === 0) {
     return (
       <ProjectScreen section="offers">
-        {known}
+        {reminders}
         <EmptyState icon={ReceiptText} title={t(offersText.emptyTitle)} message={t(offersText.empty)}>
           <Button kind="primary" {...enter} />
         </EmptyState>
@@ -111,12 +117,10 @@ const Offers = observer(function Offers() {
       <List
         items={comparison.offers}
         keyOf={({ key }) => key}
-        row={(offer) => (
-          <SupplierRow offer={offer} comparison={comparison} onOpen={() => openOffer(project.id, offer.supplier)} />
-        )}
+        row={(offer) => <SupplierRow offer={offer} comparison={comparison} projectId={project.id} />}
         header={
           <>
-            {known}
+            {reminders}
             <SectionTitle title={t(offersText.suppliers)} />
           </>
         }
@@ -124,7 +128,7 @@ const Offers = observer(function Offers() {
           <>
             <JobRates job={job} />
             <Cautions job={job} />
-            {job.plan.orders.length > 0 && <BuyingPlan job={job} onOpen={({ key }) => setOrderKey(key)} />}
+            {plan.orders.length > 0 && <BuyingPlan {...{ comparison, favoured, plan, edit }} onOpen={setOrderKey} />}
             <ClientPrice job={job} />
           </>
         }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { Comparison, Purchase, SupplierOffer } from '@/core/purchasing/offers';
 import type { PartLine } from '@/core/purchasing/partLine';
@@ -14,6 +14,8 @@ import { dotted, partText } from '@/i18n/parts';
 import { shippingText } from '@/i18n/quotes';
 import { offersText } from '@/i18n/text/offers';
 import { Badge } from '@/ui/Notice';
+
+import { openOffer } from './offerRoute';
 
 const MAX_NAMED_LINES = 3;
 
@@ -40,10 +42,10 @@ export function riskBadges(purchases: readonly Purchase[], today: CalendarDate, 
 export interface SupplierRowProps {
   offer: SupplierOffer;
   comparison: Comparison;
-  onOpen: () => void;
+  projectId: string;
 }
 
-export function SupplierRow({ offer, comparison, onOpen }: SupplierRowProps): ReactElement {
+export const SupplierRow = memo(function SupplierRow({ offer, comparison, projectId }: SupplierRowProps) {
   const { offers, bestSingle, currency } = comparison;
   const locale = useLocale();
   const { t } = locale;
@@ -80,7 +82,7 @@ export function SupplierRow({ offer, comparison, onOpen }: SupplierRowProps): Re
         gaps.length > 0 && t(offersText.lacksNamed, { names: lineNames(gaps, locale) }),
       )}
       badges={badges.length > 0 && badges}
-      onPress={onOpen}
+      onPress={() => openOffer(projectId, supplier)}
     />
   );
-}
+});

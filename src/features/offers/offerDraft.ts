@@ -27,8 +27,10 @@ export function offerRows(
   book: Book,
   locale: Locale,
   newId: () => string,
+  /** Those of a draft that is taken up again. A line that has changed since gets another, and so no stale price. */
+  madeEarlier: readonly Product[] = [],
 ): OfferRow[] {
-  const made = new Map<string, Product>();
+  const made = new Map(madeEarlier.map((product) => [likenessOf(product), product]));
   const productOf = (line: PartLine): Product => {
     const like = productLike(line, design, book, locale, newId());
     if (!made.has(likenessOf(like))) made.set(likenessOf(like), like);

@@ -10,7 +10,7 @@ import { ownLineKey } from '@/core/purchasing/parts';
 import { COUNT_RULE, QUANTITY_RULE } from '@/core/purchasing/terms';
 import { Findings } from '@/features/project/Findings';
 import { useProject } from '@/features/project/ProjectContext';
-import { useLocale } from '@/features/shared/contexts';
+import { useApp, useLocale } from '@/features/shared/contexts';
 import { NumberField } from '@/features/shared/NumberField';
 import { dotted, partText } from '@/i18n/parts';
 import { commonText } from '@/i18n/text/common';
@@ -30,6 +30,7 @@ export function LineSheet({ line, onClose }: { line: PartLine; onClose: () => vo
   const locale = useLocale();
   const { t } = locale;
   const { project, design, edit } = useProject();
+  const { projects } = useApp();
   const toast = useToast();
   const [renaming, setRenaming] = useState(false);
   const text = partText(line, locale);
@@ -40,7 +41,8 @@ export function LineSheet({ line, onClose }: { line: PartLine; onClose: () => vo
     const { struck, productId } = line;
     edit(removeOwnLine(removed));
     onClose();
-    const onPress = (): void => edit(addOwnLine(removed, { struck, productId }));
+    // The toast may outlive the project's screens.
+    const onPress = (): void => void projects.edit(project.id, addOwnLine(removed, { struck, productId }));
     toast({ message: t(partsText.lineDeleted), action: { label: t(commonText.undo), onPress } });
   };
 

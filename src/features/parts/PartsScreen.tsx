@@ -96,7 +96,7 @@ function Total({ job }: { job: PricedJob }): ReactElement {
   if (job.plan.orders.length > 0) {
     return (
       <MoneyPlate
-        label={totalLabel(offersText.youPay, job, locale)}
+        label={totalLabel(offersText.youPay, job.plan, locale)}
         amount={job.plan.total}
         note={coverageText(job, locale)}
       />

@@ -1,4 +1,5 @@
 import { priceJob, type PricedJob } from '@/core/purchasing/job';
+import type { Plan } from '@/core/purchasing/offers';
 import { useProject } from '@/features/project/ProjectContext';
 import { usePriceBook } from '@/features/purchasing/useBook';
 import { useApp } from '@/features/shared/contexts';
@@ -21,6 +22,6 @@ export function coverageText({ plan, comparison: { lines } }: PricedJob, { t }: 
 }
 
 /** The label itself says that lines are missing, since a plate drops its note when the screen is low. */
-export function totalLabel(label: Phrase, { plan }: PricedJob, { t }: Locale): string {
+export function totalLabel(label: Phrase, plan: Plan, { t }: Locale): string {
   return plan.unpriced.length > 0 ? t(partsText.incomplete, { label: t(label) }) : t(label);
 }

@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 
 import { quotesFor, type Book } from '@/core/purchasing/book';
 import { searchProducts } from '@/core/purchasing/listing';
@@ -47,11 +47,10 @@ export interface ProductListProps {
   selectedId?: string | null;
   /** A category to show before the others. */
   first?: Category;
-  header?: ReactNode;
   onOpen: (product: Product) => void;
 }
 
-export function ProductList({ book, query, selectedId, first, header, onOpen }: ProductListProps): ReactElement {
+export const ProductList = memo(function ProductList({ book, query, selectedId, first, onOpen }: ProductListProps) {
   const words = useCategoryWords();
   const rows = useMemo(() => {
     const found = searchProducts(book, query, words);
@@ -64,7 +63,6 @@ export function ProductList({ book, query, selectedId, first, header, onOpen }: 
   return (
     <List
       items={rows}
-      header={header}
       empty={query ? <NoMatches /> : undefined}
       keyOf={(row) => (typeof row === 'string' ? `:${row}` : row.id)}
       row={(row) =>
@@ -81,4 +79,4 @@ export function ProductList({ book, query, selectedId, first, header, onOpen }: 
       }
     />
   );
-}
+});

@@ -62,9 +62,10 @@ export interface Form<Draft> {
   setTried: (tried: boolean) => void;
 }
 
-export function useForm<Draft extends object>(start: () => Draft): Form<Draft> {
+/** A `resumed` draft counts as typed over the start. */
+export function useForm<Draft extends object>(start: () => Draft, resumed?: Draft): Form<Draft> {
   const [initial] = useState(start);
-  const [draft, setDraft] = useState(initial);
+  const [draft, setDraft] = useState(resumed ?? initial);
   const [tried, setTried] = useState(false);
   const change = useCallback<Form<Draft>['change']>(
     (changes) => setDraft((before) => ({ ...before, ...(typeof changes === 'function' ? changes(before) : changes) })),

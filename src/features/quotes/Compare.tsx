@@ -23,7 +23,7 @@ import { NumberField } from '@/features/shared/NumberField';
 import { NotFound } from '@/features/shell/NotFound';
 import { moneyText, rateText } from '@/i18n/money';
 import { dotted, productRating } from '@/i18n/parts';
-import { deliveryTermsText, priceTermsText, shippingText, unitPriceText } from '@/i18n/quotes';
+import { deliveryTermsText, noteText, priceTermsText, shippingText, unitPriceText } from '@/i18n/quotes';
 import { compareText, quoteText } from '@/i18n/text/quotes';
 import { EXCHANGE_RATES } from '@/state/priceBook';
 import { Button } from '@/ui/Button';
@@ -90,6 +90,7 @@ function RankedRow({
         shippingText(shippingAmount(quote), locale),
         quote.currency !== currency && locale.t(compareText.ownTotal, { amount: moneyText(total, locale) }),
         deliveryTermsText(expired ? { ...quote, validUntil: null } : quote, locale),
+        noteText(quote),
       )}
       badges={
         <>

@@ -5,7 +5,7 @@ import { isExpired, type Quote, type Stock } from '@/core/purchasing/quote';
 import { useToday } from '@/features/purchasing/useBook';
 import { useLocale } from '@/features/shared/contexts';
 import { dotted } from '@/i18n/parts';
-import { priceTermsText, shippingText, unitPriceText } from '@/i18n/quotes';
+import { noteText, priceTermsText, shippingText, unitPriceText } from '@/i18n/quotes';
 import { quoteText } from '@/i18n/text/quotes';
 import { Badge } from '@/ui/Notice';
 import { DetailRow } from '@/features/purchasing/DetailRow';
@@ -37,6 +37,7 @@ export const QuoteRow = memo(function QuoteRow({ quote, onOpen }: { quote: Quote
         shippingText(shippingAmount(quote), locale),
         stock,
         locale.date(quote.createdAt),
+        noteText(quote),
       )}
       badges={isExpired(quote, useToday()) && <ExpiredBadge quote={quote} />}
       onPress={() => onOpen(quote)}

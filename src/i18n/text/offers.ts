@@ -90,5 +90,7 @@ export const offerText = {
     'Its 1 quote for this project’s products is deleted from My Quotes.',
   ),
   deleted: phrase('Offer deleted', 'Teklif silindi'),
+  unfinished: phrase('An offer was left unsaved', 'Kaydedilmemiş bir teklif var'),
+  resume: phrase('Continue', 'Devam et'),
   saved: phrase('Offer saved', 'Teklif kaydedildi'),
 };
