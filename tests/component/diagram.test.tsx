@@ -1,8 +1,13 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import Svg, { G } from 'react-native-svg';
 
+import { designOf } from '@/core/design/design';
+import { centreOf } from '@/documents/diagram/geometry';
+import { diagramOf } from '@/documents/diagram/scene';
+import { onScreen, stageOf } from '@/features/diagram/lens';
+import { createLocale } from '@/i18n/locale';
 import { groupTransform } from '@/platform/canvas';
 
 import { block } from '../support/projects';
@@ -16,10 +21,12 @@ jest.mock('@/features/diagram/routes', () => {
   return { DiagramSection: () => <Screen fullScreen={false} />, FullScreenDiagram: () => <Screen fullScreen /> };
 });
 
+const VIEWPORT = { width: 360, height: 500 };
+
 async function openDiagram(project) {
   await renderApp({ url: '/project/p1/diagram', projects: [project] });
   const stage = await screen.findByTestId('diagram-stage');
-  fireEvent(stage, 'layout', { nativeEvent: { layout: { width: 360, height: 500 } } });
+  fireEvent(stage, 'layout', { nativeEvent: { layout: VIEWPORT } });
 }
 
 test('a screen reader hears each node with its status, and opens its sheet', async () => {
@@ -31,21 +38,34 @@ test('a screen reader hears each node with its status, and opens its sheet', asy
 });
 
 test('a drag moves a node only while the layout is edited', async () => {
-  await openDiagram(block());
-  const dragFromMiddle = () =>
+  const project = block();
+  const { arrangement, sheet } = diagramOf(project, designOf(project), createLocale('en'));
+  const { x, y } = centreOf(onScreen(arrangement.plan.nodes[0].box, stageOf(VIEWPORT, sheet).fitted));
+  const at = (state, right) => ({
+    state,
+    x: x + right,
+    y,
+    numberOfPointers: 1,
+    translationX: 0,
+    translationY: 0,
+    velocityX: 0,
+    velocityY: 0,
+  });
+  const dragBoiler = () =>
     act(async () => {
       fireGestureHandler(getByGestureTestId('diagram-pan'), [
-        { state: State.BEGAN, x: 180, y: 215, translationX: 0, translationY: 0 },
-        { state: State.ACTIVE, x: 190, y: 215, translationX: 0, translationY: 0 },
-        { state: State.ACTIVE, x: 230, y: 215, translationX: 0, translationY: 0 },
-        { state: State.END, x: 230, y: 215, velocityX: 0, velocityY: 0 },
+        at(State.BEGAN, 0),
+        at(State.ACTIVE, 10),
+        at(State.ACTIVE, 50),
+        at(State.END, 50),
       ]);
     });
-  await dragFromMiddle();
+  await openDiagram(project);
+  await dragBoiler();
   expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
-  fireEvent.press(screen.getByRole('button', { name: 'Edit layout' }));
-  await dragFromMiddle();
-  expect(screen.getByRole('button', { name: 'Reset layout' })).toBeEnabled();
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Edit layout' })));
+  await dragBoiler();
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Reset layout' })).toBeEnabled());
 });
 
 test('a group keeps its transform when Reanimated hands the settled props to React', () => {
@@ -55,6 +75,6 @@ test('a group keeps its transform when Reanimated hands the settled props to Rea
       <G testID="moved" {...props} />
     </Svg>,
   );
-  expect(screen.getByTestId('moved').props.matrix).toEqual([1.5, 0, 0, 1.5, -200, 40]);
+  expect(screen.getByTestId('moved').props.matrix.map((entry) => entry + 0)).toEqual([1.5, 0, 0, 1.5, -200, 40]);
   expect(props.matrix).toEqual([1.5, 0, 0, 1.5, -200, 40]);
 });

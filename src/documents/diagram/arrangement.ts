@@ -2,7 +2,7 @@ import { memoByIdentity } from '@/core/memo';
 import type { DiagramLayout } from '@/core/project/diagram';
 
 import { boxOf, ORIGIN, plus, samePoint, segmentsOf, shiftedBox, type Box } from './geometry';
-import { portOf, STACK_SHARES, type DiagramNode, type End, type Plan } from './graph';
+import { portOf, STACK_SHARES, type DiagramNode, type End, type Label, type Plan } from './graph';
 import { ANCHOR_SHARES, LINE_HEIGHT } from './lettering';
 import type { Point } from './primitives';
 import { directRoute, findRoute } from './routing';
@@ -38,25 +38,37 @@ export const defaultArrangement = memoByIdentity((plan: Plan): Arrangement => ({
   routes: plan.pipes.map(({ from, to }) => directRoute(portOf(from), portOf(to))),
 }));
 
-/** Of what is installed. */
-export function symbolBoxes({ parts }: Plan, moved: Arrangement['moved']): Box[] {
-  return parts.flatMap(({ symbol, box, node }) =>
-    symbol === 'tee' || node?.off ? [] : [shiftedBox(box, shiftOf(node, moved))],
-  );
+type Obstacle = { box: Box; node: DiagramNode | null };
+
+/** The room that a label usually takes. Routes do not depend on the words, so they are the same in every language. */
+function roomOf({ at, anchor, width, stack, subject, node }: Label): Obstacle {
+  const further = 'key' in subject && !subject.tagOnly ? 2 * LINE_HEIGHT : 0;
+  const left = at.x - width * ANCHOR_SHARES[anchor];
+  const baseline = at.y - further * STACK_SHARES[stack];
+  return {
+    node,
+    box: { left, right: left + width, top: baseline - LINE_HEIGHT * 0.75, bottom: baseline + further + 3 },
+  };
 }
 
-/** The room that labels usually take. Routes do not depend on the words, so they are the same in every language. */
-function labelBoxes({ labels }: Plan, moved: Arrangement['moved']): Box[] {
-  return labels.map(({ at, anchor, width, stack, subject, node }) => {
-    const further = 'key' in subject && !subject.tagOnly ? 2 * LINE_HEIGHT : 0;
-    const left = at.x - width * ANCHOR_SHARES[anchor];
-    const baseline = at.y - further * STACK_SHARES[stack];
-    const box = { left, right: left + width, top: baseline - LINE_HEIGHT * 0.75, bottom: baseline + further + 3 };
-    return shiftedBox(box, shiftOf(node, moved));
+const obstaclesOf = memoByIdentity(({ parts, labels }: Plan) => ({
+  symbols: parts.filter(({ symbol, node }) => symbol !== 'tee' && !node?.off),
+  labels: labels.map(roomOf),
+}));
+
+function movedBoxes(obstacles: readonly Obstacle[], moved: Arrangement['moved']): Box[] {
+  return obstacles.map(({ box, node }) => {
+    const shift = shiftOf(node, moved);
+    return shift === ORIGIN ? box : shiftedBox(box, shift);
   });
 }
 
-const segmentBoxes = memoByIdentity((route: readonly Point[]): Box[] => segmentsOf(route).map(boxOf));
+/** Of what is installed. */
+export function symbolBoxes(plan: Plan, moved: Arrangement['moved']): Box[] {
+  return movedBoxes(obstaclesOf(plan).symbols, moved);
+}
+
+export const segmentBoxes = memoByIdentity((route: readonly Point[]): Box[] => segmentsOf(route).map(boxOf));
 
 /** Only a pipe whose ends have moved apart is routed anew. One that has not moved at all keeps its identity. */
 export function rearranged(before: Arrangement, moved: Arrangement['moved']): Arrangement {
@@ -70,8 +82,9 @@ export function rearranged(before: Arrangement, moved: Arrangement['moved']): Ar
     if (!samePoint(step, travel(to))) return null;
     return samePoint(step, ORIGIN) ? route : route.map((point) => plus(point, step));
   });
-  const [symbols, labels] = [symbolBoxes(plan, moved), labelBoxes(plan, moved)];
-  const pipes = kept.flatMap((route) => (route ? segmentBoxes(route) : []));
+  const [symbols, labels] = [symbolBoxes(plan, moved), movedBoxes(obstaclesOf(plan).labels, moved)];
+  const pipes: Box[] = [];
+  for (const route of kept) if (route) pipes.push(...segmentBoxes(route));
   const movedPort = (end: End): Port => ({ ...portOf(end), at: plus(portOf(end).at, shiftOf(end.part.node, moved)) });
   const routes = plan.pipes.map(({ from, to }, index) => {
     if (kept[index]) return kept[index];

@@ -87,9 +87,7 @@ export function drawPlant({ plan, moved, routes }: Arrangement, words: Words, se
     entries.push([layer, shift.x === 0 && shift.y === 0 ? draw() : shifted(draw(), shift)]);
   };
 
-  const routed = plan.pipes
-    .map((pipe, index) => ({ pipe, route: routes[index]! }))
-    .filter(({ pipe }) => selection.pipe(pipe));
+  const routed = plan.pipes.flatMap((pipe, index) => (selection.pipe(pipe) ? { pipe, route: routes[index]! } : []));
   const pen = pipePen(routed);
   for (const one of routed) entries.push([one.pipe.medium, pen(one)]);
   for (const { part, medium, radius } of junctionsOf(plan)) {

@@ -1,6 +1,6 @@
 import type { EquipmentKey } from '@/core/design/plant/equipment';
 
-import { nodeBox, symbolBoxes, type Arrangement } from './arrangement';
+import { nodeBox, segmentBoxes, symbolBoxes, type Arrangement } from './arrangement';
 import type { Caption, Selection, Words } from './drawing';
 import { boxAround, centreOf, grown, overlap, plus, STEPS, unionOf, type Box, type Side } from './geometry';
 import { letters, shrunkTo, textBox } from './lettering';
@@ -20,7 +20,7 @@ const isLandmark = ({ key, off }: Marked): boolean => !off && /^(manifold|radiat
 
 /** Of the overview's size: a figure that had to be smaller than this could not be read. */
 const SMALLEST_SHARE = 0.62;
-const SIDES: readonly Side[] = ['right', 'left', 'down', 'up'];
+const SIDES: readonly Side[] = ['down', 'left', 'right', 'up'];
 /** Distances from a symbol at which a label is tried. The further ones clear a vent or a drain. */
 const GAPS = [8, 36, 64];
 
@@ -54,15 +54,16 @@ function beside(box: Box, lines: readonly string[], size: number, bold: boolean,
   return stacked(lines, plus(centreOf(box), step, span / 2 + gap), size, bold);
 }
 
-/** Boilers in a row share their warnings, so a badge that would cover another is left out. */
-function largeBadges(nodes: readonly Marked[], scale: number): Primitive[] {
-  const taken: Box[] = [];
-  return nodes.flatMap(({ status, box }) => {
-    const room = boxAround(badgePoint(box), BADGE_RADIUS * scale * 0.8);
-    if (status === 'ok' || status === 'disabled' || taken.some((other) => overlap(room, other))) return [];
-    taken.push(room);
-    return badge(status, plus(badgePoint(box), { x: scale * 2, y: -scale * 3 }), scale);
-  });
+/** A badge that would cover another is left out: neighbours mostly share their problem. */
+function largeBadges(nodes: readonly Marked[], scale: number): { room: Box; drawn: Primitive[] }[] {
+  const badges: ReturnType<typeof largeBadges> = [];
+  for (const { status, box } of nodes) {
+    if (status === 'ok' || status === 'disabled') continue;
+    const at = plus(badgePoint(box), { x: 3, y: -3 }, scale);
+    const room = boxAround(at, BADGE_RADIUS * scale);
+    if (!badges.some((other) => overlap(room, other.room))) badges.push({ room, drawn: badge(status, at, scale) });
+  }
+  return badges;
 }
 
 export interface OverviewOptions {
@@ -81,7 +82,8 @@ export function drawOverview(arrangement: Arrangement, words: Words, options: Ov
   const nodes = arrangement.plan.nodes
     .filter(shows)
     .map((node): Marked => ({ ...words.captionOf(node.key), ...node, box: nodeBox(node, arrangement) }));
-  const taken = symbolBoxes(arrangement.plan, arrangement.moved).concat(nodes.map(({ box }) => box));
+  const badges = largeBadges(nodes, size / 15);
+  const taken = [...symbolBoxes(arrangement.plan, arrangement.moved), ...nodes.map(({ box }) => box)];
   const written: Primitive[] = nodes.filter(hasBody).flatMap((node) => onBody(node, size));
   const write = (lines: Text[]): boolean => {
     const box = boxOfLines(lines);
@@ -97,11 +99,13 @@ export function drawOverview(arrangement: Arrangement, words: Words, options: Ov
       (['up', 'down'] as const).some((side) => GAPS.some((gap) => write(beside(box, lines, size, true, side, gap)))),
     );
   }
+  // A landmark's label may cover a pipe; the others may not.
+  taken.push(...arrangement.routes.flatMap(segmentBoxes), ...badges.map(({ room }) => room));
   const tagged = new Set<string>();
   for (const node of nodes) {
     if (hasBody(node) || isLandmark(node) || tagged.has(node.tag)) continue;
-    if (SIDES.some((side) => write(beside(node.box, [node.tag], size * 0.85, false, side, GAPS[0]!))))
-      tagged.add(node.tag);
+    const fits = (side: Side): boolean => write(beside(node.box, [node.tag], size * 0.85, false, side, GAPS[0]!));
+    if (SIDES.some(fits)) tagged.add(node.tag);
   }
-  return [...written, ...largeBadges(nodes, size / 15)];
+  return [...written, ...badges.flatMap(({ drawn }) => drawn)];
 }

@@ -16,6 +16,7 @@ const SEARCH_MARGIN = 90;
 /** In units of length. */
 const COSTS = { bend: 30, throughSymbol: 3000, alongPipe: 600, throughLabel: 50 };
 const PIPE_SPACING = 4;
+const LANES = [0, 10, -10, 20, -20];
 const SIDE_STEPS = [0, 24, -24];
 const DETOUR_CHANNELS = 8;
 
@@ -110,11 +111,18 @@ function cheapest(ends: Ends, ways: readonly Way[], near: Surroundings, toBeat: 
 function channels(start: Point, end: Point, axis: Axis, obstacles: readonly Box[]): number[] {
   const [from, to] = [start[axis], end[axis]];
   const middle = Math.round((from + to) / 2);
-  const between = [0, 1, -1, 2, -2].flatMap((lanes) => [middle, from, to].map((line) => line + lanes * CLEARANCE));
-  const round = obstacles.flatMap(({ left, top, right, bottom }) =>
-    axis === 'x' ? [left - CLEARANCE, right + CLEARANCE] : [top - CLEARANCE, bottom + CLEARANCE],
-  );
-  return [...new Set([...between, ...round])];
+  const places = new Set<number>();
+  for (const lane of LANES)
+    places
+      .add(middle + lane)
+      .add(from + lane)
+      .add(to + lane);
+  for (const box of obstacles) {
+    places
+      .add((axis === 'x' ? box.left : box.top) - CLEARANCE)
+      .add((axis === 'x' ? box.right : box.bottom) + CLEARANCE);
+  }
+  return [...places];
 }
 
 /** For an end that is boxed in: the nearest channels that are free, reached by a side-step. */

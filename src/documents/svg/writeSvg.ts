@@ -1,12 +1,6 @@
 import { PRINT_INKS } from '@/documents/diagram/inks';
 import type { Ink, Point, Primitive, Scene, Stroke } from '@/documents/diagram/primitives';
-
-/** Control characters, lone surrogates and non-characters: XML cannot hold them even escaped. */
-const NOT_XML = /[^\t\n\r\u{20}-\u{D7FF}\u{E000}-\u{FFFD}\u{10000}-\u{10FFFF}]/gu;
-
-function escaped(text: string): string {
-  return text.replace(NOT_XML, '').replace(/[<>&"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
-}
+import { escapedForXml } from '@/documents/xml';
 
 const rounded = (value: number): number => Math.round(value * 100) / 100;
 
@@ -35,7 +29,7 @@ function element(primitive: Primitive): string {
     case 'text': {
       const { at, size, anchor, bold, ink, text } = primitive;
       const font = `font-size="${rounded(size)}" text-anchor="${anchor}"${bold ? ' font-weight="700"' : ''}`;
-      return `<text x="${rounded(at.x)}" y="${rounded(at.y)}" ${font}${paint({ fill: ink })}>${escaped(text)}</text>`;
+      return `<text x="${rounded(at.x)}" y="${rounded(at.y)}" ${font}${paint({ fill: ink })}>${escapedForXml(text)}</text>`;
     }
   }
 }
@@ -46,7 +40,7 @@ export function writeSvg({ title, width, height, layers }: Scene): string {
     '<?xml version="1.0" encoding="UTF-8"?>',
     `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}"` +
       ' fill="none" stroke-linejoin="round" font-family="Roboto, Arial, Helvetica, sans-serif">',
-    `<title>${escaped(title)}</title>`,
+    `<title>${escapedForXml(title)}</title>`,
     `<rect width="${width}" height="${height}" fill="${PRINT_INKS.paper}"/>`,
     ...layers.flatMap(({ name, primitives }) => [`<g id="${name}">`, ...primitives.map(element), '</g>']),
     '</svg>\n',

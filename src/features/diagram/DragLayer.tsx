@@ -6,6 +6,7 @@ import { nodeBox, rearranged } from '@/documents/diagram/arrangement';
 import { drawPlant } from '@/documents/diagram/drawing';
 import { grown } from '@/documents/diagram/geometry';
 import type { DiagramNode } from '@/documents/diagram/graph';
+import { pipePen } from '@/documents/diagram/pipework';
 import type { Point } from '@/documents/diagram/primitives';
 import type { Diagram } from '@/documents/diagram/scene';
 import { COMPOSITED } from '@/platform/canvas';
@@ -14,7 +15,7 @@ import { usePalette } from '@/ui/theme';
 import { offsetAfter, splitByDrag } from './dragging';
 import { LABELS_FROM } from './DrawingWindow';
 import type { Lens, Size } from './lens';
-import { Layers } from './Shapes';
+import { Layers, Shapes } from './Shapes';
 
 export interface Drag {
   node: DiagramNode;
@@ -35,14 +36,19 @@ export function DragLayer({ diagram, drag, viewport }: { diagram: Diagram; drag:
       drawPlant(arrangement, words, split.carried).filter(({ name }) => name !== 'labels' || lens.scale >= LABELS_FROM),
     [arrangement, words, split, lens],
   );
+  const stretched = useMemo(
+    () => arrangement.plan.pipes.flatMap((pipe, index) => (split.isStretched(pipe) ? { pipe, index } : [])),
+    [arrangement, split],
+  );
   const now = rearranged(arrangement, { ...arrangement.moved, [node.id]: offsetAfter(arrangement, node, by) });
+  const routed = stretched.map(({ pipe, index }) => ({ pipe, route: now.routes[index]! }));
   const [from, to] = [nodeBox(node, arrangement), nodeBox(node, now)];
   const { left, top, right, bottom } = grown(to, 8);
   return (
     <View aria-hidden testID="diagram-drag" style={[styles.layer, COMPOSITED]}>
       <Svg {...viewport}>
         <G transform={`translate(${lens.x} ${lens.y}) scale(${lens.scale})`}>
-          <Layers layers={drawPlant(now, words, split.stretched)} />
+          <Shapes primitives={routed.flatMap(pipePen(routed))} />
           <G transform={`translate(${to.left - from.left} ${to.top - from.top})`}>
             <Layers layers={carried} />
           </G>

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 
-import { installedEquipment, type Equipment } from '@/core/design/plant/equipment';
+import { installedEquipment, tagRange, type Equipment } from '@/core/design/plant/equipment';
+import { groupsOf } from '@/core/lists';
 import { useProject } from '@/features/project/ProjectContext';
 import { useLocale } from '@/features/shared/contexts';
 import { equipmentName } from '@/i18n/equipment';
@@ -40,7 +41,12 @@ function problemsOf({ missing, findings }: Equipment, locale: Locale): string {
   ].join(' ');
 }
 
-/** Each kind of equipment that needs attention, once. */
+/** A circuit's pump and mixer share its problem. The row is about the circuit, and names them too. */
+function leadOf(group: readonly Equipment[]): Equipment {
+  return group.find(({ type }) => type !== 'pump' && type !== 'mixer') ?? group[0]!;
+}
+
+/** Each problem once, with the equipment that has it. */
 export function Summary({ onJump }: { onJump: (item: Equipment) => void }): ReactElement {
   const { design } = useProject();
   const locale = useLocale();
@@ -58,7 +64,10 @@ export function Summary({ onJump }: { onJump: (item: Equipment) => void }): Reac
       marginBottom="$s"
     >
       <ScrollView style={{ maxHeight: height * MAX_SHARE_OF_HEIGHT }}>
-        {open.map((item, index) => {
+        {[...groupsOf(open, (item) => problemsOf(item, locale))].map(([problems, group], index) => {
+          const item = leadOf(group);
+          const others = group.filter((other) => other !== item).map(tagRange);
+          const names = [`${tagRange(item)} ${equipmentName(item, locale)}`, ...others].join(', ');
           const { glyph, ink, fill } = TONES[item.status];
           const look = {
             backgroundColor: palette[fill],
@@ -70,10 +79,10 @@ export function Summary({ onJump }: { onJump: (item: Equipment) => void }): Reac
               <Icon glyph={glyph} colour={ink} />
               <Column flex={1}>
                 <Text kind="label" colour={ink}>
-                  {`${item.tag} ${equipmentName(item, locale)} · ${t(statusText[item.status])}`}
+                  {`${names} · ${t(statusText[item.status])}`}
                 </Text>
                 <Text kind="caption" colour="ink" numberOfLines={2}>
-                  {problemsOf(item, locale)}
+                  {problems}
                 </Text>
               </Column>
               <Icon glyph={ChevronRight} size={18} />

@@ -22,12 +22,16 @@ export function offsetAfter({ moved }: Arrangement, node: DiagramNode, by: Point
 }
 
 /** While a node is dragged, the drawing is what stays, what slides along whole, and the pipes between the two. */
-export function splitByDrag(leader: DiagramNode): Record<'staying' | 'carried' | 'stretched', Selection> {
+export function splitByDrag(leader: DiagramNode): {
+  staying: Selection;
+  carried: Selection;
+  isStretched: Selection['pipe'];
+} {
   const endsCarried = ({ from, to }: Pipe): number =>
     [from, to].filter(({ part }) => movesWith(part.node, leader)).length;
   return {
     staying: { ...EVERYTHING, node: (node) => !movesWith(node, leader), pipe: (pipe) => endsCarried(pipe) === 0 },
     carried: { ...EVERYTHING, node: (node) => movesWith(node, leader), pipe: (pipe) => endsCarried(pipe) === 2 },
-    stretched: { ...EVERYTHING, node: () => false, pipe: (pipe) => endsCarried(pipe) === 1 },
+    isStretched: (pipe) => endsCarried(pipe) === 1,
   };
 }

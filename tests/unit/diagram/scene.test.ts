@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { designOf } from '@/core/design/design';
 import { moveNode } from '@/core/project/diagram';
 import { extentOf } from '@/documents/diagram/drawing';
+import { drawOverview } from '@/documents/diagram/overview';
 import { pipePen } from '@/documents/diagram/pipework';
 import { diagramOf, sceneOf } from '@/documents/diagram/scene';
 import { writeSvg } from '@/documents/svg/writeSvg';
@@ -79,6 +80,20 @@ test.each([
   const { width, height, layers } = scene(project);
   const { left, top, right, bottom } = extentOf(layers);
   expect([left > 0, top > 0, right < width, bottom < height]).toEqual([true, true, true, true]);
+});
+
+test('zoomed out, the main equipment keeps its tag and figure, and a warning gets a larger badge', () => {
+  const short = { ...ANKARA, boilerCountOverride: 2, boilerKwOverride: 60 };
+  const { arrangement, words, sheet, plant } = diagramOf(short, designOf(short), english);
+  const primitives = drawOverview(arrangement, words, { size: 46, within: sheet.field, shows: () => true });
+  const written = textsOf([{ primitives }]);
+  expect(written).toEqual(expect.arrayContaining(['K1', 'K2', '60 kW', 'DK1', 'YK', '179.2 kW', 'B1', 'B2']));
+  expect(written.filter((word) => /mSS|bar|DN/.test(word))).toEqual([]);
+  const badgeWidth = (some) => {
+    const { left, right } = extentOf([{ primitives: [some.find(({ fill }) => fill === 'warning')] }]);
+    return right - left;
+  };
+  expect(badgeWidth(primitives)).toBeGreaterThan(2 * badgeWidth(plant.flatMap((layer) => layer.primitives)));
 });
 
 describe('where pipes cross', () => {
