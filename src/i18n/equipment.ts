@@ -100,5 +100,3 @@ const STEP_TITLES: Record<EquipmentStepCode, Phrase> = {
 export function equipmentSteps(equipment: Equipment, locale: Locale): WorkedStep[] {
   return describeSteps(equipment.steps(), STEP_TITLES, locale);
 }
-
-export { tagRange } from '@/core/design/plant/equipment';

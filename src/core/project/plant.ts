@@ -2,6 +2,7 @@ import { boolean, object, type ObjectSchema } from 'yup';
 
 import { GAS_EFFICIENCY_PCT } from '@/core/formulas/gas';
 import { COMPONENTS_KPA, RECIRCULATION } from '@/core/formulas/pump';
+import { mapValues } from '@/core/records';
 import { positive, type AssumedRule, type NumberRule } from '@/core/numberRule';
 import { choiceSchema, numberSchema, optionalNumberSchema, recordSchema } from '@/core/schemas';
 
@@ -57,13 +58,8 @@ export interface PlantSettings extends Record<PlantNumber, number | null> {
   capacities: Record<string, number>;
 }
 
-function forEachNumber<Value>(valueOf: (rule: NumberRule) => Value): Record<PlantNumber, Value> {
-  const entries = Object.entries(PLANT_RULES).map(([field, rule]) => [field, valueOf(rule)]);
-  return Object.fromEntries(entries) as Record<PlantNumber, Value>;
-}
-
 export const NEW_PLANT_SETTINGS: PlantSettings = {
-  ...forEachNumber(() => null),
+  ...mapValues(PLANT_RULES, () => null),
   fluid: 'water',
   radiatorMixer: false,
   recirculation: true,
@@ -73,7 +69,7 @@ export const NEW_PLANT_SETTINGS: PlantSettings = {
 export const MAX_CAPACITY = 10_000_000;
 
 export const plantSettingsSchema: ObjectSchema<PlantSettings> = object({
-  ...forEachNumber(optionalNumberSchema),
+  ...mapValues(PLANT_RULES, optionalNumberSchema),
   fluid: choiceSchema(FLUIDS),
   radiatorMixer: boolean().required(),
   recirculation: boolean().required(),

@@ -6,6 +6,7 @@ import { pumpHeadM, pumpHeadSteps, USUAL_GRADIENT_PA_M } from '@/core/formulas/p
 import { sumOf } from '@/core/lists';
 import { plantValue } from '@/core/project/plant';
 import type { Project } from '@/core/project/project';
+import { mapValues } from '@/core/records';
 import { q, type Quantity, type Unit } from '@/core/units';
 import { step, type Step } from '@/core/working';
 
@@ -37,8 +38,7 @@ export type Addends = Record<string, number>;
 export const totalOf = (addends: Addends): number => sumOf(Object.values(addends), (value) => value);
 
 export function sumStep(code: EquipmentStepCode, addends: Addends, unit: Unit): Step<EquipmentStepCode> {
-  const terms: Record<string, Quantity> = {};
-  for (const [symbol, value] of Object.entries(addends)) terms[symbol] = q(value, unit);
+  const terms = mapValues(addends, (value) => q(value, unit));
   const formula = Object.keys(addends).map((symbol) => `{${symbol}}`);
   const total = q(totalOf(addends), unit);
   return formula.length > 1 ? step(code, formula.join(' + '), terms, total) : step(code, null, {}, total);
