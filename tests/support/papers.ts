@@ -12,13 +12,9 @@ const BORROWED = {
   calculators: async () => ({ describeCalculation, stalenessText }),
 };
 
-/** One document of a project. In English with the usual units, unless told otherwise. */
-export function documentOf(
-  kind,
-  project,
-  { language = 'en', units = undefined, progress = undefined, ...changes } = {},
-) {
-  const job = {
+/** In English with the usual units, unless told otherwise. */
+export function jobOf(project, { language = 'en', units = undefined, ...changes } = {}) {
+  return {
     project,
     design: designOf(project),
     locale: createLocale(language, units),
@@ -29,5 +25,8 @@ export function documentOf(
     leftOut: [],
     ...changes,
   };
-  return writeDocument(kind, job, BORROWED, progress);
+}
+
+export function documentOf(kind, project, { progress = undefined, ...options } = {}) {
+  return writeDocument(kind, jobOf(project, options), BORROWED, progress);
 }

@@ -25,6 +25,8 @@ interface Chapter {
 
 /** A chapter does not start with less than this left of the page. */
 const CHAPTER_ROOM = 150;
+/** Nothing is kept together at the cost of a larger gap at the foot of a page. */
+const MAX_LEFT_BLANK = 300;
 
 /** Fills pages with bands, top to bottom. */
 class Pages {
@@ -56,9 +58,9 @@ class Pages {
       if (bands[index]!.keepWithNext) needs[index]! += (bands[index + 1]!.gap ?? 0) + needs[index + 1]!;
     }
     bands.forEach((band, index) => {
-      const keepable = !bands[index - 1]?.keepWithNext && needs[index]! < (PAGE.bottom - PAGE.top) * 0.8;
+      const kept = bands[index - 1]?.keepWithNext ? 0 : Math.min(needs[index]!, MAX_LEFT_BLANK);
       this.y += band.gap ?? 0;
-      if (this.y + Math.max(keepable ? needs[index]! : band.height, band.room ?? 0) > PAGE.bottom) {
+      if (this.y + Math.max(band.height, kept, band.room ?? 0) > PAGE.bottom) {
         this.open(this.all.length === 0 ? { ...PORTRAIT, headY: null } : PORTRAIT);
         this.y = PAGE.top;
         if (band.under) this.put(this.continuation(band.under));

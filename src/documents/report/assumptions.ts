@@ -1,4 +1,5 @@
-import { CIRCUIT_KEYS } from '@/core/design/network/types';
+import { typedSizesIn, type Solution } from '@/core/design/network/circuit';
+import { flatBalance, flatSegments, trunkSegments } from '@/core/design/network/detail';
 import { numbersInUse, calculatedValue } from '@/core/design/plant/assumptions';
 import { installedEquipment } from '@/core/design/plant/equipment';
 import type { Overridable } from '@/core/design/results';
@@ -26,6 +27,7 @@ import { plantNumberNames, plantText } from '@/i18n/text/plantSettings';
 import { coveringNames } from '@/i18n/text/roomNames';
 
 import { heading, leadIn, present, remark, table, type Block } from './blocks';
+import { circuitsOf } from './pipes';
 import type { Cell, Row } from './table';
 
 type Origin = 'typed' | 'assumed' | 'calculated' | 'chosen' | 'fromTable';
@@ -161,7 +163,7 @@ function plantLines(job: Job): Assumption[] {
 }
 
 function assumptionRows(job: Job): Row[] {
-  const { project, design, locale } = job;
+  const { project, locale } = job;
   const pipes = networkAssumptions(project, locale).map(({ label, value, typed }): Assumption => ({
     label,
     value,
@@ -171,7 +173,7 @@ function assumptionRows(job: Job): Row[] {
     [editorText.climate, climateLines(job)],
     [reportText.boilersAndTanks, boilerLines(job)],
     ...emitterGroups(job),
-    CIRCUIT_KEYS.some((key) => design.network[key]) && [sectionText.network, pipes],
+    circuitsOf(job).length > 0 && [sectionText.network, pipes],
     [reportText.plantRoom, plantLines(job)],
   );
   return groups.flatMap(([title, lines]): Row[] => [
@@ -187,7 +189,19 @@ function assumptionRows(job: Job): Row[] {
 const hasOverride = (room: Room): boolean =>
   (room.heatLossW ?? room.spacingCm ?? room.circuits ?? room.radiatorCount ?? room.radiatorLengthMm) !== null;
 
-function overrideRows({ project, design, locale }: Job): Cell[][] {
+/** Counted on the pipes, since a typed size may outlive its pipe. */
+function typedSegmentCount(solution: Solution): number {
+  const inFlats = solution.flats.flatMap((_, flat) => {
+    const balance = typedSizesIn(solution, flat) && flatBalance(solution, flat);
+    return balance ? flatSegments(balance) : [];
+  });
+  return trunkSegments(solution)
+    .concat(inFlats)
+    .filter(({ typed }) => typed).length;
+}
+
+function overrideRows(job: Job): Cell[][] {
+  const { project, design, locale } = job;
   const { t, quantity } = locale;
   const { loads, boilers, tank, climate, emitters, plant } = design;
   const row = (label: string, calculated: string, used: string): Cell[] => [
@@ -215,7 +229,7 @@ function overrideRows({ project, design, locale }: Job): Cell[][] {
   const rooms = sumOf(project.layouts, ({ id, rooms: all }) =>
     layoutsInUse.has(id) ? all.filter(hasOverride).length : 0,
   );
-  const sizes = Object.keys(project.network.sizes).length;
+  const sizes = sumOf(circuitsOf(job), ({ solution }) => typedSegmentCount(solution));
   return present(
     typed(buildingText.outdoor, climate.place.designOutdoorC, project.outdoorOverrideC, 'C'),
     replaced(buildingText.heatLoad, loads.loadKw, 'kW'),

@@ -1,12 +1,15 @@
+import { findProduct } from '@/core/purchasing/book';
 import type { ClientOffer } from '@/core/purchasing/clientOffer';
+import { fitOf } from '@/core/purchasing/ties';
 import { priceJob } from '@/core/purchasing/job';
 import { minorOf, type Money } from '@/core/purchasing/money';
 import { q } from '@/core/units';
 import type { Job } from '@/documents/job';
 import { amountDigits, CURRENCY_SYMBOLS, moneyText, rateText } from '@/i18n/money';
-import { dotted } from '@/i18n/parts';
+import { dotted, productRating } from '@/i18n/parts';
 import type { Phrase } from '@/i18n/phrase';
 import { statusText } from '@/i18n/text/common';
+import { offersText } from '@/i18n/text/offers';
 import { clientOfferText as text, columnText, reportText } from '@/i18n/text/papers';
 
 import { heading, present, table, type Block, type Paper } from './blocks';
@@ -26,8 +29,15 @@ function partColumns({ locale }: Job): Column[] {
   ];
 }
 
+/** A price is that of the product, so the client is told where the product is not what the design has. */
+function figuresOf({ line, figures }: ListedPart, { book, design, locale }: Job): string {
+  const product = findProduct(book, line.productId);
+  if (!product || !['undersized', 'differs'].includes(fitOf(line, product, design))) return figures;
+  return locale.t(text.misfit, { product: productRating(product, locale), design: figures });
+}
+
 function partCells(part: ListedPart, job: Job): Cell[] {
-  return [{ value: part.sizedName, note: dotted(part.make, part.figures) }, quantityText(part, job), part.unit];
+  return [{ value: part.sizedName, note: dotted(part.make, figuresOf(part, job)) }, quantityText(part, job), part.unit];
 }
 
 function priceTable(offer: ClientOffer, parts: readonly ListedPart[], job: Job, totalLabel: string): Block {
@@ -49,14 +59,14 @@ function priceTable(offer: ClientOffer, parts: readonly ListedPart[], job: Job, 
   );
   const services = present<Row>(
     isSomething(offer.shipping) && sum(t(text.shipping), offer.shipping),
-    isSomething(offer.labour) && sum(t(text.labour), offer.labour),
+    isSomething(offer.labour) && sum(t(offersText.labour), offer.labour),
   );
   return table({
     columns: [...partColumns(job), moneyColumn(columnText.unitPrice), moneyColumn(columnText.amount)],
     rows: [...goods, ...(services.length > 0 ? [{ group: t(text.services) }, ...services] : [])],
     totals: [
-      sum(t(text.subtotal), offer.subtotal),
-      sum(t(text.vat, { pct: q(offer.vatPct, 'pct') }), offer.vat),
+      sum(t(offersText.subtotal), offer.subtotal),
+      sum(t(offersText.vatAt, { pct: q(offer.vatPct, 'pct') }), offer.vat),
       sum(totalLabel, offer.total),
     ],
   });
@@ -84,7 +94,7 @@ export function clientOffer(job: Job): Paper {
   );
   const figures = [
     { label: totalLabel, value: moneyText(offer.total, locale) },
-    { label: t(text.beforeVat), value: moneyText(offer.subtotal, locale) },
+    { label: t(offersText.withoutVat), value: moneyText(offer.subtotal, locale) },
   ];
   return paperOf(
     job,

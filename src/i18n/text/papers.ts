@@ -5,7 +5,6 @@ export const paperText = {
   page: phrase('Page {page} of {pages}', 'Sayfa {page} / {pages}'),
   continued: phrase('{heading} (continued)', '{heading} (devam)'),
   revision: phrase('Rev. {revision}', 'Rev. {revision}'),
-  date: phrase('Date', 'Tarih'),
   location: phrase('Location', 'Yer'),
   building: phrase('Building', 'Bina'),
   preparedBy: phrase('Prepared by', 'Hazırlayan'),
@@ -215,10 +214,6 @@ export const clientOfferText = {
   description: phrase('Description', 'Açıklama'),
   services: phrase('Services', 'Hizmetler'),
   shipping: phrase('Shipping', 'Nakliye'),
-  labour: phrase('Labour', 'İşçilik'),
-  subtotal: phrase('Subtotal', 'Ara toplam'),
-  vat: phrase('VAT {pct}', 'KDV {pct}'),
-  beforeVat: phrase('Without VAT', 'KDV hariç'),
   terms: phrase('Terms', 'Koşullar'),
   total: phrase('Total, with VAT', 'Genel toplam, KDV dahil'),
   partialTotal: phrase('Priced lines only, with VAT', 'Yalnız fiyatlı kalemler, KDV dahil'),
@@ -228,6 +223,7 @@ export const clientOfferText = {
     '{count} kalemin fiyatı yok; bunlar toplama dahil değildir.',
     'One line has no price and is not in the total.',
   ),
+  misfit: phrase('Priced as {product}; the design has {design}', 'Fiyatlanan ürün {product}; tasarımda {design}'),
   unpricedLines: phrase('Not in the total', 'Toplama dahil olmayanlar'),
   labourLeftOut: phrase('Labour is not in the total.', 'İşçilik toplama dahil değildir.'),
   withoutVat: phrase('Unit prices are without VAT.', 'Birim fiyatlara KDV dahil değildir.'),
@@ -237,7 +233,6 @@ export const clientOfferText = {
 };
 
 export const workbookText = {
-  title: phrase('Workbook', 'Hesap tablosu'),
   summary: phrase('Summary', 'Özet'),
   loads: phrase('Loads', 'Yükler'),
   rooms: phrase('Rooms', 'Mahaller'),

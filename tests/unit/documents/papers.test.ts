@@ -1,4 +1,5 @@
 import { designOf } from '@/core/design/design';
+import { PLACES, riserRunKey } from '@/core/design/network/typedSizes';
 import { installedEquipment } from '@/core/design/plant/equipment';
 import { updateById } from '@/core/lists';
 import { setCapacity } from '@/core/project/plant';
@@ -117,6 +118,7 @@ describe('the design report', () => {
       apartments: updateById(start.apartments, 'u2', { occupants: null }),
       loadOverrideKw: 50,
       indoorTempC: 21,
+      network: { ...start.network, sizes: { [riserRunKey('ufh', 0, PLACES.main)]: 'steel-80', gone: 'steel-80' } },
     });
     const { pages, lines, text } = await paper('report', edited);
     expect(pages[0].text).toMatch(/Typed; calculated 46.2 kW.*Missing data.*[Oo]ccupants.*warning/);
@@ -125,6 +127,7 @@ describe('the design report', () => {
         'Heat load 46.2 kW 50 kW',
         'Indoor temperature 21 °C Typed',
         'Reheat time 120 min Assumed',
+        'Pipe sizes 1 section',
         'Out of date',
       ]),
     );
@@ -262,11 +265,13 @@ describe('the client’s offer', () => {
 
   test('never passes a part of the price off as the whole', async () => {
     const { project, book } = priced(block(), { lines: 2 });
+    book.products[0].nominalValue = 35;
     const inDollars = editPricing({ labour: { amount: 100_000, currency: 'USD' } }, 'TRY')(project);
     const { text } = await paper('offer', inDollars, { book });
     const unpriced = partsOf(project, designOf(project)).length - 2;
     expect(text).toContain(`${unpriced} lines have no price and are not in the total. Labour is not in the total.`);
     expect(text).toContain('Priced lines only, with VAT');
+    expect(text).toContain('Priced as 35 kW; the design has 60 kW');
     expect(text).not.toContain('Total, with VAT');
   });
 
