@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { isChoice, isSizes, type ChoiceSpec, type NumberSpec, type SizesSpec } from '@/core/calculators/declaration';
 import type { ResolvedInput } from '@/core/calculators/evaluate';
 import { q } from '@/core/units';
 import { SizeListEditor } from '@/features/basis/SizeListEditor';
-import { NumberInput, type Fallback } from '@/features/shared/NumberInput';
+import { NumberInput, type Fallback, type NumberInputProps } from '@/features/shared/NumberInput';
 import { calculatorScreenText } from '@/i18n/text/calculators/screens';
 import { Button } from '@/ui/Button';
 import { SegmentedField } from '@/ui/choices';
@@ -21,22 +21,35 @@ interface FieldProps<Spec> {
   spec: Spec;
 }
 
-function ChoiceField({ form, input, spec }: FieldProps<ChoiceSpec>): ReactElement {
-  const { words } = form;
+type ChoiceRowProps = Pick<CalculatorForm, 'words' | 'set'> & { name: string; spec: ChoiceSpec; value: string };
+
+const ChoiceRow = memo(function ChoiceRow({ words, set, name, spec, value }: ChoiceRowProps) {
   const choice = {
-    label: words.label(input.name),
-    options: spec.options.map((value) => ({ value, label: words.label(value) })),
-    value: String(input.value),
-    onChange: (value: string) => form.set({ [input.name]: value }),
+    label: words.label(name),
+    options: spec.options.map((option) => ({ value: option, label: words.label(option) })),
+    value,
+    onChange: (chosen: string) => set({ [name]: chosen }),
   };
   return spec.options.length > MAX_SEGMENTS ? <SelectRow {...choice} /> : <SegmentedField {...choice} />;
+});
+
+interface NumberRowProps extends Pick<NumberInputProps, 'label' | 'text' | 'hint' | 'error'>, Partial<Fallback> {
+  name: string;
+  spec: NumberSpec;
+  type: CalculatorForm['type'];
 }
+
+/** Takes plain values only, so that it renders only when one of them changes. */
+const NumberRow = memo(function NumberRow({ name, spec, type, kind, value, ...input }: NumberRowProps) {
+  const fallback = kind && value !== undefined ? { kind, value } : null;
+  return <NumberInput {...input} rule={spec} fallback={fallback} onText={(text) => type(name, text)} />;
+});
 
 function ValueField({ form, input, spec }: FieldProps<NumberSpec>): ReactElement {
   const { words, calculation } = form;
   const { t } = words.locale;
   const { name } = input;
-  const { assumed: _assumed, ...rule } = spec;
+
   // The field itself says what is wrong with text that it cannot read.
   const refusal = calculation.refusal?.at === name && !form.isUnreadable(name) ? calculation.refusal : null;
   const cure = refusal?.cure;
@@ -44,12 +57,13 @@ function ValueField({ form, input, spec }: FieldProps<NumberSpec>): ReactElement
   const hints = [form.draft.examples.includes(name) && calculatorScreenText.example, words.text.hints?.[name]];
   return (
     <Column testID={`input-${name}`}>
-      <NumberInput
+      <NumberRow
+        name={name}
+        spec={spec}
+        type={form.type}
         label={words.label(name)}
-        rule={rule}
         text={form.textOf(name)}
-        onText={(text) => form.type(name, text)}
-        fallback={input.fallback as Fallback | null}
+        {...(input.fallback as Fallback | null)}
         hint={
           usual
             ? t(calculatorScreenText.unusual, { min: q(usual[0], spec.unit), max: q(usual[1], spec.unit) })
@@ -77,7 +91,8 @@ function SizesField({ form, input, spec: { list } }: FieldProps<SizesSpec>): Rea
 
 export function InputField({ form, input }: { form: CalculatorForm; input: ResolvedInput }): ReactElement {
   const { spec } = input;
-  if (isChoice(spec)) return <ChoiceField form={form} input={input} spec={spec} />;
+  if (isChoice(spec))
+    return <ChoiceRow words={form.words} set={form.set} name={input.name} spec={spec} value={String(input.value)} />;
   if (isSizes(spec)) return <SizesField form={form} input={input} spec={spec} />;
   return <ValueField form={form} input={input} spec={spec} />;
 }

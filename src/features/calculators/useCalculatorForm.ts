@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 
 import { isNumber, type NumberSpec } from '@/core/calculators/declaration';
 import { evaluate, refused, withInput, type Calculation } from '@/core/calculators/evaluate';
@@ -43,6 +43,15 @@ export interface CalculatorForm {
   replace: (draft: CalculatorDraft) => void;
 }
 
+/** One function for good, which does what the latest one does. With it, a keystroke renders only the fields that change. */
+function useSteady<Args extends unknown[]>(work: (...args: Args) => void): (...args: Args) => void {
+  const latest = useRef(work);
+  useLayoutEffect(() => {
+    latest.current = work;
+  });
+  return useCallback((...args) => latest.current(...args), []);
+}
+
 export function useCalculatorForm(
   id: CalculatorId,
   draft: CalculatorDraft,
@@ -79,6 +88,17 @@ export function useCalculatorForm(
     onChange({ ...draft, inputs, examples: draft.examples.filter((name) => name in inputs && !(name in changes)) });
   };
 
+  const type = useSteady((name: string, text: string) => {
+    const entry = readField(text, ruleOf(name), locale);
+    const value = entry.kind === 'value' ? entry.value : undefined;
+    setTyped({ ...typed, [name]: { text, value, unit: shownUnit(ruleOf(name).unit, locale.units) } });
+    change({ [name]: value ?? null });
+  });
+  const set = useSteady((changes: Record<string, InputValue | null>) => {
+    setTyped(Object.fromEntries(Object.entries(typed).filter(([name]) => !(name in changes))));
+    change(changes);
+  });
+
   return {
     id,
     draft,
@@ -90,16 +110,8 @@ export function useCalculatorForm(
       const value = draft.inputs[name];
       return typedNow(name)?.text ?? (typeof value === 'number' ? fieldText(value, ruleOf(name).unit, locale) : '');
     },
-    type: (name, text) => {
-      const entry = readField(text, ruleOf(name), locale);
-      const value = entry.kind === 'value' ? entry.value : undefined;
-      setTyped({ ...typed, [name]: { text, value, unit: shownUnit(ruleOf(name).unit, locale.units) } });
-      change({ [name]: value ?? null });
-    },
-    set: (changes) => {
-      setTyped(Object.fromEntries(Object.entries(typed).filter(([name]) => !(name in changes))));
-      change(changes);
-    },
+    type,
+    set,
     setMode: (mode) => onChange({ ...draft, mode }),
     replace: (next) => {
       setTyped({});

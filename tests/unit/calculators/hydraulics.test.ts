@@ -122,6 +122,11 @@ describe('mixing', () => {
     expectOutputs(calculation, { flowM3h: 4, hotFlowM3h: 1, bypassFlowM3h: 3, hotSharePct: 25, kvs: 16 });
   });
 
+  test('a published blend: 80 gallons at 150 °F make 110 at 120 °F with water at 40 °F (forum.heatinghelp.com)', () => {
+    const [headerC, supplyC, returnC] = [150, 120, 40].map((fahrenheit) => (fahrenheit - 32) / 1.8);
+    expectOutputs(calc('mixing', { flowM3h: 110, headerC, supplyC, returnC }), { hotFlowM3h: 80, bypassFlowM3h: 30 });
+  });
+
   test('mixing cannot warm the water', () => {
     expectRefusal(calc('mixing', { loadKw: 10, supplyC: 40, returnC: 30, headerC: 39 }), 'headerBelowSupply');
     expectRefusal(calc('mixing', { loadKw: 10, supplyC: 40, returnC: 40, headerC: 70 }), 'noTemperatureDrop');
