@@ -2,6 +2,7 @@ import { object, type ObjectSchema } from 'yup';
 
 import { PIPE_SERIES_IDS, type PipeSeriesId } from '@/core/data/pipes';
 import { wholeNumber, type AssumedRule, type NumberRule } from '@/core/numberRule';
+import { mapValues } from '@/core/records';
 import { choiceSchema, idSchema, optionalNumberSchema, recordSchema } from '@/core/schemas';
 
 import { MAX_UNITS_PER_FLOOR } from './building';
@@ -49,13 +50,8 @@ export interface NetworkSettings extends Record<NetworkAssumption, number | null
   sizes: Record<string, string>;
 }
 
-function forEachAssumption<Value>(valueOf: (rule: AssumedRule) => Value): Record<NetworkAssumption, Value> {
-  const entries = Object.entries(NETWORK_RULES).map(([name, rule]) => [name, valueOf(rule)]);
-  return Object.fromEntries(entries) as Record<NetworkAssumption, Value>;
-}
-
 export const NEW_NETWORK_SETTINGS: NetworkSettings = {
-  ...forEachAssumption(() => null),
+  ...mapValues(NETWORK_RULES, () => null),
   plantRoom: 'basement',
   risers: null,
   riserSeries: 'steel',
@@ -65,7 +61,7 @@ export const NEW_NETWORK_SETTINGS: NetworkSettings = {
 };
 
 export const networkSettingsSchema: ObjectSchema<NetworkSettings> = object({
-  ...forEachAssumption(optionalNumberSchema),
+  ...mapValues(NETWORK_RULES, optionalNumberSchema),
   plantRoom: choiceSchema(PLANT_ROOMS),
   risers: optionalNumberSchema(RISERS_RULE),
   riserSeries: choiceSchema(PIPE_SERIES_IDS),
