@@ -1,0 +1,65 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { PriceBook } from '@/state/priceBook';
+
+import { startApp } from '../support/app';
+import { product, quote } from '../support/book';
+import { block } from '../support/projects';
+import { memoryDriver } from '../support/sqlite';
+import { willPickOnAndroid } from './support/datePicker';
+import { renderApp } from './support/renderApp';
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const storedBook = async (driver) => (await startApp(driver)).part(PriceBook).load();
+
+test('a quote that cannot be written stays in its form, and is saved with its date on the next try', async () => {
+  const driver = await memoryDriver();
+  const boiler = product();
+  await (
+    await startApp(driver)
+  )
+    .part(PriceBook)
+    .change({ products: [boiler], quotes: [quote({ productId: boiler.id })] });
+  await renderApp({ url: `/compare/${boiler.id}`, driver });
+  await press('Add a quote');
+  await type('Supplier', 'Öz Işık');
+  await type('Unit price', '999,99');
+  await press(/^Stock and notes/);
+  await type('Stock quantity', '4');
+  // Late in the evening, when the day in UTC may already be another.
+  const picked = new Date(2027, 0, 3, 23, 30);
+  const picker = screen.getAllByLabelText(/^Stock date(:|$)/).at(-1);
+  await act(async () => {
+    if (Platform.OS === 'ios') return fireEvent(picker, 'change', { nativeEvent: { timestamp: picked.getTime() } });
+    willPickOnAndroid(picked);
+    fireEvent.press(picker);
+  });
+
+  driver.beforeStatement = (sql) => {
+    if (/^insert/i.test(sql)) throw new Error('disk full');
+  };
+  await press('Save');
+  expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
+  expect(screen.getAllByTestId('ranked-quote', { includeHiddenElements: true })).toHaveLength(1);
+
+  driver.beforeStatement = () => {};
+  await press('Save');
+  await waitFor(() => expect(screen.getAllByTestId('ranked-quote')).toHaveLength(2));
+  const saved = (await storedBook(driver)).quotes.find(({ supplier }) => supplier === 'Öz Işık');
+  expect(saved).toMatchObject({ unitPrice: 99_999, stockQty: 4, stockDate: '2027-01-03' });
+});
+
+test('an offer asks before it is left unsaved, and once saved prices the job', async () => {
+  const { driver } = await renderApp({ url: '/project/p1/offers', projects: [block()] });
+  await press('Enter an offer');
+  await type('Supplier', 'Yıldız');
+  fireEvent.changeText(within(screen.getByTestId('price-boiler')).getByLabelText('Unit price'), '85.000');
+  await press('Back');
+  expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+  await press('Cancel');
+  await press('Save');
+  expect(await screen.findByTestId('supplier-offer')).toHaveTextContent(/Yıldız85,000\.00/);
+  expect((await storedBook(driver)).products).toMatchObject([{ name: 'Boiler', nominalValue: 60, unit: 'kW' }]);
+});
