@@ -13,13 +13,12 @@ import { groupTransform } from '@/platform/canvas';
 import { block } from '../support/projects';
 import { renderApp } from './support/renderApp';
 
-// Jest cannot run `import()`, so the route gets the screen without waiting for it.
-jest.mock('@/features/diagram/routes', () => {
+beforeAll(() => {
   // The router's test library swaps Reanimated for a mock that has no working shared values.
   jest.dontMock('react-native-reanimated');
-  const Screen = require('@/features/diagram/DiagramScreen').default;
-  return { DiagramSection: () => <Screen fullScreen={false} />, FullScreenDiagram: () => <Screen fullScreen /> };
-});
+  // Compiling it for the first time takes longer than a test may.
+  require('@/features/diagram/DiagramScreen');
+}, 300_000);
 
 const VIEWPORT = { width: 360, height: 500 };
 

@@ -88,6 +88,10 @@ export function overlap(a: Box, b: Box): boolean {
   return a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
 }
 
+export function overlapping(box: Box, others: readonly Box[]): Box[] {
+  return others.filter((other) => overlap(box, other));
+}
+
 /** Moves every point. Text stays upright and keeps its size. */
 export function mapped(primitive: Primitive, move: (point: Point) => Point): Primitive {
   switch (primitive.kind) {

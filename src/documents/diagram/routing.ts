@@ -1,4 +1,4 @@
-import { boxOf, grown, overlap, plus, runLength, samePoint, segmentsOf, STEPS, type Box } from './geometry';
+import { boxOf, grown, overlapping, plus, runLength, samePoint, segmentsOf, STEPS, type Box } from './geometry';
 import type { Point } from './primitives';
 import type { Port } from './symbols/shape';
 
@@ -37,19 +37,36 @@ function tidied(points: readonly Point[]): Point[] | null {
 
 const isUpright = (box: Box): boolean => box.left === box.right;
 
-/** Stops counting at `limit`. */
-function clashCost(route: readonly Point[], { symbols, labels, pipes }: Surroundings, limit: number): number {
+/** The surroundings within reach of one route, with the pipes sorted by their direction. */
+interface Near extends Omit<Surroundings, 'pipes'> {
+  upright: readonly Box[];
+  level: readonly Box[];
+}
+
+function nearTo(area: Box, { symbols, labels, pipes }: Surroundings): Near {
+  const nearPipes = overlapping(area, pipes);
+  return {
+    symbols: overlapping(area, symbols),
+    labels: overlapping(area, labels),
+    upright: nearPipes.filter(isUpright),
+    level: nearPipes.filter((pipe) => !isUpright(pipe)),
+  };
+}
+
+/** Stops counting at `limit`, and looks at the dearest clashes first. */
+function clashCost(route: readonly Point[], { symbols, labels, upright, level }: Near, limit: number): number {
+  const boxes = segmentsOf(route).map(boxOf);
   let cost = 0;
-  for (const segment of segmentsOf(route)) {
-    const box = boxOf(segment);
-    const upright = isUpright(box);
-    const lane = upright
-      ? { ...box, left: box.left - PIPE_SPACING, right: box.right + PIPE_SPACING }
-      : { ...box, top: box.top - PIPE_SPACING, bottom: box.bottom + PIPE_SPACING };
-    for (const symbol of symbols) if (overlap(box, symbol)) cost += COSTS.throughSymbol;
-    if (cost >= limit) break;
-    for (const label of labels) if (overlap(box, label)) cost += COSTS.throughLabel;
-    for (const pipe of pipes) if (overlap(lane, pipe) && isUpright(pipe) === upright) cost += COSTS.alongPipe;
+  for (const box of boxes) {
+    cost += overlapping(box, symbols).length * COSTS.throughSymbol;
+    if (cost >= limit) return cost;
+  }
+  for (const box of boxes) {
+    const alongside = isUpright(box)
+      ? overlapping({ ...box, left: box.left - PIPE_SPACING, right: box.right + PIPE_SPACING }, upright)
+      : overlapping({ ...box, top: box.top - PIPE_SPACING, bottom: box.bottom + PIPE_SPACING }, level);
+    cost += alongside.length * COSTS.alongPipe + overlapping(box, labels).length * COSTS.throughLabel;
+    if (cost >= limit) return cost;
   }
   return cost;
 }
@@ -93,7 +110,7 @@ function lengthAlong({ start, end }: Ends, { axis, place, first, last }: Way): n
 }
 
 /** Short ways are tried first, so that most of the others need not even be built. */
-function cheapest(ends: Ends, ways: readonly Way[], near: Surroundings, toBeat: Choice): Choice {
+function cheapest(ends: Ends, ways: readonly Way[], near: Near, toBeat: Choice): Choice {
   let best = toBeat;
   const byLength = ways.map((way) => ({ way, length: lengthAlong(ends, way) })).sort((a, b) => a.length - b.length);
   for (const { way, length } of byLength) {
@@ -130,7 +147,7 @@ function detours(start: Point, end: Point, axis: Axis, symbols: readonly Box[]):
   const distance = (place: number): number => Math.abs(place - start[axis]) + Math.abs(place - end[axis]);
   const isFree = (place: number): boolean => {
     const channel = boxOf([start, end].map((point) => ({ ...point, [axis]: place })));
-    return !symbols.some((symbol) => overlap(channel, symbol));
+    return overlapping(channel, symbols).length === 0;
   };
   return channels(start, end, axis, symbols)
     .filter(isFree)
@@ -152,22 +169,15 @@ export function findRoute(from: Port, to: Port, surroundings: Surroundings): Poi
   const facing = samePoint(plus(out, into), { x: 0, y: 0 }) && ahead > 0;
   const stub = facing ? Math.min(CLEARANCE, ahead / 2) : CLEARANCE;
   const [start, end] = [plus(from.at, out, stub), plus(to.at, into, stub)];
-  const area = grown(boxOf([start, end]), SEARCH_MARGIN);
-  const inArea = (boxes: readonly Box[]): Box[] => boxes.filter((box) => overlap(box, area));
-  const near = {
-    symbols: inArea(surroundings.symbols),
-    labels: inArea(surroundings.labels),
-    pipes: inArea(surroundings.pipes),
-  };
+  const near = nearTo(grown(boxOf([start, end]), SEARCH_MARGIN), surroundings);
   const ends = { from: from.at, start, end, to: to.at };
 
-  const obstacles = [...near.symbols, ...near.labels];
   const plain = AXES.flatMap((axis) =>
-    channels(start, end, axis, obstacles).map((place) => ({ axis, place, first: 0, last: 0 })),
+    channels(start, end, axis, near.symbols).map((place) => ({ axis, place, first: 0, last: 0 })),
   );
   const best = cheapest(ends, plain, near, { route: directRoute(from, to), cost: Infinity, clash: Infinity });
   // An end that the user has put on top of a symbol has no clear way out.
-  const buried = near.symbols.some((symbol) => [start, end].some((point) => overlap(boxOf([point]), symbol)));
+  const buried = [start, end].some((point) => overlapping(boxOf([point]), near.symbols).length > 0);
   if (best.clash < COSTS.alongPipe || buried) return best.route;
   return cheapest(
     ends,

@@ -14,7 +14,7 @@ import { SPACE, usePalette } from '@/ui/theme';
 
 import { NudgeControls, ZoomControls } from './Controls';
 import { GRID, offsetAfter } from './dragging';
-import { DragLayer, type Drag } from './DragLayer';
+import { DragLayer, type Drag, type DragHandle } from './DragLayer';
 import { DrawingWindow } from './DrawingWindow';
 import { centredOn, onScreen, stageOf, ZOOM, type Lens, type Size } from './lens';
 import { NodeTargets } from './NodeTargets';
@@ -50,6 +50,7 @@ export function Canvas({ ref, diagram, viewport, editing, selected, onSelect, pa
   const camera = useCamera(useMemo(() => stageOf(viewport, sheet), [viewport, sheet]));
   const boxes = useMemo(() => nodes.map((node) => nodeBox(node, arrangement)), [nodes, arrangement]);
   const [drag, setDrag] = useState<Drag | null>(null);
+  const dragLayer = useRef<DragHandle>(null);
 
   const centre = useCallback(
     (node: DiagramNode, scale: number, covered: number): void =>
@@ -92,7 +93,7 @@ export function Canvas({ ref, diagram, viewport, editing, selected, onSelect, pa
   );
   const onDrag = useCallback(
     (index: number, lens: Lens, by: Point): void =>
-      setDrag((last) => ({ node: nodes[index]!, lens: last?.lens ?? lens, by })),
+      dragLayer.current ? dragLayer.current.moveBy(by) : setDrag({ node: nodes[index]!, lens, by }),
     [nodes],
   );
   const onDrop = useCallback(
@@ -136,7 +137,7 @@ export function Canvas({ ref, diagram, viewport, editing, selected, onSelect, pa
               onActivate={onActivate}
               onFocus={keepInView}
             />
-            {drag && <DragLayer diagram={diagram} drag={drag} viewport={viewport} />}
+            {drag && <DragLayer ref={dragLayer} diagram={diagram} drag={drag} viewport={viewport} />}
           </View>
         </GestureDetector>
       </View>

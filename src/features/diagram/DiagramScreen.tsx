@@ -32,11 +32,11 @@ import type { Size } from './lens';
 import { NodeDetail, PANEL_WIDTH } from './NodeDetail';
 import { Hint, Summary } from './Summary';
 
-// The documents take these from here, since the web export would put code that two lazy chunks share in the first load.
+// The documents take these from here, since code that two lazy chunks share would load with every screen.
 export { sceneOf } from '@/documents/diagram/scene';
 export { writeSvg } from '@/documents/svg/writeSvg';
 
-export default function DiagramScreen({ fullScreen }: { fullScreen: boolean }): ReactElement {
+export function DiagramScreen({ fullScreen }: { fullScreen: boolean }): ReactElement {
   const { project, design, edit, undo, canUndo } = useProject();
   const locale = useLocale();
   const { t } = locale;

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useImperativeHandle, useMemo, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Rect } from 'react-native-svg';
 
@@ -25,11 +25,25 @@ export interface Drag {
   by: Point;
 }
 
+export interface DragHandle {
+  moveBy: (by: Point) => void;
+}
+
+export interface DragLayerProps {
+  ref: Ref<DragHandle>;
+  diagram: Diagram;
+  /** As it began. Later steps come through the handle, so that they render nothing above this. */
+  drag: Drag;
+  viewport: Size;
+}
+
 /** The dragged node and its pipes, over a drawing that leaves them out. Only this is drawn again as the finger moves. */
-export function DragLayer({ diagram, drag, viewport }: { diagram: Diagram; drag: Drag; viewport: Size }): ReactElement {
+export function DragLayer({ ref, diagram, drag, viewport }: DragLayerProps): ReactElement {
   const { accent } = usePalette();
   const { arrangement, words } = diagram;
-  const { node, lens, by } = drag;
+  const { node, lens } = drag;
+  const [by, moveBy] = useState(drag.by);
+  useImperativeHandle(ref, () => ({ moveBy }), []);
   const split = useMemo(() => splitByDrag(node), [node]);
   const carried = useMemo(
     () =>
@@ -47,9 +61,9 @@ export function DragLayer({ diagram, drag, viewport }: { diagram: Diagram; drag:
   return (
     <View aria-hidden testID="diagram-drag" style={[styles.layer, COMPOSITED]}>
       <Svg {...viewport}>
-        <G transform={`translate(${lens.x} ${lens.y}) scale(${lens.scale})`}>
+        <G transform={[lens.scale, 0, 0, lens.scale, lens.x, lens.y]}>
           <Shapes primitives={routed.flatMap(pipePen(routed))} />
-          <G transform={`translate(${to.left - from.left} ${to.top - from.top})`}>
+          <G transform={[1, 0, 0, 1, to.left - from.left, to.top - from.top]}>
             <Layers layers={carried} />
           </G>
           <Rect

@@ -38,7 +38,7 @@ function problemsOf({ missing, findings }: Equipment, locale: Locale): string {
   return [
     ...missing.map((item) => missingText(item, locale)),
     ...warnings.map((item) => findingText(item, locale)),
-  ].join(' ');
+  ].join(' · ');
 }
 
 /** A circuit's pump and mixer share its problem. The row is about the circuit, and names them too. */

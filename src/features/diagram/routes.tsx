@@ -1,18 +1,10 @@
-import { lazy, Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { Loading } from '@/ui/EmptyState';
+import { lazyComponent } from '@/features/shared/lazyComponent';
 
-// One import for both routes: the web export moves whatever two lazy chunks share into the first load.
-const DiagramScreen = lazy(() => import('./DiagramScreen'));
+// One import for both routes: the web export moves whatever two lazy chunks share into one that every screen loads.
+const DiagramScreen = lazyComponent(async () => (await import('./DiagramScreen')).DiagramScreen);
 
-function DiagramRoute({ fullScreen = false }: { fullScreen?: boolean }): ReactElement {
-  return (
-    <Suspense fallback={<Loading />}>
-      <DiagramScreen fullScreen={fullScreen} />
-    </Suspense>
-  );
-}
+export const DiagramSection = (): ReactElement => <DiagramScreen fullScreen={false} />;
 
-export const DiagramSection = (): ReactElement => <DiagramRoute />;
-
-export const FullScreenDiagram = (): ReactElement => <DiagramRoute fullScreen />;
+export const FullScreenDiagram = (): ReactElement => <DiagramScreen fullScreen />;
