@@ -4,14 +4,6 @@ import { Share } from 'react-native';
 import { startApp } from '../support/app';
 import { renderApp } from './support/renderApp';
 
-// Jest has no dynamic import.
-jest.mock('@/features/calculators/routes', () => {
-  const screens = () => require('@/features/calculators/screens');
-  const route = (name) => () => require('react').createElement(screens()[`${name}Screen`]);
-  const names = ['Calculators', 'Calculator', 'SavedCalculations', 'ProjectCalculation'];
-  return Object.fromEntries(names.map((name) => [`${name}Route`, route(name)]));
-});
-
 const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 

@@ -9,7 +9,15 @@ import { q } from '@/core/units';
 import { acceptsFluid, DELTA_TK, FLOW_M3H, FLUID_INPUTS, fluidOf, LOAD_KW, TEMPERATURE_C } from './commonInputs';
 import { calculator, sharing } from './declaration';
 import type { ResultTable } from './pictures';
-import { BORE_MM, MAX_VELOCITY_INPUT, ROUGHNESS_INPUT, sizesOf, workPipe, type PipeChoice } from './pipeChoice';
+import {
+  BORE_MM,
+  MAX_VELOCITY_INPUT,
+  PIPE_OUTPUTS,
+  ROUGHNESS_INPUT,
+  sizesOf,
+  workPipe,
+  type PipeChoice,
+} from './pipeChoice';
 
 /** Sizes on either side of the best one; the rest of a series would only be noise. */
 const NEIGHBOURS = 3;
@@ -69,12 +77,7 @@ export const pipe = calculator({
   },
   outputs: {
     flowM3h: 'm3h',
-    size: 'name',
-    innerDiameterMm: 'mm',
-    velocityMs: 'ms',
-    reynolds: 'none',
-    frictionFactor: 'none',
-    gradientPaM: 'PaM',
+    ...PIPE_OUTPUTS,
     dropKpa: 'kPa',
     contentL: 'L',
   },

@@ -27,16 +27,22 @@ export const MAX_VELOCITY_INPUT = {
   usual: [0.3, 3],
 } as const;
 
+export const PIPE_OUTPUTS = {
+  size: 'name',
+  innerDiameterMm: 'mm',
+  velocityMs: 'ms',
+  reynolds: 'none',
+  frictionFactor: 'none',
+  gradientPaM: 'PaM',
+} as const;
+
 export interface PipeChoice extends PipeLimits {
   series: PipeSeriesId;
   innerDiameterMm: number | undefined;
   roughnessMm: number;
 }
 
-type PipeSheet = Worksheet<
-  'innerDiameterMm' | 'roughnessMm',
-  'size' | 'innerDiameterMm' | 'velocityMs' | 'reynolds' | 'frictionFactor' | 'gradientPaM'
->;
+type PipeSheet = Worksheet<'innerDiameterMm' | 'roughnessMm', keyof typeof PIPE_OUTPUTS>;
 
 export function sizesOf({ series, roughnessMm }: PipeChoice): PipeSize[] {
   return PIPE_SERIES[series].map((size) => ({ ...size, roughnessMm }));

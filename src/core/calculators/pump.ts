@@ -27,7 +27,7 @@ import {
 } from './commonInputs';
 import { calculator, sharing, type Known, type SheetOf, type Values } from './declaration';
 import type { DutyPoint } from './pictures';
-import { BORE_MM, MAX_VELOCITY_INPUT, ROUGHNESS_INPUT, workPipe } from './pipeChoice';
+import { BORE_MM, MAX_VELOCITY_INPUT, PIPE_OUTPUTS, ROUGHNESS_INPUT, workPipe } from './pipeChoice';
 
 const underfloor = (known: Known): boolean => known.circuit === 'underfloor';
 const realPipe = (known: Known): boolean => known.series !== 'flatRate';
@@ -85,12 +85,7 @@ const inputs = {
 
 const outputs = {
   flowM3h: 'm3h',
-  size: 'name',
-  innerDiameterMm: 'mm',
-  velocityMs: 'ms',
-  reynolds: 'none',
-  frictionFactor: 'none',
-  gradientPaM: 'PaM',
+  ...PIPE_OUTPUTS,
   allComponentsKpa: 'kPa',
   pipeHeadM: 'mWC',
   headM: 'mWC',

@@ -5,7 +5,7 @@ export const calculatorScreenText = {
   search: phrase('Search calculators', 'Hesaplama ara'),
   mode: phrase('Mode', 'Hesap türü'),
   preliminary: phrase('Preliminary calculation', 'Ön hesap'),
-  warnings: phrase('{count} warnings below', 'Aşağıda {count} uyarı var', 'One warning below'),
+  warnings: phrase('{count} warnings', '{count} uyarı var', 'One warning'),
   example: phrase('Example', 'Örnek değer'),
   moreResults: phrase('For more results, enter: {names}', 'Diğer sonuçlar için girin: {names}'),
   unusual: phrase('Usually {min} to {max}', 'Olağan aralık: {min} – {max}'),
