@@ -34,7 +34,7 @@ const MISSING_ON_HERMES = ['toSorted', 'groupBy', 'PluralRules', 'formatToParts'
 }));
 
 module.exports = defineConfig([
-  { ignores: ['build', '.expo', 'android', 'ios', 'test-results'] },
+  { ignores: ['build', '**/dist', '**/.expo', 'android', 'ios', 'test-results'] },
   expo,
   {
     rules: {

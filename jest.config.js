@@ -1,6 +1,6 @@
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-  modulePathIgnorePatterns: ['<rootDir>/build'],
+  modulePathIgnorePatterns: ['<rootDir>/build', '<rootDir>/bench'],
   setupFiles: ['<rootDir>/tests/support/seed.ts'],
 };
 
