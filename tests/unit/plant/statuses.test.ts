@@ -4,6 +4,7 @@ import { installedEquipment } from '@/core/design/plant/equipment';
 import { DEFAULT_BASIS } from '@/core/project/basis';
 import { updateById } from '@/core/lists';
 
+import { withRooms } from '../rooms/support';
 import { cured, figure, findingOf, piece, plantOf, RADIATORS, warningsOf } from './support';
 
 const keysWith = (project, status) =>
@@ -113,6 +114,25 @@ describe('missing and disabled', () => {
     const project = plantOf({ loadOverrideKw: 50_000, basis: { ...DEFAULT_BASIS, boilerSizesKw: [1] } });
     expect(designOf(project).equipment.filter(({ type }) => type === 'boiler')).toHaveLength(16);
     expect(piece(project, 'boiler:40000')).toMatchObject({ count: 55_000, status: 'warning' });
+  });
+});
+
+describe('rooms that get no loop or radiator', () => {
+  const bathroom = { kind: 'bathroom', areaM2: 20 };
+
+  test.each([
+    ['water too cool for a bathroom', { ...RADIATORS, emitters: { radiatorReturnC: 23 } }, bathroom, 'radiators'],
+    ['a floor that is all under furniture', {}, { ...bathroom, unheatedM2: 20 }, 'ufh'],
+  ])('%s puts in doubt all that is sized on the other rooms alone', (_, facts, room, circuit) => {
+    const project = withRooms(plantOf({ ...facts, exchangerEnabled: true }), room);
+    expect(piece(project, 'heatExchanger').need.value).toBeCloseTo(44.8 * 0.8, 6);
+    expect(keysWith(project, 'warning')).toEqual(
+      expect.arrayContaining(['heatExchanger', 'expansion:main', `pump:${circuit}`]),
+    );
+  });
+
+  test('a floor that only falls short keeps its flow, and so leaves them ok', () => {
+    expect(keysWith(withRooms(plantOf(), { areaM2: 10, heatLossW: 1500 }), 'warning')).toEqual(['manifold:ufh']);
   });
 });
 

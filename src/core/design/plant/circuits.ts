@@ -29,7 +29,7 @@ export interface CircuitPlant {
 
 export interface CircuitDesign {
   plant: CircuitPlant | null;
-  /** Warnings that leave a switched-on circuit without flows or volume, and so the totals too small. */
+  /** Warnings that leave the circuit, or some of its rooms, without flows or volume, and so the totals too small. */
   stoppedBy: DesignFinding[];
   equipment: Equipment[];
 }
@@ -45,6 +45,7 @@ interface Circuit {
   network: CircuitNetwork;
   glycolFactor: number;
   tooCool: DesignFinding[];
+  roomsLeftOut: DesignFinding[];
 }
 
 /** The flow is a sum over the rooms. The plain formula gives it too, unless the user has typed some loops' flows. */
@@ -107,7 +108,7 @@ function designPump(project: Project, circuit: Circuit, mixerKpa: number | null)
   const equipment = pump(project, `pump:${circuit.key}`, duty, {
     figures: { dn: q(mainSize.dn) },
     editAt: { screen: 'network', field: circuit.key },
-    findings: [...circuit.tooCool, ...findings],
+    findings: [...circuit.tooCool, ...circuit.roomsLeftOut, ...findings],
     steps: () => [
       ...flowSteps(circuit),
       ...criticalPathSteps(circuit.network.solution),
@@ -140,6 +141,15 @@ function terminalEquipment(circuit: Circuit, counts: Figures, findings: DesignFi
   });
 }
 
+const MAY_LEAVE_ROOMS_OUT: DesignFinding['code'][] = ['floorShort', 'radiatorWaterInvalid', 'roomTooManyTerminals'];
+
+/** Why some rooms have no loop or radiator, so that the circuits carry less than the load. */
+function whyRoomsAreLeftOut({ draft, emitters }: PlantInputs, findings: DesignFinding[]): DesignFinding[] {
+  const carriedKw = (emitters.ufh?.heatKw ?? 0) + (emitters.radiators?.heatKw ?? 0);
+  if (atLeast(carriedKw, draft.loads.loadKw.value)) return [];
+  return findings.filter(({ code }) => MAY_LEAVE_ROOMS_OUT.includes(code));
+}
+
 export function designCircuit(inputs: PlantInputs, key: CircuitKey, water: Water, faults: WaterFaults): CircuitDesign {
   const { project } = inputs;
   const { toggle, terminals, none } = CIRCUITS[key];
@@ -153,12 +163,15 @@ export function designCircuit(inputs: PlantInputs, key: CircuitKey, water: Water
   }
 
   const findings = inputs.emitters.findings.filter(({ concerns }) => concerns === key || concerns === 'rooms');
+  const roomsLeftOut = whyRoomsAreLeftOut(inputs, findings);
   const alwaysMixed = key === 'ufh' || radiatorsAlwaysMixed(project);
   const emitters = inputs.emitters[key];
   const network = inputs.network[key];
   if (!emitters || !network) {
     const stoppedBy = findings.filter(
-      ({ severity, concerns, code }) => severity === 'warning' && (concerns === key || code === 'tooManyTerminals'),
+      (finding) =>
+        finding.severity === 'warning' &&
+        (finding.concerns === key || finding.code === 'tooManyTerminals' || roomsLeftOut.includes(finding)),
     );
     const missing: PlantMissing[] =
       stoppedBy.length > 0 ? [] : [{ code: none, params: {}, at: { screen: 'rooms', field: key } }];
@@ -170,12 +183,16 @@ export function designCircuit(inputs: PlantInputs, key: CircuitKey, water: Water
 
   const tooCool = faults.tooCool[key];
   const { glycolFactor } = inputs.emitters.basis[key === 'ufh' ? 'floor' : 'radiators']!;
-  const circuit = { key, emitters, network, glycolFactor, tooCool: tooCool ? [tooCool] : [] };
+  const circuit = { key, emitters, network, glycolFactor, tooCool: tooCool ? [tooCool] : [], roomsLeftOut };
   const mixed = alwaysMixed || exceeds(water.headerC, emitters.supplyC);
   const { mixer, dropKpa } = mixed ? designMixer(project, circuit, water.headerC) : { mixer: noMixer, dropKpa: null };
   const [plant, circuitPump] = designPump(project, circuit, dropKpa);
   const number = q(emitters.terminals);
   const counts =
     key === 'ufh' ? { manifolds: q(inputs.emitters.ufh!.manifolds), loops: number } : { radiators: number };
-  return { plant, stoppedBy: [], equipment: [circuitPump, mixer, terminalEquipment(circuit, counts, findings)] };
+  return {
+    plant,
+    stoppedBy: roomsLeftOut,
+    equipment: [circuitPump, mixer, terminalEquipment(circuit, counts, findings)],
+  };
 }

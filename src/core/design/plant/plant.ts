@@ -35,7 +35,7 @@ export function designPlant(inputs: PlantInputs): { plant: Plant; equipment: Equ
   const ufh = designCircuit(inputs, 'ufh', water, faults);
   const radiators = designCircuit(inputs, 'radiators', water, faults);
 
-  const stoppedBy = [...ufh.stoppedBy, ...radiators.stoppedBy];
+  const stoppedBy = [...new Set([...ufh.stoppedBy, ...radiators.stoppedBy])];
   const unheated = !ufh.plant && !radiators.plant && stoppedBy.length === 0;
   const missing = [...(unheated ? [NO_CIRCUITS] : []), ...unsizedTankInputs(inputs)];
   const { equipment: transfer, ...header } = designHeader(inputs, water, {
