@@ -1,5 +1,4 @@
-import { File } from 'expo-file-system';
-import { defaultDatabaseDirectory } from 'expo-sqlite';
+import { File, Paths } from 'expo-file-system';
 import { AppState } from 'react-native';
 
 // What a browser makes hard and a phone makes easy: one running copy of the app, its updates and its storage.
@@ -40,5 +39,5 @@ export function storageIsLasting(): Promise<boolean> {
 
 /** The database's bytes as they are, read without SQLite. */
 export function readDatabaseFile(name: string): Promise<Uint8Array> {
-  return new File(`file://${defaultDatabaseDirectory}`, name).bytes();
+  return new File(Paths.document, 'SQLite', name).bytes();
 }

@@ -77,8 +77,15 @@ export function guardEdits(saves: Saves): () => void {
   };
 }
 
+function restartInNewest(registration: ServiceWorkerRegistration | undefined): void {
+  if (!registration?.waiting) return location.reload();
+  navigator.serviceWorker.addEventListener('controllerchange', () => location.reload());
+  registration.waiting.postMessage({ type: 'SKIP_WAITING' });
+}
+
+/** A waiting version may be the one that can read the database. */
 export function startAgain(_retry: () => void): void {
-  location.reload();
+  void Promise.resolve(navigator.serviceWorker?.getRegistration()).then(restartInNewest, () => location.reload());
 }
 
 async function watchForUpdates(onUpdate: (restart: () => void) => void): Promise<void> {
@@ -87,7 +94,7 @@ async function watchForUpdates(onUpdate: (restart: () => void) => void): Promise
   // A new version waits, and the old one keeps serving its own files, until the user agrees or every tab is closed.
   const offer = (): void => {
     if (!registration.waiting || !registration.active) return;
-    onUpdate(() => registration.waiting?.postMessage({ type: 'SKIP_WAITING' }));
+    onUpdate(() => restartInNewest(registration));
   };
   const follow = (): void => registration.installing?.addEventListener('statechange', offer);
   registration.addEventListener('updatefound', follow);

@@ -8,5 +8,5 @@ export async function startOnDevice(): Promise<App> {
   return App.start(await openExpoDriver(), { now: () => new Date().toISOString(), newId: randomUUID });
 }
 
-export { DATABASE_NAME } from '@/storage/expoDriver';
 export { NewerDatabaseError } from '@/storage/open';
+export { DATABASE_NAME } from '@/storage/schema';

@@ -1,8 +1,7 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { SqlDriver } from './driver';
-
-export const DATABASE_NAME = 'plumbcalc.db';
+import { DATABASE_NAME } from './schema';
 
 /** Only the asynchronous API: on the web the other one needs isolation headers. */
 export async function openExpoDriver(): Promise<SqlDriver> {

@@ -2,6 +2,8 @@ import { appSchema, Model, tableSchema, type ColumnSchema } from '@nozbe/waterme
 
 import { FORMAT_VERSION } from '@/core/project/version';
 
+export const DATABASE_NAME = 'plumbcalc.db';
+
 const data: ColumnSchema = { name: 'data', type: 'string' };
 /** Set while a record is in the bin. */
 const deletedAt: ColumnSchema = { name: 'deleted_at', type: 'string', isOptional: true };

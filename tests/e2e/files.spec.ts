@@ -118,7 +118,8 @@ test.describe('on a tablet', () => {
 });
 
 test('a backup restores on a fresh install, and the bin gives back and empties', async ({ app, page }) => {
-  await chooseFile(app, await readFile('tests/frozen/v1/backup.zip'));
+  await page.goto('/settings/data');
+  await chooseFile(app, await readFile('tests/frozen/v1/backup.zip'), { button: backupText.restoreFrom });
   await exactly(app, backupText.restore).click();
   await expect(app.byId('project-row')).toHaveCount(2);
   await expect(app.byId('project-row').first()).toContainText('kcal/h');

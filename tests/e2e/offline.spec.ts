@@ -9,24 +9,18 @@ import { shellText } from '@/i18n/text/shell';
 import { writeServiceWorker } from '../../scripts/serviceWorker.mjs';
 import { block } from '../support/projects';
 import { serve } from './support/browser';
-import { driverFor } from './support/driver';
 import { importProject } from './support/files';
 import { expect, test } from './support/fixtures';
+import { visitOnce } from './support/offline';
 
 test.use({ serviceWorkers: 'allow' });
-
-async function visit(page, url) {
-  await page.goto(url);
-  await page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 60_000 });
-  return driverFor(page);
-}
 
 test('one visit keeps every file of the build, and the app can be installed', async ({ page, context }) => {
   const server = await serve();
   await page.addInitScript(() => {
     navigator.storage.persist = async () => (globalThis.askedToPersist = true);
   });
-  const app = await visit(page, server.url);
+  const app = await visitOnce(page, server.url);
   const cached = await page.evaluate(async () => {
     const cache = await caches.open((await caches.keys())[0]);
     return (await cache.keys()).map(({ url }) => decodeURIComponent(new URL(url).pathname).slice(1));
@@ -49,7 +43,7 @@ test('a new version waits until the user restarts, and no edit is lost', async (
   cpSync('build/web', folder, { recursive: true });
   const server = createServer(sirv(folder, { single: true, dev: true }));
   await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
-  const app = await visit(page, `http://127.0.0.1:${server.address().port}`);
+  const app = await visitOnce(page, `http://127.0.0.1:${server.address().port}`);
   await importProject(app, block({ disclaimerSeen: true }));
 
   const index = join(folder, 'index.html');

@@ -117,7 +117,8 @@ test('a screen that fails to load leaves the rest usable, and loads on another t
   await page.goto('/');
   await openDraft(app);
   await app.type('Heat load', 70);
-  await page.route('**/building-*.js', (route) => route.abort());
+  await app.section('overview');
+  await page.route('**/*.js', (route) => route.abort());
   await app.section('building');
   await expect(app.text(shellText.screenFailedTitle)).toBeVisible();
   await app.back();

@@ -1,4 +1,4 @@
-import { unzipSync, Zip, ZipDeflate, type Unzipped } from 'fflate';
+import { unzipSync, type Unzipped } from 'fflate';
 import { array, object } from 'yup';
 
 import { firmSchema } from '@/core/firm';
@@ -12,6 +12,7 @@ import { exchangeRateSchema } from '@/core/purchasing/terms';
 import { choiceSchema, numberSchema, recordSchema, timestampSchema } from '@/core/schemas';
 import { CURRENCIES, LANGUAGE_CHOICES, THEME_CHOICES } from '@/core/settings';
 import { FLOW_UNITS, POWER_UNITS, PRESSURE_UNITS } from '@/core/units';
+import { ZipArchive } from '@/core/zipArchive';
 
 import { conform } from './conform';
 import { checkFileSize, openEnvelope } from './envelope';
@@ -65,16 +66,9 @@ export interface Backup {
 }
 
 export function* writeBackup({ createdAt, projects, book, bin, preferences }: Backup): Steps<Uint8Array> {
-  const chunks: Uint8Array[] = [];
-  const zip = new Zip((error, chunk) => {
-    if (error) throw error;
-    chunks.push(chunk);
-  });
-  const add = (name: string, text: string): void => {
-    const entry = Object.assign(new ZipDeflate(name, { level: 3 }), { mtime: createdAt });
-    zip.add(entry);
-    entry.push(new TextEncoder().encode(text), true);
-  };
+  const archive = new ZipArchive(3);
+  const add = (name: string, text: string): void =>
+    archive.add(name, createdAt).push(new TextEncoder().encode(text), true);
   const index = {
     format: BACKUP_FORMAT,
     version: FORMAT_VERSION,
@@ -89,15 +83,7 @@ export function* writeBackup({ createdAt, projects, book, bin, preferences }: Ba
     yield position / projects.length;
     add(projectEntry(position), writeProjectFile(project));
   }
-  zip.end();
-
-  const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
+  return archive.close();
 }
 
 /** By content, because messaging apps rename files. */

@@ -1,8 +1,8 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Package from 'lucide-react-native/icons/package';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 
 import { useApp, useLocale } from '@/features/shared/contexts';
@@ -48,7 +48,7 @@ function BinRow(props: { item: BinItem; onBringBack: () => void; onDelete: () =>
       subtitle={`${kindOf(item, locale)}\n${t(binText.deletedOn, { day: date(item.deletedAt) })}`}
       actions={
         <>
-          <IconButton label={t(binText.bringBack, { name })} icon={ArchiveRestore} onPress={onBringBack} />
+          <IconButton label={t(binText.bringBack, { name })} icon={Undo2} onPress={onBringBack} />
           <IconButton label={t(binText.deleteOne, { name })} icon={Trash2} colour="danger" onPress={onDelete} />
         </>
       }

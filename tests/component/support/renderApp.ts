@@ -12,8 +12,7 @@ jest.mock('expo-localization', () => ({ useLocales: () => [{ languageCode: 'en' 
 export async function renderApp({ url = '/', projects = [], driver = undefined } = {}) {
   jest.useRealTimers();
   mockDriver = driver ?? (await memoryDriver());
-  const seeding = await startApp(mockDriver);
-  for (const project of projects) await seeding.projects.add(project);
+  for (const project of projects) await (await startApp(mockDriver)).projects.add(project);
   renderRouter('src/app', { initialUrl: url });
   return { driver: mockDriver };
 }

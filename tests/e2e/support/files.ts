@@ -5,9 +5,13 @@ import { fileText } from '@/i18n/text/files';
 import { dataText } from '@/i18n/text/shell';
 
 /** Taps the button, and answers the file chooser that it opens. */
-export async function chooseFile(app, content, { name = 'project.json', button = dataText.importProject } = {}) {
+export async function chooseFile(
+  app,
+  content,
+  { name = 'project.json', type = 'application/octet-stream', button = dataText.importProject } = {},
+) {
   const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tap(button)]);
-  await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+  await chooser.setFiles({ name, mimeType: type, buffer: Buffer.from(content) });
 }
 
 /** From the Projects tab. Gives the copy's path once its overview shows. `book` holds products and quotes to add. */
