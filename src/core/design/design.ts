@@ -5,6 +5,7 @@ import type { BoilerFinding } from './boilers';
 import { designDraft, type Draft } from './draft';
 import { designEmitters } from './emitters/emitters';
 import type { EmitterFinding, Emitters } from './emitters/types';
+import type { LoadFinding } from './loadChecks';
 import { designNetwork } from './network/network';
 import type { Network, NetworkFinding } from './network/types';
 import type { PlantFinding, PlantMissingCode } from './plant/codes';
@@ -13,7 +14,7 @@ import { designPlant, type Plant } from './plant/plant';
 import { warningsFirst, type MissingInput } from './results';
 import type { TankFinding, TankMissingCode } from './tank';
 
-export type DesignFinding = BoilerFinding | TankFinding | EmitterFinding | NetworkFinding | PlantFinding;
+export type DesignFinding = LoadFinding | BoilerFinding | TankFinding | EmitterFinding | NetworkFinding | PlantFinding;
 export type DesignMissing = MissingInput<TankMissingCode | PlantMissingCode>;
 
 /** Everything that follows from a project. Screens, documents and the command line all read this one result. */

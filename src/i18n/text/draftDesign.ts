@@ -1,10 +1,19 @@
 import type { BoilerFinding, BoilerStepCode } from '@/core/design/boilers';
+import type { LoadFinding } from '@/core/design/loadChecks';
 import type { TankFinding, TankMissingCode, TankStepCode } from '@/core/design/tank';
 import { phrase, type Phrase, type PhraseTable } from '@/i18n/phrase';
 
-type DraftFinding = BoilerFinding | TankFinding;
+type DraftFinding = LoadFinding | BoilerFinding | TankFinding;
 
 export const draftFindingText: PhraseTable<DraftFinding['code']> = {
+  typedLoadLow: phrase(
+    'The typed load of {load} is only {share} of the {usual} calculated for this building. Check that it still applies.',
+    'Elle girilen yük ({load}), bu bina için hesaplanan {usual} değerinin yalnızca {share} kadarı. Hâlâ geçerli olduğunu kontrol edin.',
+  ),
+  roomLossesLow: phrase(
+    'The rooms add up to {load}, only {share} of the {usual} estimated from the area. Their losses hold no reserve: check walls, windows and typed losses before you buy boilers.',
+    'Oda kayıplarının toplamı {load}; alandan tahmin edilen {usual} değerinin yalnızca {share} kadarı. Bu kayıplarda emniyet payı yok: kazan almadan önce duvarları, pencereleri ve girilen kayıpları kontrol edin.',
+  ),
   boilersShort: phrase(
     'The boilers give {total}, which is {short} short of the {need} needed.',
     'Kazanlar {total} veriyor; ihtiyaç {need}. Eksik kapasite: {short}.',
@@ -56,6 +65,7 @@ export const draftFindingText: PhraseTable<DraftFinding['code']> = {
 };
 
 export const draftCureText: PhraseTable<DraftFinding['cures'][number]['code']> = {
+  resetLoad: phrase('Use the calculated load', 'Hesaplanan yükü kullan'),
   resetBoilers: phrase('Use the suggested boilers', 'Önerilen kazanları kullan'),
   useBoilers: phrase('Use {count} × {size}', '{count} × {size} kullan'),
   addLargeSizes: phrase('Add 80–150 kW to the list', 'Listeye 80–150 kW ekle'),

@@ -117,6 +117,24 @@ describe('missing and disabled', () => {
   });
 });
 
+describe('a load far under the usual', () => {
+  const notesOf = (project) => piece(project, 'boiler:1').findings.map(({ code }) => code);
+
+  test('is noted on the boilers where a typed load has been outgrown by the building', () => {
+    const grown = plantOf({ floors: 8, flats: 3, loadOverrideKw: 45 });
+    expect(findingOf(grown, 'typedLoadLow').params).toMatchObject({ share: { value: 25 } });
+    expect(designOf(cured(grown, 'typedLoadLow')).boilers.totalKw).toBe(240);
+    expect(notesOf(plantOf({ loadOverrideKw: 44.8 * 0.7 }))).toEqual([]);
+  });
+
+  test('is noted where the rooms’ own losses halve it, unless the load is typed', () => {
+    const halved = withRooms(plantOf(), { areaM2: 100, heatLossW: 3733 });
+    expect(notesOf(halved)).toEqual(['roomLossesLow']);
+    expect(findingOf(halved, 'roomLossesLow').params).toMatchObject({ share: { value: 50 } });
+    expect(notesOf({ ...halved, loadOverrideKw: 30 })).toEqual([]);
+  });
+});
+
 describe('rooms that get no loop or radiator', () => {
   const bathroom = { kind: 'bathroom', areaM2: 20 };
 

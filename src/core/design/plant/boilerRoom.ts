@@ -1,5 +1,6 @@
 import { boilerSteps, type BoilerDesign } from '@/core/design/boilers';
 import type { DesignFinding, DesignMissing } from '@/core/design/design';
+import { checkLoad } from '@/core/design/loadChecks';
 import { flowForLoad } from '@/core/formulas/flow';
 import { gasFlowM3h, gasFlowStep } from '@/core/formulas/gas';
 import { flowStep } from '@/core/formulas/pump';
@@ -38,7 +39,7 @@ function oneOutSteps(boilers: BoilerDesign): Step<EquipmentStepCode>[] {
 
 export function boilerEquipment(inputs: PlantInputs, water: Water, findings: DesignFinding[]): Equipment[] {
   const { project } = inputs;
-  const { boilers } = inputs.draft;
+  const { boilers, climate, loads } = inputs.draft;
   const count = boilers.count.value;
   const oneOut = withOneBoilerOut(boilers);
   const units = installedUnits('boiler', {
@@ -63,7 +64,7 @@ export function boilerEquipment(inputs: PlantInputs, water: Water, findings: Des
       },
     ],
     editAt: project.cascadeEnabled ? { screen: 'draft', field: 'boilerCountOverride' } : null,
-    findings: [...boilers.findings, ...findings],
+    findings: [...checkLoad(project, climate, loads), ...boilers.findings, ...findings],
     missing: unsizedTankInputs(inputs),
     steps: () => [...boilerSteps(project, boilers), ...oneOutSteps(boilers)],
   });
