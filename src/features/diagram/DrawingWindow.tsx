@@ -1,6 +1,7 @@
 import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
 import Animated, {
+  ReduceMotion,
   useAnimatedProps,
   useAnimatedReaction,
   useAnimatedStyle,
@@ -28,8 +29,8 @@ const OVERVIEWS = [
 ] as const;
 export const LABELS_FROM = OVERVIEWS[1].below;
 
-/** After this long without a move the window is drawn anew, sharp. */
-const SETTLE = { duration: 90 };
+/** After this long without a move the window is drawn anew, sharp. It is a timer, so reduced motion must not skip it. */
+const SETTLE = { duration: 90, reduceMotion: ReduceMotion.Never };
 
 const AnimatedGroup = Animated.createAnimatedComponent(G);
 
