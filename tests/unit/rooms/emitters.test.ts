@@ -8,6 +8,7 @@ import {
 } from '@/core/design/emitters/manifoldEdits';
 import { emitterQuantities } from '@/core/design/emitters/quantities';
 import { floorDuty } from '@/core/design/emitters/working';
+import { updateById } from '@/core/lists';
 import { reshape } from '@/core/project/building';
 import { addRoom, editLayout, removeRoom, withRoom } from '@/core/project/layoutEdits';
 import { newRoom } from '@/core/project/newRoom';
@@ -281,6 +282,23 @@ describe('large projects', () => {
 
   test('supply pipes that leave no room for the floor do not make half a million loops', () => {
     expect(codesOf(withSettings(huge, { supplyLenM: 49.9 }))).toEqual(['roomTooManyTerminals']);
+  });
+
+  test('a typed load on many different flats is met to 0.1 %, never from below, and most edits solve one flat', () => {
+    const plain = block({ floors: 20, flats: 50, loadOverrideKw: 9000 });
+    let project = {
+      ...plain,
+      apartments: plain.apartments.map((unit, index) => ({ ...unit, areaM2: 80 + index / 25 })),
+    };
+    const lastFlats = new Set();
+    for (const areaM2 of [80, 81, 82, 83, 84, 85]) {
+      project = { ...project, apartments: updateById(project.apartments, 'u1', { areaM2 }) };
+      const { ufh, flats } = solve(project).emitters;
+      expect(ufh.heatKw).toBeGreaterThanOrEqual(9000);
+      expect(ufh.heatKw).toBeLessThanOrEqual(9009);
+      lastFlats.add(flats.at(-1));
+    }
+    expect(lastFlats.size).toBeLessThanOrEqual(2);
   });
 
   test('an edit leaves the other flats’ results as they were, even when it moves the supply temperature', () => {

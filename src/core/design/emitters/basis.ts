@@ -110,9 +110,23 @@ function radiatorBasisOf(project: Project): RadiatorBasis {
   };
 }
 
-export function emitterBasisOf(project: Project, { loadKw }: Loads): EmitterBasis {
+/** So many different flats are solved again within an edit's time. */
+const MOST_FLATS_SCALED_EXACTLY = 200;
+const SCALE_STEP = 1.001;
+
+/**
+ * Any room's edit moves the exact scale, and with it every flat. Where many flats differ it therefore goes up to the
+ * next step of 0.1 %, which one room seldom crosses.
+ */
+function loadScaleOf({ loadKw, flats }: Loads): number {
+  const exact = loadKw.value / loadKw.calculated;
+  if (exact === 1 || new Set(flats).size <= MOST_FLATS_SCALED_EXACTLY) return exact;
+  return SCALE_STEP ** Math.ceil(Math.log(exact) / Math.log(SCALE_STEP));
+}
+
+export function emitterBasisOf(project: Project, loads: Loads): EmitterBasis {
   return {
-    loadScale: loadKw.value / loadKw.calculated,
+    loadScale: loadScaleOf(loads),
     supplyLenM: emitterValue(project.emitters, 'supplyLenM'),
     bathroomRadiators: project.emitters.bathroomRadiators,
     floor: project.ufhEnabled ? floorBasisOf(project) : null,
