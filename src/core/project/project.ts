@@ -93,6 +93,17 @@ export function outdoorRule(indoorC: number = PROJECT_RULES.indoorTempC.assumed)
   return indoorC > rule.max ? rule : { ...rule, max: indoorC, belowMax: true };
 }
 
+/** The parts of a plant that are switched on or off, each by its `…Enabled` field. */
+export const SYSTEM_PARTS = ['cascade', 'ufh', 'radiators', 'tank', 'exchanger'] as const;
+
+export const NEW_SYSTEM = {
+  cascadeEnabled: true,
+  ufhEnabled: true,
+  radiatorsEnabled: false,
+  tankEnabled: false,
+  exchangerEnabled: false,
+};
+
 /** What the wizard asks for. */
 export type BuildingFacts = Pick<
   Project,
@@ -112,11 +123,7 @@ export function newProject(facts: BuildingFacts, start: { id: string; now: strin
     indoorTempC: null,
     basis: start.basis,
     layouts: [],
-    cascadeEnabled: true,
-    ufhEnabled: true,
-    radiatorsEnabled: false,
-    tankEnabled: false,
-    exchangerEnabled: false,
+    ...NEW_SYSTEM,
     loadOverrideKw: null,
     boilerCountOverride: null,
     boilerKwOverride: null,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { setting } from '@/core/project/project';
+import { setting, SYSTEM_PARTS } from '@/core/project/project';
 import { EquipmentList } from '@/features/equipment/EquipmentList';
 import { useProject } from '@/features/project/ProjectContext';
 import { ProjectScreen } from '@/features/project/ProjectScreen';
@@ -16,21 +16,17 @@ import { TankSection } from './TankSection';
 function SystemToggles(): ReactElement {
   const { project, edit } = useProject();
   const { t } = useLocale();
-  const toggle = (field: `${'cascade' | 'ufh' | 'radiators' | 'tank' | 'exchanger'}Enabled`) => ({
-    value: project[field],
-    onChange: (enabled: boolean) => edit(setting({ [field]: enabled })),
-  });
   return (
     <Section>
-      <ToggleRow
-        label={t(draftText.cascade)}
-        description={project.cascadeEnabled ? undefined : t(draftText.cascadeOff)}
-        {...toggle('cascadeEnabled')}
-      />
-      <ToggleRow label={t(draftText.ufh)} {...toggle('ufhEnabled')} />
-      <ToggleRow label={t(draftText.radiators)} {...toggle('radiatorsEnabled')} />
-      <ToggleRow label={t(draftText.tank)} {...toggle('tankEnabled')} />
-      <ToggleRow label={t(draftText.exchanger)} {...toggle('exchangerEnabled')} />
+      {SYSTEM_PARTS.map((part) => (
+        <ToggleRow
+          key={part}
+          label={t(draftText[part])}
+          description={part === 'cascade' && !project.cascadeEnabled ? t(draftText.cascadeOff) : undefined}
+          value={project[`${part}Enabled`]}
+          onChange={(enabled) => edit(setting({ [`${part}Enabled`]: enabled }))}
+        />
+      ))}
     </Section>
   );
 }

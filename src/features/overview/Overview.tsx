@@ -14,8 +14,9 @@ import { Inset, useIsTablet } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { Section } from '@/ui/Section';
 
-import { Attention } from './Attention';
+import { Notes, Warnings } from './Attention';
 import { JobDetails } from './JobDetails';
+import { NextSteps } from './NextSteps';
 import { SectionTiles } from './SectionTiles';
 
 /** `withMenu` where no menu of sections stands beside it. */
@@ -29,6 +30,8 @@ export function Overview({ withMenu }: { withMenu: boolean }): ReactElement {
       subtitle={`${placeName(design.climate.place)} · ${t(insulationText[project.insulation])}`}
     >
       <LoadPlate draft={design} />
+      <Warnings />
+      <NextSteps asMenu={withMenu} />
       {!project.disclaimerSeen && (
         <Notice
           tone="note"
@@ -42,7 +45,7 @@ export function Overview({ withMenu }: { withMenu: boolean }): ReactElement {
         </Inset>
       </Section>
       {withMenu && <SectionTiles projectId={project.id} />}
-      <Attention />
+      <Notes />
       <LoadAssumptions project={project} draft={design} brief />
       <JobDetails />
     </ProjectScreen>

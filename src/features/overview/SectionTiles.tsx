@@ -1,15 +1,19 @@
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { openSection, SECTIONS } from '@/features/project/sections';
+import { WORK_STEPS } from '@/core/project/progress';
+import { openSection, SECTIONS, type SectionName } from '@/features/project/sections';
 import { useLocale } from '@/features/shared/contexts';
 import { sectionText } from '@/i18n/text/common';
+import { stepText } from '@/i18n/text/overview';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { RADIUS, SPACE, usePalette } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
 const TILE_WIDTH = 150;
+const ELSEWHERE: readonly SectionName[] = ['overview', ...WORK_STEPS];
+const TILED = SECTIONS.filter(({ name }) => !ELSEWHERE.includes(name));
 
 export const SectionTiles = memo(function SectionTiles({ projectId }: { projectId: string }) {
   const { t } = useLocale();
@@ -17,8 +21,12 @@ export const SectionTiles = memo(function SectionTiles({ projectId }: { projectI
   const { fontScale } = useWindowDimensions();
   const tile = [styles.tile, { flexBasis: TILE_WIDTH * fontScale, backgroundColor: palette.panel }];
   return (
-    <View role="navigation" style={[styles.tiles, { backgroundColor: palette.line, borderColor: palette.line }]}>
-      {SECTIONS.filter(({ name }) => name !== 'overview').map(({ name, icon }) => (
+    <View
+      role="navigation"
+      aria-label={t(stepText.more)}
+      style={[styles.tiles, { backgroundColor: palette.line, borderColor: palette.line }]}
+    >
+      {TILED.map(({ name, icon }) => (
         <Touchable key={name} onPress={() => openSection(projectId, name)} style={tile}>
           <Icon glyph={icon} colour="accent" size={22} />
           <Text fill>{t(sectionText[name])}</Text>

@@ -25,6 +25,7 @@ import { SearchField } from '@/ui/TextField';
 
 import { ProjectActions } from './ProjectActions';
 import { ProjectRow } from './ProjectRow';
+import { SampleButton } from './SampleButton';
 
 const ProjectPreview = lazyComponent(async () => (await import('./ProjectPreview')).ProjectPreview);
 
@@ -49,6 +50,7 @@ export const ProjectsScreen = observer(function ProjectsScreen() {
       <Screen title={t(tabText.projects)}>
         <EmptyState icon={Building2} title={t(projectsText.emptyTitle)} message={t(projectsText.empty)}>
           <Button kind="primary" icon={Plus} label={t(commonText.create)} onPress={startWizard} />
+          <SampleButton />
           <ImportButton labelled />
         </EmptyState>
       </Screen>

@@ -15,13 +15,14 @@ const escaped = (text) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&').replace(/\
  */
 export function driverFor(page, language = 'en') {
   const { t } = createLocale(language);
-  const words = (name) => (typeof name === 'string' ? name : t(name));
+  const words = (name) => (typeof name === 'string' || name instanceof RegExp ? name : t(name));
   const top = page.locator('[aria-modal=true], #root').last();
   const startingWith = (name) => (name instanceof RegExp ? name : new RegExp(`^${escaped(words(name))}(\\s|$)`));
   const byRole = (role) => (name) => top.getByRole(role, { name: startingWith(name) }).first();
 
   const app = {
     page,
+    language,
     t,
     button: byRole('button'),
     radio: byRole('radio'),
@@ -31,11 +32,7 @@ export function driverFor(page, language = 'en') {
       top
         .getByRole('textbox', { name: words(name), exact: true })
         .or(top.getByRole('searchbox', { name: words(name), exact: true })),
-    text: (name) =>
-      top
-        .getByText(name instanceof RegExp ? name : words(name))
-        .filter({ visible: true })
-        .first(),
+    text: (name) => top.getByText(words(name)).filter({ visible: true }).first(),
     byId: (testId) => page.getByTestId(testId).filter({ visible: true }),
     /** The plate that is on screen. */
     plate: () => app.byId('plate').last(),
@@ -52,7 +49,7 @@ export function driverFor(page, language = 'en') {
 
     /** Opens one of the open project's sections: from the menu on a tablet, by way of the overview on a phone. */
     async section(name) {
-      const entry = page.getByRole('navigation').getByRole('button', { name: t(sectionText[name]), exact: true });
+      const entry = page.getByRole('navigation').getByRole('button', { name: startingWith(sectionText[name]) });
       while (!(await entry.isVisible()) && /\/project\/[^/]+\/./.test(page.url())) {
         const before = page.url();
         await app.back();

@@ -1,0 +1,17 @@
+import { phrase } from '@/i18n/phrase';
+
+export const stepText = {
+  title: phrase('Steps of the job', 'İşin adımları'),
+  next: phrase('Up next', 'Sıradaki'),
+  chooseSystem: phrase('Underfloor, radiators, a tank?', 'Yerden ısıtma, radyatör, boyler?'),
+  addRooms: phrase('Typical rooms in one tap, or your own', 'Hazır oda planı ya da kendi odalarınız'),
+  share: phrase('Report, fitter’s sheet, price request', 'Rapor, montaj föyü, fiyat talebi'),
+  offers: phrase('Compare suppliers, price the job', 'Teklifleri karşılaştırın, işi fiyatlandırın'),
+  more: phrase('More about this job', 'Projenin diğer bölümleri'),
+};
+
+export const attentionText = {
+  moreWarnings: phrase('Show {count} more warnings', '{count} uyarıyı daha göster', 'Show 1 more warning'),
+  allWell: phrase('No warnings, and nothing is missing.', 'Uyarı ya da eksik bilgi yok.'),
+  showNotes: phrase('Show {count} notes', '{count} notu göster', 'Show 1 note'),
+};
