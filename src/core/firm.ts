@@ -29,8 +29,8 @@ export const FIRM: { key: string; initial: Firm } = {
   initial: { name: '', engineer: '', address: '', phone: '', email: '', logo: null },
 };
 
-/** About 300 dpi at the size that it is printed. */
-export const LOGO_BOX = { width: 620, height: 190 };
+/** About 230 dpi at the size that it is printed. Every PDF unpacks it anew, so more would be slow. */
+export const LOGO_BOX = { width: 480, height: 150 };
 const MAX_LOGO_BASE64_LENGTH = 1_500_000;
 
 const pixels = numberSchema(wholeNumber(1, LOGO_BOX.width));

@@ -3,7 +3,7 @@ import type { jsPDF } from 'jspdf';
 import type { Point } from '@/documents/diagram/primitives';
 
 import fonts from './fonts.json';
-import { JsPdf } from './jsPdf';
+import { loadJsPdf } from './jsPdf';
 import { COLOURS, lineHeight, type Colour, type Face, type TextStyle } from './style';
 import { Typeface, type FontMetrics } from './typeface';
 
@@ -27,12 +27,16 @@ const SLACK = 0.01;
 
 /** Draws on a PDF's pages, in points from the top left. */
 export class Canvas {
-  readonly pdf: jsPDF = new JsPdf({ unit: 'pt', compress: true, putOnlyUsedFonts: true, floatPrecision: 3 });
+  readonly pdf: jsPDF;
   private readonly faces = {} as Record<Face, Typeface>;
   private face: Face | null = null;
   private colour: Colour | null = null;
+  /** What the page is set to draw with. Setting it only when it changes makes a page smaller. */
+  private pen = '';
 
-  constructor() {
+  constructor(compress = false) {
+    const JsPdf = loadJsPdf();
+    this.pdf = new JsPdf({ unit: 'pt', compress, putOnlyUsedFonts: true, floatPrecision: 3 });
     for (const [face, name] of Object.entries(FONT_NAMES) as [Face, string][]) {
       this.pdf.addFileToVFS(name, fonts[face]);
       this.pdf.addFont(name, name, 'normal', undefined, 'Identity-H');
@@ -81,8 +85,12 @@ export class Canvas {
   private use({ stroke, fill }: Paint): 'S' | 'F' | 'FD' {
     if (fill) this.pdf.setFillColor(COLOURS[fill]);
     if (!stroke) return 'F';
-    this.pdf.setDrawColor(COLOURS[stroke.ink]).setLineWidth(stroke.width);
-    this.pdf.setLineDashPattern([...(stroke.dash ?? [])], 0);
+    const pen = `${this.pdf.getNumberOfPages()} ${stroke.ink} ${stroke.width} ${stroke.dash}`;
+    if (pen !== this.pen) {
+      this.pen = pen;
+      this.pdf.setDrawColor(COLOURS[stroke.ink]).setLineWidth(stroke.width);
+      this.pdf.setLineDashPattern([...(stroke.dash ?? [])], 0);
+    }
     return fill ? 'FD' : 'S';
   }
 

@@ -4,7 +4,7 @@ import type { jsPDF } from 'jspdf';
  * As it loads, jsPDF's PNG reader asks for a latin1 decoder, and on phones Expo's TextDecoder throws for all but UTF-8.
  * It decodes only a picture's comments with it, which are never used, so it is handed a UTF-8 one.
  */
-function load(): typeof jsPDF {
+export function loadJsPdf(): typeof jsPDF {
   const Decoder = globalThis.TextDecoder;
   globalThis.TextDecoder = function lent() {
     return new Decoder();
@@ -16,5 +16,3 @@ function load(): typeof jsPDF {
     globalThis.TextDecoder = Decoder;
   }
 }
-
-export const JsPdf = load();

@@ -1,3 +1,4 @@
+import { sumOf } from '@/core/lists';
 import type { Scene } from '@/documents/diagram/primitives';
 import type { Paper } from '@/documents/report/blocks';
 import type { Progress } from '@/documents/progress';
@@ -160,8 +161,12 @@ function layOut(canvas: Canvas, paper: Paper, locale: Locale): { pages: Page[]; 
   return { pages: pages.all, chapters };
 }
 
+/** Packing doubles the time on a phone. An ordinary paper is about half a megabyte without it, so only long ones get it. */
+const MAX_UNPACKED_ROWS = 600;
+
 export async function writePdf(paper: Paper, locale: Locale, progress?: Progress): Promise<Uint8Array> {
-  const canvas = new Canvas();
+  const rows = sumOf(paper.blocks, (block) => (block.kind === 'table' ? block.rows.length : 0));
+  const canvas = new Canvas(rows > MAX_UNPACKED_ROWS);
   const { pdf } = canvas;
   const { pages, chapters } = layOut(canvas, paper, locale);
   for (const [index, { sheet, marks }] of pages.entries()) {
