@@ -5,13 +5,16 @@ import { offersText, offerText } from '@/i18n/text/offers';
 import { quoteText } from '@/i18n/text/quotes';
 
 /** Brings a row of a long list into the page by scrolling, as a thumb would. */
-export async function scrollTo(app, testId, direction = 1) {
+export async function scrollTo(app, testId) {
   const row = app.byId(testId);
   const { width, height } = app.page.viewportSize();
   await app.page.mouse.move(width - 200, height / 2 + 60);
   await expect(async () => {
-    if ((await row.count()) === 0) await app.page.mouse.wheel(0, 300 * direction);
+    if ((await row.count()) === 0) await app.page.mouse.wheel(0, 300);
     await expect(row).toHaveCount(1, { timeout: 150 });
+    // A row at the edge of what is rendered can be dropped again.
+    await row.scrollIntoViewIfNeeded({ timeout: 2000 });
+    await expect(row).toBeInViewport({ timeout: 500 });
   }).toPass({ intervals: [0], timeout: 20_000 });
   return row;
 }
