@@ -6,7 +6,7 @@ import { placeName } from '@/core/data/places';
 import { DEFAULT_BASIS, INSULATION_LEVELS, type Insulation } from '@/core/project/basis';
 import { BUILDING_RULES, evenBlock, reshape } from '@/core/project/building';
 import { writeProjectFile } from '@/core/project/file';
-import { newProject, PROJECT_RULES, type Project } from '@/core/project/project';
+import { newProject, outdoorRule, type Project } from '@/core/project/project';
 import { FLAT_TYPES, giveTypicalRooms, type FlatType } from '@/core/project/typicalRooms';
 import { MAX_NAME_LENGTH, nameSchema } from '@/core/schemas';
 
@@ -30,8 +30,7 @@ interface NewOptions {
 
 function projectFrom(options: NewOptions): Project {
   const place = placeArgument(options.province, options.district);
-  const outdoorRule = { ...PROJECT_RULES.outdoorOverrideC, max: PROJECT_RULES.indoorTempC.assumed, belowMax: true };
-  const outdoorC = options.outdoor === undefined ? null : numberArgument('--outdoor', options.outdoor, outdoorRule);
+  const outdoorC = options.outdoor === undefined ? null : numberArgument('--outdoor', options.outdoor, outdoorRule());
   if ((outdoorC ?? place.designOutdoorC) === null) {
     throw new InputError(
       `${place.district} is colder than its province and has no listed temperature: give --outdoor.`,

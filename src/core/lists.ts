@@ -4,6 +4,19 @@ export function sumOf<Item>(items: readonly Item[], valueOf: (item: Item) => num
   return sum;
 }
 
+/** The first among equals, of at least one item. */
+export function highestBy<Item>(items: readonly Item[], valueOf: (item: Item) => number): Item {
+  return items.reduce((highest, item) => (valueOf(item) > valueOf(highest) ? item : highest));
+}
+
+export function addTo<Key>(tally: Map<Key, number>, key: Key, amount: number): void {
+  tally.set(key, (tally.get(key) ?? 0) + amount);
+}
+
+export function ascending(tally: Map<number, number>): [key: number, amount: number][] {
+  return [...tally].sort(([a], [b]) => a - b);
+}
+
 /** Groups in order of first appearance. Hermes has no `Map.groupBy`. */
 export function groupsOf<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();

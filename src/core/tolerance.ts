@@ -18,3 +18,7 @@ export function ceilTolerant(value: number): number {
 export function smallestCovering(ascendingSizes: readonly number[], need: number): number | null {
   return ascendingSizes.find((size) => atLeast(size, need)) ?? null;
 }
+
+export function tenths(value: number): number {
+  return Math.round(value * 10) / 10;
+}

@@ -80,7 +80,7 @@ export function fieldText(value: number, unit: Unit, locale: Locale, rounded = f
 }
 
 /** Says what a rule allows, in the user's units. */
-export function allowedRange(rule: NumberRule, { t }: Locale): string {
+function allowedRange(rule: NumberRule, { t }: Locale): string {
   const bounds = { min: { value: rule.min, unit: rule.unit }, max: { value: rule.max, unit: rule.unit } };
   if (rule.whole) return t(entryText.wholeBetween, bounds);
   if (rule.aboveMin) return t(rule.belowMax ? entryText.aboveAndBelow : entryText.aboveUpTo, bounds);

@@ -5,9 +5,11 @@ import {
   FIXTURES,
   LOAD_UNIT_CONSTANT,
   loadUnitFlowLs,
+  LOSSES_M,
   peakHourShare,
   PRESSURE_TANK_CONSTANT,
   pressureTankL,
+  RESIDUAL_M,
   type BuildingUse,
 } from '@/core/formulas/peakWater';
 import { positive, wholeNumber } from '@/core/numberRule';
@@ -35,7 +37,7 @@ const inputs = {
       flats: { ...flatsInput(FIXTURES), example: 6 },
       loadUnits: { ...positive('loadUnits', 1e7), replaces: 'flats' },
       staticHeightM: { ...HEIGHT_M, example: 9 },
-      lossesM: { ...HEAD_M, assumed: 10 },
+      lossesM: { ...HEAD_M, assumed: LOSSES_M },
     },
   ),
   ...sharing(
@@ -71,7 +73,7 @@ const inputs = {
   ...sharing(
     { group: 'pressures' },
     {
-      residualM: { ...HEAD_M, assumed: 15, usual: [5, 40] },
+      residualM: { ...HEAD_M, assumed: RESIDUAL_M, usual: [5, 40] },
       inletM: { ...HEAD_M, assumed: 0 },
       gapBar: { ...positive('bar', 20), assumed: 1.5, usual: [0.5, 2.5], detail: true },
       maxOutletBar: { ...positive('bar', 100), assumed: 5, detail: true },

@@ -8,12 +8,10 @@ import {
   type Fluid,
 } from '@/core/formulas/fluid';
 import type { EmitterTemperatures } from '@/core/formulas/excessTemperature';
-import { flowStep } from '@/core/formulas/pump';
 import { positive, type NumberRule } from '@/core/numberRule';
 import { FLUIDS, PLANT_RULES } from '@/core/project/plant';
 import { ceilTolerant } from '@/core/tolerance';
 import { q } from '@/core/units';
-import type { Step } from '@/core/working';
 
 import { sharing, type Known, type Values } from './declaration';
 import type { Worksheet } from './worksheet';
@@ -72,12 +70,6 @@ export function flowFactorOf<Input extends string>(
   const fluid = fluidOf(values);
   if (fluid === WATER) return 1;
   return acceptsFluid(sheet, fluid, tempC, at) ? glycolFlowFactor(fluid, tempC) : null;
-}
-
-/** The flow rule for a room: with the load in W it gives L/h. */
-export function litreFlowStep(loadW: number, deltaTK: number, glycolFactor = 1): Step {
-  const worked = flowStep(loadW, deltaTK, glycolFactor);
-  return { ...worked, terms: { ...worked.terms, Q: q(loadW, 'W') }, result: q(worked.result.value, 'Lh') };
 }
 
 /** Refuses water that could not warm the room. */

@@ -15,9 +15,10 @@ import {
   type VesselInput,
   type VesselNeed,
 } from '@/core/formulas/expansionVessel';
-import { fluidProperties, vapourGaugeBar } from '@/core/formulas/fluid';
+import { vapourGaugeBar } from '@/core/formulas/fluid';
 import { chooseSettingBar, endPressureBar, leastSettingBar, reliefValves } from '@/core/formulas/safetyValve';
 import { positive } from '@/core/numberRule';
+import { PLANT_RULES } from '@/core/project/plant';
 import { exceeds, smallestCovering } from '@/core/tolerance';
 import { q } from '@/core/units';
 import { step } from '@/core/working';
@@ -37,7 +38,7 @@ const inputs = {
     { quick: true },
     {
       systemVolumeL: { ...positive('L', 1e9), example: 1000 },
-      maxTempC: { ...WARM_C, assumed: 80, usual: [30, 100] },
+      maxTempC: { ...WARM_C, assumed: PLANT_RULES.maxWaterC.assumed, usual: [30, 100] },
       staticHeightM: { ...HEIGHT_M, example: 10 },
       safetyValveBar: { ...positive('bar', 100), assumed: 3, usual: [2.5, 16] },
     },
@@ -103,8 +104,7 @@ function ratioOf(values: VesselValues, sheet: VesselSheet): number | null {
   const fluid = fluidOf(values);
   if (!acceptsFluid(sheet, fluid, fillTempC, 'fillTempC') || !acceptsFluid(sheet, fluid, maxTempC, 'maxTempC'))
     return null;
-  const densityAt = (tempC: number) => fluidProperties(fluid, tempC).densityKgM3;
-  const worked = expansionRatioStep(densityAt(fillTempC), densityAt(maxTempC));
+  const worked = expansionRatioStep(fluid, fillTempC, maxTempC);
   if (maxTempC >= fillTempC && worked.result.value >= 0)
     return sheet.typedOr('expansionRatio', values.expansionRatio, worked).value;
   sheet.refuse('noExpansion', { fill: q(fillTempC, 'C') }, { at: 'maxTempC' });

@@ -1,4 +1,10 @@
-import { FLOOR_METHOD_RULES, floorCharacteristic, MAX_SURFACE_C, MIN_SCREED_M2KW } from '@/core/formulas/floorOutput';
+import {
+  FLOOR_METHOD_RULES,
+  floorCharacteristic,
+  MAX_SURFACE_C,
+  MIN_SCREED_M2KW,
+  PEX_WMK,
+} from '@/core/formulas/floorOutput';
 import type { NumberRule } from '@/core/numberRule';
 import { COVERINGS, EMITTER_RULES, type Covering } from '@/core/project/rooms';
 import { exceeds } from '@/core/tolerance';
@@ -28,7 +34,7 @@ export const COVERING_INPUTS = {
 export const BUILD_UP_INPUTS = {
   pipeOuterMm: { ...usualFor(FLOOR_METHOD_RULES.pipeOuterMm), min: 6, max: 40, assumed: 16 },
   pipeWallMm: { ...usualFor(FLOOR_METHOD_RULES.pipeWallMm), min: 0.1, max: 10, assumed: 2 },
-  pipeWmK: { unit: 'WmK', min: 0.05, max: 400, assumed: 0.35, usual: [0.15, 0.5] },
+  pipeWmK: { unit: 'WmK', min: 0.05, max: 400, assumed: PEX_WMK, usual: [0.15, 0.5] },
   screedMm: { ...usualFor(FLOOR_METHOD_RULES.screedMm), min: 1, max: 500, assumed: EMITTER_RULES.screedMm.assumed },
   screedWmK: { ...usualFor(FLOOR_METHOD_RULES.screedWmK), min: 0.1, max: 5, assumed: EMITTER_RULES.screedWmK.assumed },
   // A bathroom is kept at 24 °C and allowed 33 °C: the same 9 K.

@@ -1,4 +1,5 @@
 import { PIPE_SERIES_IDS } from '@/core/data/pipes';
+import { USUAL_DELTA_TK } from '@/core/formulas/flow';
 import { fluidProperties, glycolFlowFactor, type FluidProperties } from '@/core/formulas/fluid';
 import { gradientPaM, litresPerMetre, pipeDropStep, velocityMs } from '@/core/formulas/friction';
 import { flowStep, USUAL_GRADIENT_PA_M } from '@/core/formulas/pump';
@@ -52,7 +53,12 @@ export const pipe = calculator({
       {
         flowM3h: { ...FLOW_M3H, replaces: 'loadKw' },
         loadKw: { ...LOAD_KW, example: 60 },
-        deltaTK: { ...DELTA_TK, assumed: 20, usual: [3, 40], applies: (known) => known.loadKw !== undefined },
+        deltaTK: {
+          ...DELTA_TK,
+          assumed: USUAL_DELTA_TK,
+          usual: [3, 40],
+          applies: (known) => known.loadKw !== undefined,
+        },
         series: { options: PIPE_SERIES_IDS, assumed: 'steel' },
       },
     ),

@@ -2,6 +2,7 @@ import { exchangerAreaStep, exchangerFault, lmtdK, lmtdSteps } from '@/core/form
 import { WATER } from '@/core/formulas/fluid';
 import { flowStep } from '@/core/formulas/pump';
 import { positive } from '@/core/numberRule';
+import { PLANT_RULES } from '@/core/project/plant';
 import { q } from '@/core/units';
 
 import { acceptsFluid, flowFactorOf, FLUID_INPUTS, fluidOf, LOAD_KW, TEMPERATURE_C } from './commonInputs';
@@ -35,7 +36,7 @@ export const plateHx = calculator({
     ...sharing(
       { group: 'surface', detail: true },
       {
-        uWm2K: { ...positive('Wm2K', 100_000), assumed: 4000, usual: [1000, 9000] },
+        uWm2K: { ...positive('Wm2K', 100_000), assumed: PLANT_RULES.exchangerUWm2K.assumed, usual: [1000, 9000] },
         foulingM2KW: { unit: 'm2KW', min: 0, max: 1, assumed: 0.0001, usual: [0, 0.0005] },
       },
     ),

@@ -4,6 +4,7 @@ import type { RoomEmitters } from '@/core/design/emitters/types';
 import type { FlatLoad, RoomLoad } from '@/core/design/loads';
 import { CIRCUIT_KEYS, type CircuitKey } from '@/core/design/network/types';
 import { installedEquipment, type EquipmentKind, type FigureCode } from '@/core/design/plant/equipment';
+import { hottestWaterC } from '@/core/design/plant/water';
 import { pipeHeadM } from '@/core/formulas/pump';
 import { sumOf } from '@/core/lists';
 import { buildingTotals, floorCount, type Apartment } from '@/core/project/building';
@@ -161,7 +162,7 @@ const SOURCES: Record<Exclude<CalculatorId, 'converter'>, Sources> = {
   })),
   expansion: fromEquipment(['expansion:main'], (figure, project, design) => ({
     systemVolumeL: figure('systemVolume'),
-    maxTempC: Math.max(plantValue(project.plant, 'maxWaterC'), design.plant.water.boilerSupplyC.value),
+    maxTempC: hottestWaterC(project, design.plant.water),
     staticHeightM: design.network.staticHeightM,
     safetyValveBar: figure('setting'),
 

@@ -1,4 +1,5 @@
 import { PIPE_SERIES_IDS } from '@/core/data/pipes';
+import { USUAL_DELTA_TK } from '@/core/formulas/flow';
 import { fluidProperties } from '@/core/formulas/fluid';
 import {
   COMPONENTS_KPA,
@@ -10,6 +11,7 @@ import {
   USUAL_GRADIENT_PA_M,
 } from '@/core/formulas/pump';
 import { positive } from '@/core/numberRule';
+import { EMITTER_RULES } from '@/core/project/rooms';
 import { exceeds } from '@/core/tolerance';
 import { q } from '@/core/units';
 
@@ -38,7 +40,11 @@ const inputs = {
     {
       loadKw: { ...LOAD_KW, example: 60 },
       circuit: { options: ['radiators', 'underfloor'], assumed: 'radiators' },
-      deltaTK: { ...DELTA_TK, assumed: (known): number => (underfloor(known) ? 7 : 20), usual: [3, 40] },
+      deltaTK: {
+        ...DELTA_TK,
+        assumed: (known): number => (underfloor(known) ? EMITTER_RULES.floorDeltaTK.assumed : USUAL_DELTA_TK),
+        usual: [3, 40],
+      },
       lengthM: { ...positive('m', 100_000), example: 30 },
     },
   ),

@@ -1,5 +1,6 @@
 import { logExcessStep, logMeanExcessK, type EmitterTemperatures } from '@/core/formulas/excessTemperature';
 
+import { litreFlowStep } from '@/core/formulas/pump';
 import {
   RADIATOR_EXPONENT,
   radiatorSteps,
@@ -12,7 +13,7 @@ import { EMITTER_RULES, RADIATOR_RATINGS } from '@/core/project/rooms';
 import { q } from '@/core/units';
 import { step, type Step } from '@/core/working';
 
-import { acceptsEmitter, litreFlowStep, LOAD_W, WARM_C } from './commonInputs';
+import { acceptsEmitter, LOAD_W, WARM_C } from './commonInputs';
 import { calculator, sharing } from './declaration';
 import { ROOM_C } from './floorInputs';
 import type { ResultTable } from './pictures';

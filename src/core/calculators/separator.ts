@@ -1,16 +1,14 @@
-import { PIPE_SERIES } from '@/core/data/pipes';
-import { FLOW_CONSTANT } from '@/core/formulas/flow';
+import { FLOW_CONSTANT, USUAL_DELTA_TK } from '@/core/formulas/flow';
 import { velocityMs } from '@/core/formulas/friction';
+import { steelWithBore } from '@/core/formulas/pipeSizing';
 import { flowStep } from '@/core/formulas/pump';
 import { boreForVelocityMm, SEPARATOR_BODY_MS, SEPARATOR_NOZZLE_MS, separatorSteps } from '@/core/formulas/separator';
 import { positive } from '@/core/numberRule';
-import { atLeast, exceeds } from '@/core/tolerance';
+import { exceeds } from '@/core/tolerance';
 import { q } from '@/core/units';
 
 import { DELTA_TK, FLOW_M3H, LOAD_KW } from './commonInputs';
 import { calculator, sharing } from './declaration';
-
-const steelFor = (boreMm: number) => PIPE_SERIES.steel.find((size) => atLeast(size.boreMm, boreMm));
 
 export const separator = calculator({
   inputs: {
@@ -18,8 +16,8 @@ export const separator = calculator({
       { quick: true },
       {
         loadKw: { ...LOAD_KW, example: 120 },
-        primaryDeltaTK: { ...DELTA_TK, assumed: 20, usual: [3, 40] },
-        secondaryDeltaTK: { ...DELTA_TK, assumed: 20, usual: [3, 40] },
+        primaryDeltaTK: { ...DELTA_TK, assumed: USUAL_DELTA_TK, usual: [3, 40] },
+        secondaryDeltaTK: { ...DELTA_TK, assumed: USUAL_DELTA_TK, usual: [3, 40] },
       },
     ),
     primaryFlowM3h: FLOW_M3H,
@@ -56,8 +54,8 @@ export const separator = calculator({
 
     const V = sheet.work('flowM3h', 'max({V1}; {V2})', { V1, V2 }, Math.max(V1.value, V2.value));
     sheet.borrow(separatorSteps(V.value, bodyMs, nozzleMs), { separatorBody: 'bodyMm', separatorNozzle: 'nozzleMm' });
-    const body = steelFor(boreForVelocityMm(V.value, bodyMs));
-    const nozzle = steelFor(boreForVelocityMm(V.value, nozzleMs));
+    const body = steelWithBore(boreForVelocityMm(V.value, bodyMs));
+    const nozzle = steelWithBore(boreForVelocityMm(V.value, nozzleMs));
     if (body) sheet.state('bodySize', body.label);
     if (nozzle) sheet.state('nozzleSize', nozzle.label);
 

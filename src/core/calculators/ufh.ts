@@ -12,6 +12,7 @@ import {
   portsFor,
   splitLoops,
 } from '@/core/formulas/loops';
+import { litreFlowStep } from '@/core/formulas/pump';
 import { groupsOf } from '@/core/lists';
 import { positive, wholeNumber } from '@/core/numberRule';
 import { BUILDING_RULES } from '@/core/project/building';
@@ -19,16 +20,7 @@ import { EMITTER_RULES } from '@/core/project/rooms';
 import { exceeds } from '@/core/tolerance';
 import { q } from '@/core/units';
 
-import {
-  DELTA_TK,
-  flowFactorOf,
-  FLUID_INPUTS,
-  fluidOf,
-  litreFlowStep,
-  LOAD_W,
-  roundedUp,
-  WARM_C,
-} from './commonInputs';
+import { DELTA_TK, flowFactorOf, FLUID_INPUTS, fluidOf, LOAD_W, roundedUp, WARM_C } from './commonInputs';
 import { calculator, sharing, type SheetOf, type Values } from './declaration';
 import { acceptsFloor, BUILD_UP_INPUTS, COVERING_INPUTS, ROOM_C, SPACING_CM } from './floorInputs';
 

@@ -9,7 +9,6 @@ const ZETA_BY_SIZE = {
   teeStraight: [0.5, 0.5, 0.5, 0.5],
   ballValve: [0.5, 0.6, 0.8, 0.8],
   strainer: [7.5, 5, 2, 1.2],
-  checkValve: [2.8, 2, 1.2, 1],
   radiator: [2.5, 2.5, 2.5, 2.5],
   header: [0.5, 0.5, 0.5, 0.5],
 } as const;

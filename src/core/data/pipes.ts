@@ -15,7 +15,7 @@ export interface PipeSize {
   roughnessMm: number;
 }
 
-export const ROUGHNESS_MM = { steel: 0.045, galvanised: 0.15, plastic: 0.007, drawn: 0.0015 };
+export const ROUGHNESS_MM = { steel: 0.045, plastic: 0.007, drawn: 0.0015 };
 
 type Row = [dn: number, outerMm: number, wallMm: number];
 

@@ -1,4 +1,5 @@
 import type { Room, RoomKind } from '@/core/project/rooms';
+import { tenths } from '@/core/tolerance';
 
 /** Outer sides of a square room, and glazing as a share of its floor. Assumptions, not surveys. */
 const EXPOSURE: Record<RoomKind, { sides: number; glazing: number }> = {
@@ -9,8 +10,6 @@ const EXPOSURE: Record<RoomKind, { sides: number; glazing: number }> = {
   hall: { sides: 0, glazing: 0 },
   other: { sides: 1, glazing: 0.15 },
 };
-
-const tenths = (value: number) => Math.round(value * 10) / 10;
 
 export interface Walls {
   outerWallM: number;

@@ -2,7 +2,7 @@ import { cascadeSteps, RESERVE_FACTOR, reservePct, sizeCascade, type CascadeStep
 import { sizeUnits, type UnitSet } from '@/core/formulas/unitSizing';
 import { LARGE_BOILER_SIZES_KW, withSizes } from '@/core/project/basis';
 import { PROJECT_RULES, setting, type Project } from '@/core/project/project';
-import { atLeast, ceilTolerant, exceeds, smallestCovering } from '@/core/tolerance';
+import { atLeast, ceilTolerant, exceeds, smallestCovering, tenths } from '@/core/tolerance';
 import { q } from '@/core/units';
 import { step, type Step } from '@/core/working';
 
@@ -68,7 +68,7 @@ function checkCapacity(project: Project, needKw: number, boilers: UnitSet): Boil
   const overridden =
     project.boilerKwOverride !== null || (project.cascadeEnabled && project.boilerCountOverride !== null);
   if (exceeds(totalKw, needKw * OVERSIZED_RATIO)) {
-    const params = { total, ratio: Math.round((totalKw / needKw) * 10) / 10 };
+    const params = { total, ratio: tenths(totalKw / needKw) };
     const at = { screen: 'basis', field: 'boilerSizesKw' } as const;
     return [overridden ? note('oversized', params, [resetBoilers]) : note('oversized', params, [], at)];
   }

@@ -3,6 +3,7 @@ import { atLeast, exceeds } from '@/core/tolerance';
 import { q } from '@/core/units';
 import { step, type Step } from '@/core/working';
 
+import { expansionRatio, fluidProperties, type Fluid } from './fluid';
 import { endPressureStep, endPressureBar } from './safetyValve';
 import { sizeUnits, type UnitSet } from './unitSizing';
 
@@ -10,7 +11,7 @@ export const FILL_C = 10;
 export const PRECHARGE_MARGIN_BAR = 0.2;
 export const LEAST_PRECHARGE_BAR = 1;
 /** With less between pre-charge and end pressure the vessel grows out of proportion, and the valve weeps. */
-export const NARROW_WINDOW_BAR = 0.5;
+const NARROW_WINDOW_BAR = 0.5;
 
 const RESERVE_SHARE = 0.005;
 const LEAST_RESERVE_L = 3;
@@ -114,9 +115,10 @@ export type VesselStepCode =
   | 'leastFill'
   | 'greatestFill';
 
-export function expansionRatioStep(fillDensityKgM3: number, hotDensityKgM3: number): Step<'expansionRatio'> {
-  const terms = { ρc: q(fillDensityKgM3, 'kgM3'), ρh: q(hotDensityKgM3, 'kgM3') };
-  return step('expansionRatio', '{ρc} / {ρh} − 1', terms, q(fillDensityKgM3 / hotDensityKgM3 - 1));
+export function expansionRatioStep(fluid: Fluid, fillC: number, maxC: number): Step<'expansionRatio'> {
+  const densityAt = (tempC: number) => q(fluidProperties(fluid, tempC).densityKgM3, 'kgM3');
+  const terms = { ρc: densityAt(fillC), ρh: densityAt(maxC) };
+  return step('expansionRatio', '{ρc} / {ρh} − 1', terms, q(expansionRatio(fluid, fillC, maxC)));
 }
 
 export function prechargeStep(input: PrechargeInput): Step<'precharge'> {

@@ -8,6 +8,7 @@ import { q } from '@/core/units';
 import { step, type Step } from '@/core/working';
 
 import { logExcessStep, logMeanExcessK } from './excessTemperature';
+import { along } from './interpolation';
 
 export interface FloorBuildUp {
   spacingCm: number;
@@ -34,17 +35,11 @@ export const MIN_SCREED_M2KW = 0.01;
 
 export const MAX_SURFACE_C = { occupied: 29, bathroom: 33, edgeZone: 35 };
 
-const SURFACE_WM2K = 10.8;
-const REFERENCE = { screedM: 0.045, pipeOuterM: 0.02, pipeWallM: 0.002, pipeWmK: 0.35, systemWm2K: 6.7, excessK: 9 };
-const SURFACE_LAW = { factor: 8.92, exponent: 1.1 };
+export const PEX_WMK = 0.35;
 
-/** Linear, and level beyond the ends. */
-function along(axis: readonly number[], at: number, valueAt: (index: number) => number): number {
-  const above = axis.findIndex((point) => point >= at);
-  if (above <= 0) return valueAt(above === 0 ? 0 : axis.length - 1);
-  const share = (at - axis[above - 1]!) / (axis[above]! - axis[above - 1]!);
-  return valueAt(above - 1) * (1 - share) + valueAt(above) * share;
-}
+const SURFACE_WM2K = 10.8;
+const REFERENCE = { screedM: 0.045, pipeOuterM: 0.02, pipeWallM: 0.002, pipeWmK: PEX_WMK, systemWm2K: 6.7, excessK: 9 };
+const SURFACE_LAW = { factor: 8.92, exponent: 1.1 };
 
 function across(table: number[][], rows: number[], row: number, columns: number[], column: number): number {
   return along(rows, row, (i) => along(columns, column, (j) => table[i]![j]!));

@@ -16,8 +16,8 @@ export interface FluidProperties {
   viscosityPaS: number;
 }
 
-export const WATER_RANGE_C = { min: 1, max: 110 };
-export const GLYCOL_RANGE_C = { min: -10, max: 100 };
+const WATER_RANGE_C = { min: 1, max: 110 };
+const GLYCOL_RANGE_C = { min: -10, max: 100 };
 export const GLYCOL_RANGE_PCT = { min: 10, max: 50 };
 const MIX_STEP_PCT = 5;
 

@@ -3,7 +3,7 @@ import { step, type Step } from '@/core/working';
 
 import type { FluidProperties } from './fluid';
 
-export const LAMINAR_UP_TO_RE = 2000;
+const LAMINAR_UP_TO_RE = 2000;
 export const TURBULENT_FROM_RE = 4000;
 
 export interface Bore {

@@ -1,3 +1,5 @@
+import { along } from './interpolation';
+
 /** Hot water that each fixture of a dwelling draws, in L/h at 60 °C, from an Alarko tank manual. */
 export const HOT_FIXTURES_LH = { basins: 9, showers: 136, baths: 90, sinks: 45, washers: 90, dishwashers: 68 };
 
@@ -11,12 +13,10 @@ const SIMULTANEITY = [
   [25, 0.38], [30, 0.36], [40, 0.34], [50, 0.32], [60, 0.31], [70, 0.3],
 ] as const;
 
+const LISTED_FLATS = SIMULTANEITY.map(([flats]) => flats);
+
 export function hotWaterSimultaneity(flats: number): number {
-  const above = SIMULTANEITY.findIndex(([listed]) => listed >= flats);
-  if (above <= 0) return SIMULTANEITY.at(above)![1];
-  const [fewer, higher] = SIMULTANEITY[above - 1]!;
-  const [more, lower] = SIMULTANEITY[above]!;
-  return lower + ((higher - lower) * (more - flats)) / (more - fewer);
+  return along(LISTED_FLATS, flats, (row) => SIMULTANEITY[row]![1]);
 }
 
 /** The litres at `toC` that hold the heat of these litres at `fromC`, both counted from cold water. */

@@ -58,6 +58,10 @@ export const FIXTURES = {
   taps: { loadUnits: 1.5, flowLs: 0.3 },
 } as const;
 
+/** Pressure left at the highest tap, and what is lost on the way there. */
+export const RESIDUAL_M = 15;
+export const LOSSES_M = 10;
+
 export const PRESSURE_TANK_CONSTANT = 330;
 
 /** A booster's pressure tank in L: 330 × Q × (cut-out + 1) / (switching gap × starts an hour), with one pump's m³/h. */

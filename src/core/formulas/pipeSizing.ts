@@ -1,4 +1,4 @@
-import type { PipeSize } from '@/core/data/pipes';
+import { PIPE_SERIES, type PipeSize } from '@/core/data/pipes';
 import { atLeast } from '@/core/tolerance';
 
 import type { FluidProperties } from './fluid';
@@ -45,4 +45,9 @@ export function smallestPipe(
   limits: PipeLimits,
 ): PipeSize | null {
   return series.find((size) => atLeast(pipeCapacityM3h(size, fluid, limits), flowM3h)) ?? null;
+}
+
+/** The smallest steel pipe with at least this bore; undefined beyond the largest. */
+export function steelWithBore(boreMm: number): PipeSize | undefined {
+  return PIPE_SERIES.steel.find((size) => atLeast(size.boreMm, boreMm));
 }

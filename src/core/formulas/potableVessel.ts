@@ -5,7 +5,7 @@ import { step, type Step } from '@/core/working';
 
 import { endPressureBar, endPressureStep } from './safetyValve';
 
-export const TANK_VALVE_SETTINGS_BAR = [6, 8, 10, 16];
+const TANK_VALVE_SETTINGS_BAR = [6, 8, 10, 16];
 
 /** Under the supply pressure, so that the vessel always holds a little water. */
 const PRECHARGE_BELOW_BAR = 0.2;

@@ -55,6 +55,12 @@ export function flowStep(loadKw: number, deltaTK: number, glycolFactor = 1): Ste
     : step('waterFlow', `{Q} × ${FLOW_CONSTANT} × {g} / {ΔT}`, { ...terms, g: q(glycolFactor) }, flow);
 }
 
+/** The same for a room: with the load in W it gives L/h. */
+export function litreFlowStep(loadW: number, deltaTK: number, glycolFactor = 1): Step<'waterFlow'> {
+  const worked = flowStep(loadW, deltaTK, glycolFactor);
+  return { ...worked, terms: { ...worked.terms, Q: q(loadW, 'W') }, result: q(worked.result.value, 'Lh') };
+}
+
 export function pumpHeadSteps(run: PumpRun, componentsKpa: number): Step<'pipeHead' | 'pumpHead'>[] {
   const { lengthM, gradientPaM = USUAL_GRADIENT_PA_M, fittingsFactor = FITTINGS_FACTOR } = run;
   const Hp = q(pipeHeadM(run), 'mWC');

@@ -5,7 +5,7 @@ import { memoByIdentity } from '@/core/memo';
 import { wholeNumber, type NumberRule } from '@/core/numberRule';
 import { choiceSchema, idSchema, numberSchema, optionalNumberSchema, textSchema } from '@/core/schemas';
 
-export const UNIT_KINDS = ['flat', 'shop', 'house'] as const;
+const UNIT_KINDS = ['flat', 'shop', 'house'] as const;
 export type UnitKind = (typeof UNIT_KINDS)[number];
 
 /** One heated unit: a flat, a shop, or a whole house. */
@@ -27,7 +27,7 @@ export interface Apartment {
   layoutId: string | null;
 }
 
-export const DEFAULT_OCCUPANTS = 3;
+const DEFAULT_OCCUPANTS = 3;
 export const MAX_FLOORS = 100;
 export const MAX_UNITS_PER_FLOOR = 50;
 

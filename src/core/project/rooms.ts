@@ -2,6 +2,7 @@ import { array, boolean, object, type ObjectSchema } from 'yup';
 
 import { MAX_PORTS, MIN_PORTS } from '@/core/formulas/loops';
 import { wholeNumber, type AssumedRule, type NumberRule } from '@/core/numberRule';
+import { mapValues } from '@/core/records';
 import { choiceSchema, idSchema, numberSchema, optionalNumberSchema, textSchema } from '@/core/schemas';
 
 import { BUILDING_RULES } from './building';
@@ -191,13 +192,8 @@ export interface EmitterSettings extends Record<EmitterNumber, number | null> {
   bathroomRadiators: boolean;
 }
 
-function forEachNumber<Value>(valueOf: (rule: NumberRule) => Value): Record<EmitterNumber, Value> {
-  const entries = Object.entries(EMITTER_RULES).map(([field, rule]) => [field, valueOf(rule)]);
-  return Object.fromEntries(entries) as Record<EmitterNumber, Value>;
-}
-
 export const NEW_EMITTER_SETTINGS: EmitterSettings = {
-  ...forEachNumber(() => null),
+  ...mapValues(EMITTER_RULES, () => null),
   floorPipe: '16x2',
   widestSpacingCm: 15,
   restCovering: 'parquet',
@@ -206,7 +202,7 @@ export const NEW_EMITTER_SETTINGS: EmitterSettings = {
 };
 
 export const emitterSettingsSchema: ObjectSchema<EmitterSettings> = object({
-  ...forEachNumber(optionalNumberSchema),
+  ...mapValues(EMITTER_RULES, optionalNumberSchema),
   floorPipe: choiceSchema(FLOOR_PIPES),
   widestSpacingCm: choiceSchema(SPACINGS_CM),
   restCovering: choiceSchema(COVERINGS),

@@ -1,4 +1,5 @@
 import { idMaker, sumOf } from '@/core/lists';
+import { tenths } from '@/core/tolerance';
 
 import type { Apartment } from './building';
 import { assignLayout, type LayoutEdit } from './layoutEdits';
@@ -27,7 +28,6 @@ const PLANS: Record<FlatType, Plan> = {
 const SMALLEST_ROOM_M2 = 0.5;
 
 const planM2 = (plan: Plan) => sumOf(plan, ([, areaM2]) => areaM2);
-const tenths = (value: number) => Math.round(value * 10) / 10;
 
 export function likeliestType(areaM2: number): FlatType {
   const distance = (type: FlatType) => Math.abs(planM2(PLANS[type]) - areaM2);

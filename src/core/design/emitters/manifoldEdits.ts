@@ -3,6 +3,7 @@ import { MAX_PORTS } from '@/core/formulas/loops';
 import { idMaker, updateById } from '@/core/lists';
 import { withRoom, type LayoutEdit } from '@/core/project/layoutEdits';
 import { circuitId, type Circuit, type Layout, type Manifold } from '@/core/project/rooms';
+import { tenths } from '@/core/tolerance';
 
 import { evenGroups } from './manifolds';
 import type { FlatEmitters, Loop, RoomEmitters } from './types';
@@ -80,7 +81,7 @@ export function assignUnassigned(flat: FlatEmitters): LayoutEdit {
 export function circuitsOf({ load, loops }: RoomEmitters): Circuit[] {
   const stored = ({ number, lengthM, supplyLenM }: Loop) => ({
     number,
-    lengthM: Math.round(lengthM * 10) / 10,
+    lengthM: tenths(lengthM),
     supplyLenM,
     flowLh: null,
   });

@@ -1,3 +1,4 @@
+import { addTo, ascending } from '@/core/lists';
 import { memoByIdentity } from '@/core/memo';
 
 import type { FlatEmitters } from './types';
@@ -11,22 +12,16 @@ export interface EmitterQuantities {
   heatedM2: number;
 }
 
-function add<Key>(counts: Map<Key, number>, key: Key, count: number): void {
-  counts.set(key, (counts.get(key) ?? 0) + count);
-}
-
-const ascending = (counts: Map<number, number>) => [...counts].sort(([a], [b]) => a - b);
-
 /** For the parts list. The pipe's metres and the count of loops are on the circuit. */
 export const emitterQuantities = memoByIdentity((flats: readonly FlatEmitters[]): EmitterQuantities => {
   const alike = new Map<FlatEmitters, number>();
-  for (const flat of flats) add(alike, flat, 1);
+  for (const flat of flats) addTo(alike, flat, 1);
   const manifolds = new Map<number, number>();
   const radiators = new Map<number, number>();
   let heatedM2 = 0;
   for (const [flat, times] of alike) {
-    for (const { ports } of flat.manifolds) add(manifolds, ports, times);
-    for (const { lengthMm } of flat.radiators) add(radiators, lengthMm, times);
+    for (const { ports } of flat.manifolds) addTo(manifolds, ports, times);
+    for (const { lengthMm } of flat.radiators) addTo(radiators, lengthMm, times);
     for (const { floor, loops } of flat.rooms) if (floor && loops.length > 0) heatedM2 += floor.heatedM2 * times;
   }
   return {

@@ -1,7 +1,6 @@
 /** "How was this calculated?" for one room. Built on demand, never during an edit. */
 import type { RoomLoad } from '@/core/design/loads';
 import { outerAreaM2, type CalculatedLoss, type LossBasis, type LossPart } from '@/core/design/roomLoads';
-import { FLOW_CONSTANT } from '@/core/formulas/flow';
 import {
   floorOutput,
   floorOutputSteps,
@@ -12,6 +11,7 @@ import {
 } from '@/core/formulas/floorOutput';
 import { frictionSteps, pipeDropStep, type FrictionStepCode } from '@/core/formulas/friction';
 import { loopSteps, type LoopStepCode } from '@/core/formulas/loops';
+import { litreFlowStep } from '@/core/formulas/pump';
 import { radiatorSteps, ratedFrom9070Step, type RadiatorStepCode } from '@/core/formulas/radiator';
 import { AIR_WH_M3K, LEAK_SHARE } from '@/core/formulas/roomLoss';
 import { sumOf } from '@/core/lists';
@@ -85,11 +85,7 @@ export function lossSteps({ load, needW }: RoomEmitters, basis: LossBasis): Step
 }
 
 function flowStep(terminal: Terminal, deltaTK: number, glycolFactor: number): Step<RoomStepCode> {
-  const terms = { Q: q(terminal.heatW, 'W'), ΔT: q(deltaTK, 'K') };
-  const flow = q(terminal.flowLh, 'Lh');
-  return glycolFactor === 1
-    ? step('terminalFlow', `{Q} × ${FLOW_CONSTANT} / {ΔT}`, terms, flow)
-    : step('terminalFlow', `{Q} × ${FLOW_CONSTANT} × {g} / {ΔT}`, { ...terms, g: q(glycolFactor) }, flow);
+  return { ...litreFlowStep(terminal.heatW, deltaTK, glycolFactor), code: 'terminalFlow' };
 }
 
 /** A floor at the water temperatures that the building runs at. */

@@ -1,5 +1,6 @@
 import { PIPE_SERIES, type PipeSeriesId } from '@/core/data/pipes';
 import { velocityMs } from '@/core/formulas/friction';
+import { highestBy } from '@/core/lists';
 import {
   editNetwork,
   NETWORK_RULES,
@@ -37,10 +38,6 @@ function steelCure(settings: NetworkSettings, names: SeriesSetting[]): Cure<Netw
 
 function steelCarries({ sizer, flowM3h }: Run): boolean {
   return atLeast(sizer.capacityM3h(PIPE_SERIES.steel[PIPE_SERIES.steel.length - 1]!), flowM3h);
-}
-
-function highestBy(runs: readonly Run[], valueOf: (run: Run) => number): Run {
-  return runs.reduce((highest, run) => (valueOf(run) > valueOf(highest) ? run : highest));
 }
 
 const highestFlow = (runs: readonly Run[]): Run => highestBy(runs, ({ flowM3h }) => flowM3h);

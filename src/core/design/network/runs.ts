@@ -6,7 +6,7 @@ import { pipeCapacityM3h, type PipeLimits } from '@/core/formulas/pipeSizing';
 import { exceeds } from '@/core/tolerance';
 
 /** The fittings assumed in each kind of run, supply and return together. */
-export const RUN_FITTINGS = {
+const RUN_FITTINGS = {
   /** From the plant room to a main's first riser. */
   mainStart: { elbow: 6, header: 2 },
   /** From one riser to the next. */

@@ -1,5 +1,6 @@
 import { PIPE_SIZES, type PipeSize } from '@/core/data/pipes';
 import { portsFor } from '@/core/formulas/loops';
+import { addTo, ascending } from '@/core/lists';
 
 import { flatPipesOf, typedSizesIn, type Solution } from './circuit';
 import { terminalLinkId } from './detail';
@@ -7,12 +8,6 @@ import type { FlatSummary } from './flatPipes';
 import type { Run } from './runs';
 import { PLACES } from './typedSizes';
 import { VALVE_KINDS, type NetworkTotals, type Terminal, type ValveKind } from './types';
-
-function addTo<Key>(tally: Map<Key, number>, key: Key, amount: number): void {
-  tally.set(key, (tally.get(key) ?? 0) + amount);
-}
-
-const ascending = (tally: Map<number, number>): [number, number][] => [...tally].sort(([a], [b]) => a - b);
 
 export function totalsOf(solutions: readonly Solution[]): NetworkTotals {
   const metres = new Map<PipeSize, number>();

@@ -1,12 +1,12 @@
-import { PIPE_SERIES } from '@/core/data/pipes';
 import type { DesignFinding, DesignMissing } from '@/core/design/design';
 import { warning } from '@/core/design/results';
 import { RESERVE_FACTOR } from '@/core/formulas/cascade';
 import { exchangerAreaM2, exchangerAreaStep, lmtdK, lmtdSteps } from '@/core/formulas/exchanger';
+import { steelWithBore } from '@/core/formulas/pipeSizing';
 import { boreForVelocityMm, SEPARATOR_BODY_MS, SEPARATOR_NOZZLE_MS, separatorSteps } from '@/core/formulas/separator';
+import { highestBy } from '@/core/lists';
 import { plantValue } from '@/core/project/plant';
 import { setting } from '@/core/project/project';
-import { atLeast } from '@/core/tolerance';
 import { q, type Quantity } from '@/core/units';
 import { step, type Step } from '@/core/working';
 
@@ -50,14 +50,10 @@ function mixedReturnStep(load: HeaderLoad): Step<EquipmentStepCode> {
   return step('secondaryReturn', `(${products.join(' + ')}) / {V}`, terms, result);
 }
 
-function greatest(loads: readonly HeaderLoad[], valueOf: (load: HeaderLoad) => number): HeaderLoad {
-  return loads.reduce((most, load) => (valueOf(load) > valueOf(most) ? load : most));
-}
-
 /** Sized on the larger of the flows on its two sides. */
 function sizeSeparator(inputs: PlantInputs, water: Water): Sizing {
   const primary = boilerFlow(inputs, water, inputs.draft.boilers.totalKw)!;
-  const secondary = greatest(water.loads, ({ flowM3h }) => flowM3h);
+  const secondary = highestBy(water.loads, ({ flowM3h }) => flowM3h);
   const need = Math.max(primary.flowM3h, secondary.flowM3h);
   const flow = assign(inputs.project, 'separator', 'flow', { need, suggested: roundUp(need) });
   const nozzleMm = boreForVelocityMm(need, SEPARATOR_NOZZLE_MS);
@@ -66,7 +62,7 @@ function sizeSeparator(inputs: PlantInputs, water: Water): Sizing {
   return {
     figures: {
       flow: q(flow.value, 'm3h'),
-      ...dnFigure(PIPE_SERIES.steel.find(({ boreMm }) => atLeast(boreMm, nozzleMm))?.dn ?? null),
+      ...dnFigure(steelWithBore(nozzleMm)?.dn ?? null),
       bodyBore: q(roundUp(boreForVelocityMm(need, SEPARATOR_BODY_MS)), 'mm'),
       primaryFlow: V1,
       secondaryFlow: V2,
@@ -95,8 +91,8 @@ function sizeExchanger(inputs: PlantInputs, water: Water): Sizing {
     coldInC: returnC,
     coldOutC: water.headerC,
   });
-  const load = greatest(water.loads, ({ heatKw }) => heatKw);
-  const hardest = greatest(water.loads, (each) => each.heatKw / lmtdK(endsOf(each))!);
+  const load = highestBy(water.loads, ({ heatKw }) => heatKw);
+  const hardest = highestBy(water.loads, (each) => each.heatKw / lmtdK(endsOf(each))!);
   const ends = endsOf(hardest);
   const secondaryM3h = hardest.flowM3h * (load.heatKw / hardest.heatKw);
   const meanK = lmtdK(ends)!;

@@ -1,7 +1,8 @@
 import { cure, note, overridable, warning, type Overridable } from '@/core/design/results';
 import type { TankSize } from '@/core/design/tank';
 import { expansionRatioStep, VESSEL_SIZES_L } from '@/core/formulas/expansionVessel';
-import { expansionRatio, fluidProperties, WATER } from '@/core/formulas/fluid';
+import { expansionRatio, WATER } from '@/core/formulas/fluid';
+import { LOSSES_M, RESIDUAL_M } from '@/core/formulas/peakWater';
 import {
   chooseTankSettingBar,
   leastTankSettingBar,
@@ -22,8 +23,6 @@ import { assign, checkCapacity, installed, plantField, type PlantInputs } from '
 import { resetValve } from './valves';
 
 const LEAST_SUPPLY_BAR = 4;
-const RESIDUAL_M = 15;
-const LOSSES_M = 10;
 const ORDINARY_TANK_BAR = 10;
 /** The most that suits an ordinary tank's valve. */
 const REDUCED_SUPPLY_BAR = 8;
@@ -92,7 +91,6 @@ export function tapPressureEquipment(inputs: PlantInputs, tank: TankSize): Equip
   const vessels = sizeUnits(vesselNeed.nominalL, VESSEL_SIZES_L);
   const each = { need: vesselNeed.nominalL / vessels.count, suggested: vessels.size };
   const volume = assign(project, 'expansion:potable', 'volume', each);
-  const densityAt = (tempC: number) => fluidProperties(WATER, tempC).densityKgM3;
   const vessel = installed('expansion:potable', {
     count: vessels.count,
     figures: {
@@ -108,7 +106,7 @@ export function tapPressureEquipment(inputs: PlantInputs, tank: TankSize): Equip
     findings: [...tooLow, ...checkCapacity('expansion:potable', volume)],
     steps: () => [
       coldWaterStep(inputs, supply),
-      expansionRatioStep(densityAt(COLD_WATER_C), densityAt(STORE_C)),
+      expansionRatioStep(WATER, COLD_WATER_C, STORE_C),
       ...potableVesselSteps(input, vesselNeed),
       step('chosenTapVessel', null, {}, q(vessels.count * volume.value, 'L')),
     ],

@@ -9,7 +9,7 @@ import {
   sizeVessel,
   vesselSteps,
 } from '@/core/formulas/expansionVessel';
-import { expansionRatio, fluidProperties } from '@/core/formulas/fluid';
+import { expansionRatio } from '@/core/formulas/fluid';
 import { plantValue } from '@/core/project/plant';
 import type { Project } from '@/core/project/project';
 import { q } from '@/core/units';
@@ -19,7 +19,7 @@ import type { EquipmentStepCode } from './codes';
 import type { Equipment } from './equipment';
 import { assign, checkCapacity, installed } from './sizing';
 import { partsRatingBar, type Pressure } from './valves';
-import type { Water } from './water';
+import { hottestWaterC, type Water } from './water';
 
 /** Water that one vessel, or one bank of vessels, takes up. */
 export interface Content {
@@ -42,7 +42,7 @@ export function heatingVessel(project: Project, water: Water, place: VesselPlace
   const { kind, pressure, content, places = 1, missing } = place;
   const fluid = heatingFluid(project);
   const limit = { Tl: q(plantValue(project.plant, 'maxWaterC'), 'C'), Tb: q(water.boilerSupplyC.value, 'C') };
-  const hottestC = Math.max(limit.Tl.value, limit.Tb.value);
+  const hottestC = hottestWaterC(project, water);
   const findings = [...pressure.valveFindings, ...(place.findings ?? [])];
   const known = { systemVolume: q(content.volumeL, 'L'), precharge: q(pressure.prechargeBar, 'bar') };
   const input = pressure.setting && {
@@ -58,7 +58,6 @@ export function heatingVessel(project: Project, water: Water, place: VesselPlace
   const volume = assign(project, kind, 'volume', { need: need.nominalL / count, suggested: size });
   const totalL = count * volume.value;
   const fill = fillWindow(need, totalL);
-  const densityAt = (tempC: number) => fluidProperties(fluid, tempC).densityKgM3;
   return installed(kind, {
     count: places * count,
     figures: {
@@ -76,7 +75,7 @@ export function heatingVessel(project: Project, water: Water, place: VesselPlace
     steps: () => [
       ...content.steps(),
       step('hottestWater', 'max({Tl}; {Tb})', limit, q(hottestC, 'C')),
-      expansionRatioStep(densityAt(FILL_C), densityAt(hottestC)),
+      expansionRatioStep(fluid, FILL_C, hottestC),
       ...vesselSteps(input, need),
       step('chosenVessel', null, {}, q(totalL, 'L')),
       ...(fill ? fillSteps(need, totalL, fill) : []),

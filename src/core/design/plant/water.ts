@@ -2,7 +2,7 @@ import type { EmitterCircuit, Emitters } from '@/core/design/emitters/types';
 import { heatingFluid } from '@/core/design/heatingFluid';
 import { CIRCUIT_KEYS, type CircuitKey } from '@/core/design/network/types';
 import { overridable, type Overridable } from '@/core/design/results';
-import { flowForLoad } from '@/core/formulas/flow';
+import { flowForLoad, USUAL_DELTA_TK } from '@/core/formulas/flow';
 import { glycolFlowFactor } from '@/core/formulas/fluid';
 import { mixerFlows } from '@/core/formulas/mixing';
 import { STORE_C } from '@/core/formulas/storedHeat';
@@ -14,7 +14,6 @@ import { atLeast, ceilTolerant, exceeds } from '@/core/tolerance';
 import type { PlantInputs } from './sizing';
 
 const USUAL_SUPPLY_C = 80;
-const USUAL_DELTA_TK = 20;
 /** A coil needs water this warm to bring the tank to its temperature at all, and this warm to do it in good time. */
 export const LEAST_COIL_C = STORE_C + 5;
 const WANTED_COIL_C = STORE_C + 10;
@@ -124,6 +123,11 @@ export function designWater({ project, draft, emitters }: PlantInputs): Water {
   const returnC = suggestedReturnC(boilerSupplyC.value, (warmestReturnC ?? 0) + approachK);
   const boilerReturnC = overridable(returnC, project.plant.boilerReturnC);
   return { boilerSupplyC, boilerReturnC, headerC, tooCoolFor, tankBranch, loads, warmestReturnC };
+}
+
+/** What vessels are sized for: the limit, or the boilers' supply where that is higher. */
+export function hottestWaterC({ plant }: Project, { boilerSupplyC }: Water): number {
+  return Math.max(plantValue(plant, 'maxWaterC'), boilerSupplyC.value);
 }
 
 /** Null where the return is not below the supply. */
