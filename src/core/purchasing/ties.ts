@@ -77,6 +77,15 @@ export function tie(...ties: Tie[]): ProjectEdit {
   };
 }
 
+/** For products that only stand for their line, to carry its price. The user chose no size, so none is assigned. */
+export function tieForPrice(...ties: Tie[]): ProjectEdit {
+  return (project) =>
+    ties.reduce(
+      (edited, { lineKey, product }) => editLine(lineKey, { productId: product?.id ?? null })(edited),
+      project,
+    );
+}
+
 export function ratedAlike(a: Product, b: Product): boolean {
   return a.nominalValue === b.nominalValue && a.unit === b.unit && a.headM === b.headM;
 }

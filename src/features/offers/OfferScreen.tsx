@@ -6,7 +6,7 @@ import type { TextInput } from 'react-native';
 
 import { partsOf } from '@/core/purchasing/parts';
 import { quoteSchema, supplierKey } from '@/core/purchasing/quote';
-import { tie } from '@/core/purchasing/ties';
+import { tieForPrice } from '@/core/purchasing/ties';
 import { useProject } from '@/features/project/ProjectContext';
 import { sectionPath } from '@/features/project/sections';
 import { CurrencyField } from '@/features/purchasing/AmountInput';
@@ -99,7 +99,7 @@ const OfferForm = observer(function OfferForm({ rows, stored, resumed, offerOf, 
       const saved = offerChange(reading, rows, stored, priceBook.book);
       if (isNew) await priceBook.change(saved.change);
       else await write(saved.change, t(offerText.saved));
-      edit(tie(...saved.ties));
+      edit(tieForPrice(...saved.ties));
       setStage('done');
     });
   };

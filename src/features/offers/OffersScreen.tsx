@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Share2 from 'lucide-react-native/icons/share-2';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 
@@ -91,6 +92,7 @@ const Offers = observer(function Offers() {
   const [orderKey, setOrderKey] = useState<string | null>(null);
   const order = plan.orders.find(({ key }) => key === orderKey);
   const enter = { label: t(offersText.enterOffer), icon: Plus, onPress: () => openOffer(project.id) };
+  const share = { icon: Share2, onPress: () => openSection(project.id, 'share') };
   const reminders = (
     <>
       <UnfinishedOfferNotice />
@@ -103,6 +105,7 @@ const Offers = observer(function Offers() {
         {reminders}
         <EmptyState icon={ReceiptText} title={t(offersText.emptyTitle)} message={t(offersText.empty)}>
           <Button kind="primary" {...enter} />
+          <Button label={t(offersText.requestPrices)} {...share} />
         </EmptyState>
       </ProjectScreen>
     );
@@ -130,6 +133,7 @@ const Offers = observer(function Offers() {
             <Cautions job={job} />
             {plan.orders.length > 0 && <BuyingPlan {...{ comparison, favoured, plan, edit }} onOpen={setOrderKey} />}
             <ClientPrice job={job} />
+            {plan.orders.length > 0 && <Button label={t(offersText.shareOffer)} {...share} />}
           </>
         }
       />

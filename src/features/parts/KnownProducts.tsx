@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 
 import { findProduct, quotesFor } from '@/core/purchasing/book';
 import type { PartLine } from '@/core/purchasing/partLine';
-import { tie } from '@/core/purchasing/ties';
+import { tieForPrice } from '@/core/purchasing/ties';
 import { useProject } from '@/features/project/ProjectContext';
 import { usePriceBook } from '@/features/purchasing/useBook';
 import { useLocale } from '@/features/shared/contexts';
@@ -25,7 +25,7 @@ export const KnownProducts = observer(function KnownProducts({ lines }: { lines:
     <Notice
       tone="note"
       message={locale.t(partsText.knownProducts, { count: ties.length })}
-      actions={[{ label: locale.t(partsText.tieKnown), onPress: () => edit(tie(...ties)) }]}
+      actions={[{ label: locale.t(partsText.tieKnown), onPress: () => edit(tieForPrice(...ties)) }]}
     />
   );
 });

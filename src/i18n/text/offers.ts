@@ -2,6 +2,8 @@ import { phrase } from '@/i18n/phrase';
 
 export const offersText = {
   enterOffer: phrase('Enter an offer', 'Teklif gir'),
+  requestPrices: phrase('Send a price request', 'Fiyat talebi gönder'),
+  shareOffer: phrase('Share the client’s offer', 'Teklifi müşteriye gönder'),
   emptyTitle: phrase('No offers yet', 'Henüz teklif yok'),
   empty: phrase(
     'Enter each supplier’s prices for the parts list. You then see the cheapest way to buy, and your client’s price.',
@@ -31,16 +33,16 @@ export const offersText = {
   ),
   howToBuy: phrase('How to buy', 'Alım planı'),
   buyFrom: phrase('Buy from', 'Alım şekli'),
-  split: phrase('Cheapest split', 'En uygun bölüşüm'),
+  split: phrase('Cheapest split', 'En ucuz dağılım'),
   splitHint: phrase('Each supplier’s shipping is counted once', 'Her tedarikçinin nakliyesi bir kez sayılır'),
   restFromOthers: phrase('What it lacks comes from the others', 'Eksikleri diğer tedarikçilerden alınır'),
-  saves: phrase('{amount} less than {supplier} alone', 'Yalnız {supplier} teklifinden {amount} daha uygun'),
-  costsMore: phrase('{amount} more than the cheapest split', 'En uygun bölüşümden {amount} fazla'),
-  noSplitGain: phrase('Splitting saves nothing', 'Bölüşmek kazanç sağlamıyor'),
+  saves: phrase('{amount} less than {supplier} alone', 'Tümünü tek yerden ({supplier}) almaktan {amount} ucuz'),
+  costsMore: phrase('{amount} more than the cheapest split', 'En ucuz dağılımdan {amount} pahalı'),
+  noSplitGain: phrase('Splitting saves nothing', 'Alımı bölmek kazandırmıyor'),
   noSingle: phrase('No one supplier has all these lines', 'Bu kalemlerin tamamını veren tek tedarikçi yok'),
   notProven: phrase(
     'With this many suppliers the search was cut short. This is the cheapest split found, and a cheaper one may exist.',
-    'Tedarikçi sayısı çok olduğu için arama kısa kesildi. Bu, bulunan en uygun bölüşümdür; daha uygunu olabilir.',
+    'Tedarikçi sayısı çok olduğu için arama kısa kesildi. Bu, bulunan en ucuz dağılımdır; daha ucuzu olabilir.',
   ),
   lines: phrase('{count} lines', '{count} kalem', '1 line'),
   lacksNamed: phrase('Unlike others, it lacks: {names}', 'Diğerlerinde olup bunda olmayan: {names}'),
@@ -71,10 +73,10 @@ export const offerText = {
   editOffer: phrase('Edit offer', 'Teklifi düzenle'),
   deleteOffer: phrase('Delete offer', 'Teklifi sil'),
   offerTotal: phrase('Offer total', 'Teklif toplamı'),
-  progress: phrase('{count} of {total} lines priced', '{total} kalemden {count} kalem fiyatlandı'),
+  progress: phrase('{count} of {total} lines priced', '{total} kalemin {count} tanesi fiyatlandı'),
   unitPrices: phrase('Unit prices', 'Birim fiyatlar'),
   prices: phrase('At least one price', 'En az bir fiyat'),
-  enterStock: phrase('Enter stock too', 'Stok da gir'),
+  enterStock: phrase('Enter stock too', 'Stok bilgisi de gir'),
   replaces: phrase(
     'This supplier has prices here already. Those that you type now replace them.',
     'Bu tedarikçinin burada fiyatları var. Şimdi girdikleriniz onların yerine geçer.',

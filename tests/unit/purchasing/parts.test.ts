@@ -7,7 +7,7 @@ import { EMPTY_BOOK } from '@/core/purchasing/book';
 import { addOwnLine, editLine, removeOwnLine, setWaste } from '@/core/purchasing/edits';
 import { allPartsOf, partsOf } from '@/core/purchasing/parts';
 import { productSchema } from '@/core/purchasing/product';
-import { fitOf, followProduct, tie } from '@/core/purchasing/ties';
+import { fitOf, followProduct, tie, tieForPrice } from '@/core/purchasing/ties';
 import { productLike } from '@/features/parts/productLike';
 import { createLocale } from '@/i18n/locale';
 import { partText } from '@/i18n/parts';
@@ -144,6 +144,14 @@ describe('a tied product', () => {
     const retyped = { ...first.project, boilerKwOverride: 60 };
     expect(fitOf(part(retyped, 'boiler'), first.product, designOf(retyped))).toBe('differs');
     expect(tie({ lineKey: 'boiler', product: null, previous: first.product })(retyped).boilerKwOverride).toBe(60);
+  });
+
+  test('that only carries an offer’s price pins no size, and is flagged once the building outgrows it', () => {
+    const pump = productLike(part(ankara, 'pump:ufh'), designOf(ankara), EMPTY_BOOK, en, 'p1');
+    const colder = { ...tieForPrice({ lineKey: 'pump:ufh', product: pump })(ankara), insulation: 'none' };
+    expect(colder.plant).toBe(ankara.plant);
+    expect(part(colder, 'pump:ufh').productId).toBe('p1');
+    expect(fitOf(part(colder, 'pump:ufh'), pump, designOf(colder))).toBe('undersized');
   });
 
   test('made from its line is valid, fits, and changes no line of any building', () => {
