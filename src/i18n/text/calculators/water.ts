@@ -45,7 +45,7 @@ export const tankText: TextOf<typeof tank> = {
     sizesL: phrase('Sizes to choose from', 'Hacim listesi'),
     demandLh: phrase('Hourly demand, at 60 °C', 'Saatlik ihtiyaç (60 °C)'),
     ratedNeedL: phrase('Need at 60 °C', '60 °C için ihtiyaç'),
-    needL: phrase('Need', 'İhtiyaç'),
+    needL: phrase('Need, as stored', 'Depoda ihtiyaç'),
     tanks: phrase('Number of tanks', 'Boyler adedi'),
     tankL: phrase('Tank size', 'Boyler hacmi'),
     energyKwh: phrase('Energy', 'Enerji'),
