@@ -2,10 +2,11 @@ import type { Design } from '@/core/design/design';
 import { emitterQuantities } from '@/core/design/emitters/quantities';
 import type { ValveKind } from '@/core/design/network/types';
 import { findEquipment, installedEquipment, tagRange, type Equipment } from '@/core/design/plant/equipment';
+import { ORDINARY_RATING_BAR } from '@/core/design/plant/valves';
 import { groupsOf, sumOf } from '@/core/lists';
 import type { Project } from '@/core/project/project';
 import { PURCHASING_RULES } from '@/core/project/purchasing';
-import { ceilTolerant } from '@/core/tolerance';
+import { ceilTolerant, exceeds } from '@/core/tolerance';
 import { q, type Quantity } from '@/core/units';
 
 import { PART_CATEGORIES, type PartNeed, type Spec, type SpecLabel } from './partLine';
@@ -63,12 +64,31 @@ function specsOf({ type, figures }: Equipment, installed: readonly Equipment[]):
 
 const isBought = (item: Equipment): item is Equipment & { kind: DesignedKind } => item.kind in PART_CATEGORIES;
 
+/**
+ * What parts on the building's water must stand, where ordinary ones may not: the valve's setting in the plant room,
+ * and the class for the lowest floor beyond it.
+ */
+function unusualRating(installed: readonly Equipment[], figure: 'setting' | 'rating'): Spec[] {
+  const valve = findEquipment(installed, 'safetyValve:secondary') ?? findEquipment(installed, 'safetyValve:boiler');
+  const bar = valve?.figures[figure];
+  return bar && exceeds(bar.value, ORDINARY_RATING_BAR) ? [{ label: 'standsAtLeast', figure: bar }] : [];
+}
+
+/** Boilers, tanks and vessels always state a rating of their own. */
+function takesBuildingRating({ type, kind }: Equipment, installed: readonly Equipment[]): boolean {
+  if (kind === 'pump:boiler') return !findEquipment(installed, 'heatExchanger');
+  return kind !== 'pump:recirculation' && ['pump', 'mixer', 'separator', 'heatExchanger'].includes(type);
+}
+
 /** Equipment that could not be sized keeps its line, without a size, so that it is not forgotten in the price. */
 function plantRoomParts(installed: readonly Equipment[]): PartNeed[] {
   return installed.filter(isBought).map((item) =>
     need(item.kind, null, Math.max(1, item.count), {
       tag: tagRange(item),
-      specs: specsOf(item, installed).filter((spec) => spec !== undefined),
+      specs: [
+        ...specsOf(item, installed).filter((spec) => spec !== undefined),
+        ...(takesBuildingRating(item, installed) ? unusualRating(installed, 'setting') : []),
+      ],
       equipmentKey: item.key,
     }),
   );
@@ -146,10 +166,10 @@ function pipeParts({ purchasing }: Project, { emitters: { ufh }, network }: Desi
 /** The lines that follow from the design. */
 export function designedParts(project: Project, design: Design): PartNeed[] {
   const installed = installedEquipment(design.equipment);
+  const rating = unusualRating(installed, 'rating');
+  const inBuilding = [...valveParts(design, installed), ...emitterParts(design), ...pipeParts(project, design)];
   return [
     ...plantRoomParts(installed),
-    ...valveParts(design, installed),
-    ...emitterParts(design),
-    ...pipeParts(project, design),
+    ...inBuilding.map((part) => ({ ...part, specs: [...part.specs, ...rating] })),
   ].filter(({ calculated }) => calculated > 0);
 }

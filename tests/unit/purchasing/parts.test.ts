@@ -49,6 +49,22 @@ describe('the parts list', () => {
     expect(count(retrofit, 'radiatorValves')).toBe(count(retrofit, 'radiator'));
   });
 
+  test('of a tall building names the pressure that its parts must stand', () => {
+    const ratings = (project, kinds) =>
+      kinds.map((kind) => {
+        const { specs } = parts(project).find((line) => line.kind === kind);
+        return specs.find(({ label }) => label === 'standsAtLeast')?.figure.value ?? null;
+      });
+    const kinds = ['boiler', 'pump:boiler', 'heatExchanger', 'pump:ufh', 'floorManifold', 'floorPipe', 'heatMeter'];
+    // 20 floors over a basement are 58.8 m: a pre-charge of 6.08 bar, and so a 10 bar valve behind the exchanger.
+    const tower = block({ floors: 20, exchangerEnabled: true });
+    expect(ratings(tower, kinds)).toEqual([3, null, 10, 10, 10, 10, 10]);
+    // From the roof, the ground floor has 56 m of water on top of a 3 bar valve.
+    const fromRoof = { ...tower, network: { ...tower.network, plantRoom: 'roof' } };
+    expect(ratings(fromRoof, kinds)).toEqual([3, null, null, null, 10, 10, 10]);
+    expect(ratings(block({ exchangerEnabled: true }), kinds)).toEqual([3, null, null, null, null, null, null]);
+  });
+
   test('adds the waste allowance to pipe and to nothing else', () => {
     const laidM = designOf(ankara).emitters.ufh.lengthM;
     const [none, tenth] = [0, 10].map((pct) => setWaste(pct)(ankara));

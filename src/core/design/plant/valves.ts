@@ -22,7 +22,7 @@ import { temperatureCure } from './waterChecks';
 
 const PRESSURE_CLASSES_BAR = [6, 10, 16, 25, 40];
 /** Ordinary panel radiators and floor manifolds are rated no lower. */
-const ORDINARY_RATING_BAR = 6;
+export const ORDINARY_RATING_BAR = 6;
 const HIGHEST_SETTING_BAR = Math.max(...VALVE_SETTINGS_BAR);
 
 /** One body of heating water, and the safety valve that caps its pressure. */
