@@ -40,13 +40,12 @@ const NOTICE_COLOURS: Record<NoticeTone, [strong: Colour, soft: Colour]> = {
   missing: ['missing', 'missingSoft'],
 };
 
-function noticeBands(canvas: Canvas, { tone, title, text, advice }: BlockOf<'notice'>): Band[] {
+function noticeBands(canvas: Canvas, { tone, title, text }: BlockOf<'notice'>): Band[] {
   const [strong, soft] = NOTICE_COLOURS[tone];
   const width = TEXT_WIDTH - 20;
   const lines = [
     ...wrapped(canvas, title, { ...TYPE.cell, face: 'bold', colour: strong }, width),
     ...wrapped(canvas, text, TYPE.cell, width),
-    ...wrapped(canvas, advice, toned(TYPE.cell, 'muted'), width),
   ];
   const behind = (top: number, height: number): void => {
     canvas.box(PAGE.left, top, TEXT_WIDTH, height, { fill: soft });

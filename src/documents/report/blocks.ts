@@ -30,7 +30,7 @@ export type Block =
   /** One that leads in stays on the page of what follows it. */
   | { kind: 'paragraph'; text: string; tone?: Tone; leadsIn?: boolean }
   | { kind: 'bullets'; items: readonly string[] }
-  | { kind: 'notice'; tone: NoticeTone; title: string; text: string; advice?: string }
+  | { kind: 'notice'; tone: NoticeTone; title: string; text: string }
   /** The main results, on an enamel plate as in the app. */
   | { kind: 'plate'; facts: readonly Fact[] }
   | { kind: 'facts'; facts: readonly Fact[]; across: number; onPanel?: boolean }

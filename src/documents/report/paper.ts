@@ -1,7 +1,7 @@
 import { placeName } from '@/core/data/places';
 import type { DesignFinding } from '@/core/design/design';
 import type { Job } from '@/documents/job';
-import { cureText, findingText, missingText } from '@/i18n/findings';
+import { findingText, missingText } from '@/i18n/findings';
 import { buildingSummary } from '@/i18n/names';
 import { dotted } from '@/i18n/parts';
 import type { Phrase } from '@/i18n/phrase';
@@ -51,13 +51,11 @@ export function openWarnings({ design }: Job): DesignFinding[] {
 
 export function findingNotice(finding: DesignFinding, { locale }: Job): Block {
   const { t } = locale;
-  const cures = finding.cures.map((cure) => cureText(cure, locale)).join(t(paperText.or));
   return {
     kind: 'notice',
     tone: finding.severity,
     title: t(finding.severity === 'warning' ? statusText.warning : commonText.note),
     text: findingText(finding, locale),
-    advice: cures && t(finding.severity === 'warning' ? paperText.advice : paperText.option, { cures }),
   };
 }
 

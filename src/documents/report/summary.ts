@@ -1,3 +1,4 @@
+import { compareInsulation } from '@/core/design/draft';
 import { withOneBoilerOut } from '@/core/design/plant/boilerRoom';
 import { findEquipment } from '@/core/design/plant/equipment';
 import { buildingTotals } from '@/core/project/building';
@@ -69,6 +70,13 @@ function powerBars({ design: { boilers }, locale }: Job): Bar[] {
   );
 }
 
+function insulatedFact({ project, locale }: Job): Fact | null {
+  if (project.insulation === 'current') return null;
+  const { loads, boilers } = compareInsulation(project).find(({ insulation }) => insulation === 'current')!.draft;
+  const value = dotted(locale.quantity(q(loads.loadKw.value, 'kW')), boilersText(boilers, locale));
+  return { label: locale.t(reportText.ifInsulated), value };
+}
+
 function systemFacts({ project, design, locale }: Job): Fact[] {
   const { t, quantity } = locale;
   const { climate, emitters, plant, equipment } = design;
@@ -131,7 +139,11 @@ export function summaryPage(job: Job): Block[] {
     { kind: 'plate', facts: headlineFacts(job) },
     { kind: 'bars', bars: powerBars(job) },
     heading(t(reportText.system)),
-    { kind: 'facts', facts: systemFacts(job), across: 3 },
+    {
+      kind: 'facts',
+      facts: present(...systemFacts(job), !job.leftOut.includes('insulation') && insulatedFact(job)),
+      across: 3,
+    },
     ...standing(job),
     { kind: 'contents', title: t(reportText.contents) },
     sections && remark(t(reportText.leftOut, { sections })),

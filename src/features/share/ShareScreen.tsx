@@ -12,6 +12,7 @@ import { useState, type ReactElement } from 'react';
 import { ExportProjectSheet } from '@/features/backup/ExportProjectSheet';
 import { useProject } from '@/features/project/ProjectContext';
 import { ProjectScreen } from '@/features/project/ProjectScreen';
+import { openSection } from '@/features/project/sections';
 import { useLocale } from '@/features/shared/contexts';
 import { commonText } from '@/i18n/text/common';
 import { documentText, shareText } from '@/i18n/text/share';
@@ -55,19 +56,30 @@ export function ShareScreen(): ReactElement {
   const { send, making, failed } = sharing;
   const [exporting, setExporting] = useState(false);
   const hasNetwork = Boolean(design.network.ufh ?? design.network.radiators);
-  const hasMargin = Boolean(project.purchasing.pricing.marginPct);
+  const { edits, pricing } = project.purchasing;
+  const hasPrices = pricing.labour !== null || Object.values(edits).some(({ productId }) => productId !== null);
+  const hasMargin = Boolean(pricing.marginPct);
   return (
     <ProjectScreen section="share" footer={(making ?? failed) && <Outcome {...sharing} />}>
       {design.missing.length > 0 && <Notice tone="missing" message={t(shareText.missingData)} />}
       <Section title={t(shareText.forClient)}>
         <ReportCard {...sharing} />
         <SectionChoice />
-        <DocumentRow
-          kind="offer"
-          icon={ReceiptText}
-          send={send}
-          about={hasMargin ? undefined : t(shareText.noMargin)}
-        />
+        {hasPrices ? (
+          <DocumentRow
+            kind="offer"
+            icon={ReceiptText}
+            send={send}
+            about={hasMargin ? undefined : t(shareText.noMargin)}
+          />
+        ) : (
+          <ListRow
+            icon={ReceiptText}
+            title={t(documentText.offer.title)}
+            subtitle={t(shareText.noPrices)}
+            onPress={() => openSection(project.id, 'offers')}
+          />
+        )}
       </Section>
       <Section title={t(shareText.forSite)}>
         <DocumentRow kind="fitter" icon={Wrench} send={send} />

@@ -14,7 +14,7 @@ export const documentText: Record<DocumentKind, { title: Phrase; about: Phrase; 
     ),
   },
   offer: {
-    title: phrase('Client’s offer', 'Müşteri teklifi'),
+    title: phrase('Client’s offer', 'Müşteriye teklif'),
     about: phrase('Selling prices, VAT and total', 'Satış fiyatları, KDV ve toplam'),
     file: phrase('Offer', 'Fiyat teklifi'),
   },
@@ -78,6 +78,7 @@ export const shareText = {
     'Some data is missing. The papers will say so.',
     'Projede eksik bilgi var. Belgelerde bu belirtilir.',
   ),
+  noPrices: phrase('Enter a supplier’s prices first', 'Önce tedarikçi fiyatlarını girin'),
   noMargin: phrase('No margin is set, so it shows your own cost', 'Kâr girilmedi; alış fiyatlarınız görünür'),
   projectFile: phrase('Project file', 'Proje dosyası'),
   projectFileAbout: phrase('To open in this app on another device', 'Başka bir cihazda bu uygulamayla açmak için'),
