@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
     minHeight: 48,
     maxWidth: '100%',
     paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.s,
     borderWidth: 1,
     borderRadius: RADIUS.s,
   },

@@ -68,13 +68,13 @@ test('the sample opens from the empty list, complete and with no warning, and is
   page,
 }) => {
   await app.tap('Open a sample project');
-  // Bursa: (5 × (120 + 85) + 200) m² × 70 W/m² × 26 K ÷ 30 K, and 30 people × 50 L.
-  await expect(app.plate()).toContainText(/74\.32.kW.*2.×.45.kW.*1.×.1,500.L/);
+  // Bursa: 6 × (120 + 85) m² × 70 W/m² × 26 K ÷ 30 K, and 30 people × 50 L.
+  await expect(app.plate()).toContainText(/74\.62.kW.*2.×.45.kW.*1.×.1,500.L/);
   await expect(app.text('No warnings, and nothing is missing.')).toBeVisible();
   await app.section('rooms');
-  await expect(app.byId('flats-row')).toHaveText([/2 shops/, /5 flats.*7 rooms/s, /5 flats.*6 rooms/s]);
+  await expect(app.byId('flats-row')).toHaveText([/Shop 1/, /Shop 2/, /5 flats.*7 rooms/s, /5 flats.*6 rooms/s]);
   await page.goto('/');
-  await expect(app.byId('project-row')).toHaveText([/^Sample: Ihlamur ApartmentsBursa/]);
+  await expect(app.byId('project-row')).toHaveText([/^Sample: Lale CourtBursa/]);
 });
 
 test('a warning and the next step both show on a phone’s overview without scrolling', async ({ app }) => {

@@ -4,7 +4,10 @@ import { expect } from '@playwright/test';
 import { buildingText, insulationText } from '@/i18n/text/building';
 import { commonText } from '@/i18n/text/common';
 import { draftText } from '@/i18n/text/draft';
+import { emitterCureText } from '@/i18n/text/emitterFindings';
+import { figureNames } from '@/i18n/text/equipment';
 import { offersText } from '@/i18n/text/offers';
+import { reportText } from '@/i18n/text/papers';
 import { partNames } from '@/i18n/text/partNames';
 import { roomKindNames } from '@/i18n/text/roomNames';
 import { roomsText } from '@/i18n/text/rooms';
@@ -54,6 +57,9 @@ export async function ankaraBlock(app) {
   // The living room: 28 m² at 15 cm is 186.7 m, in three loops that each add 2 × 5 m.
   expect(fitter.text).toMatch(figures(app, app.t(roomKindNames.living), '72.2'));
   expect(lineOf(app, request, 'boiler')).toMatch(/60.kW.*\|4\|/);
+  // One body of water has one fill pressure, and a price that was only quoted overrides no size.
+  expect(fitter.lines.filter((line) => line.includes(app.t(figureNames.fill)))).toHaveLength(1);
+  expect(report.text).toContain(app.t(reportText.noOverrides));
   expect(lineOf(app, request, 'heatMeter')).toContain('|24|');
   const offer = readPdf((await download(app, 'offer')).bytes);
   expect(offer.text).toMatch(figures(app, '99,000.00', '660,000.00', '792,000.00'));
@@ -72,8 +78,11 @@ export async function erzurumRetrofit(app) {
   await app.radio(insulationText.none).click();
   await app.tap(commonText.next);
   await app.finishWizard();
+  // No floor gives 184.5 W/m², and the overview says so.
+  await app.tap(emitterCureText.radiatorsInstead);
+  await expect(app.byId('warnings')).toHaveCount(0);
   await app.section('draft');
-  for (const part of ['radiators', 'ufh', 'exchanger']) await app.toggle(draftText[part]).click();
+  await app.toggle(draftText.exchanger).click();
   await app.section('rooms');
   await addTypicalRooms(app, '3+1');
   await app.section('overview');
@@ -123,6 +132,7 @@ export async function izmirVilla(app) {
   await app.section('overview');
   // The other nine rooms, with typical walls and reckoned alike, lose 4,726 W.
   await expect(app.plate()).toContainText(figures(app, '6.42 kW', '1 × 12 kW'));
+  await expect(app.byId('warnings')).toContainText(figures(app, '6.42 kW', '12 kW'));
 
   const { report, fitter, request } = await takePapers(app);
   expect(report.pages[0].text).toMatch(figures(app, 'Urla Villası', '6.42 kW', '1 × 12 kW'));

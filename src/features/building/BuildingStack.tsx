@@ -18,6 +18,7 @@ import { stackOf, type StackCell } from './stackGeometry';
 const MAX_WALL_HEIGHT = 176;
 const MAX_FLOOR_HEIGHT = 44;
 const ROOF_HEIGHT = 22;
+const AWNING = 4;
 const MARGIN = 26;
 const MERGE_ABOVE_UNITS = 300;
 const LABEL = { size: 12, minWidth: 38, minHeight: 16 };
@@ -51,6 +52,12 @@ export const BuildingStack = memo(function BuildingStack(props: {
   const roof = `M${wallLeft + topInset - 8} ${ROOF_HEIGHT - 1}L${width / 2} 0L${width - wallLeft - topInset + 8} ${ROOF_HEIGHT - 1}z`;
   const load = (loadW: number) => q(loadW / 1000, 'kW');
   const roomForLabels = floorHeight >= LABEL.minHeight && props.apartments.length <= MERGE_ABOVE_UNITS;
+  const withUnit = roomForLabels && stack.cells.every((cell) => boxOf(cell).w >= 2 * LABEL.minWidth);
+  const awnings = stack.cells
+    .filter(({ unit }) => roomForLabels && unit.kind === 'shop')
+    .map(boxOf)
+    .map(({ x, y, w }) => `M${(x + 1).toFixed(1)} ${(y + AWNING / 2 + 1).toFixed(1)}h${(w - 2).toFixed(1)}`)
+    .join('');
   const font = { fontFamily: BODY_FONT, fontSize: LABEL.size };
 
   return (
@@ -80,11 +87,11 @@ export const BuildingStack = memo(function BuildingStack(props: {
             stroke={palette.edge}
             strokeWidth={2}
           />
+          {!!awnings && <Path d={awnings} stroke={palette.enamel} strokeWidth={AWNING} strokeDasharray="7 5" />}
           {roomForLabels &&
             stack.cells.map((cell) => {
               const { x, y, w, h } = boxOf(cell);
-              const figure =
-                w >= 3 * LABEL.minWidth ? locale.quantity(load(cell.loadW)) : locale.parts(load(cell.loadW)).number;
+              const figure = withUnit ? locale.quantity(load(cell.loadW)) : locale.parts(load(cell.loadW)).number;
               return (
                 w >= LABEL.minWidth && (
                   <SvgText

@@ -22,10 +22,14 @@ type Summary = (project: Project, design: Design, locale: Locale) => string;
 
 /** What each step holds so far, or what it is for. */
 const SUMMARIES: Record<WorkStep, Summary> = {
-  draft: (project, _design, { t }) =>
+  draft: (project, { boilers }, { t }) =>
     nextStep(project) === 'draft'
       ? t(stepText.chooseSystem)
-      : joined(SYSTEM_PARTS.map((part) => project[`${part}Enabled`] && t(draftText[part]))),
+      : joined(
+          SYSTEM_PARTS.filter((part) => part !== 'cascade' || boilers.count.value > 1).map(
+            (part) => project[`${part}Enabled`] && t(draftText[part]),
+          ),
+        ),
   rooms: (_project, { emitters: { flats, ufh, radiators } }, { t }) => {
     const count = sumOf(flats, ({ load }) => load.layout.rooms.length);
     if (count === 0) return t(stepText.addRooms);

@@ -7,8 +7,8 @@ import { LoadPlate } from '@/features/building/LoadPlate';
 import { useProject } from '@/features/project/ProjectContext';
 import { ProjectScreen } from '@/features/project/ProjectScreen';
 import { useLocale } from '@/features/shared/contexts';
-import { insulationText } from '@/i18n/text/building';
 import { commonText } from '@/i18n/text/common';
+import { insulatedText } from '@/i18n/text/overview';
 import { projectsText } from '@/i18n/text/projects';
 import { Inset, useIsTablet } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
@@ -27,7 +27,7 @@ export function Overview({ withMenu }: { withMenu: boolean }): ReactElement {
     <ProjectScreen
       section="overview"
       title={project.name}
-      subtitle={`${placeName(design.climate.place)} · ${t(insulationText[project.insulation])}`}
+      subtitle={`${placeName(design.climate.place)} · ${t(insulatedText[project.insulation])}`}
     >
       <LoadPlate draft={design} />
       <Warnings />

@@ -5,7 +5,9 @@ import type { FieldRef } from '@/core/design/results';
 import { useLocale } from '@/features/shared/contexts';
 import { goToField } from '@/features/shared/fieldLinks';
 import { cureText, findingText, missingText } from '@/i18n/findings';
-import { commonText, statusText } from '@/i18n/text/common';
+import { unitName } from '@/i18n/names';
+import { commonText, sectionText, statusText } from '@/i18n/text/common';
+import { plantText } from '@/i18n/text/plantSettings';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 
@@ -26,13 +28,17 @@ export function Findings({ findings, missing = [], here, onLeave }: FindingsProp
   const locale = useLocale();
   const { t } = locale;
   if (findings.length + missing.length === 0) return null;
-  const linkTo = (at: FieldRef | undefined, label: string) => {
+  const placeOf = ({ screen, apartmentId }: FieldRef): string => {
+    const unit = apartmentId && project.apartments.find(({ id }) => id === apartmentId);
+    return unit ? unitName(unit, locale) : t(screen === 'plant' ? plantText.title : sectionText[screen]);
+  };
+  const linkTo = (at: FieldRef | undefined, label?: string) => {
     if (!at || (at.screen === here && !at.apartmentId)) return [];
     const onPress = (): void => {
       onLeave?.();
       goToField(project.id, at);
     };
-    return [{ label, onPress }];
+    return [{ label: label ?? t(commonText.goTo, { place: placeOf(at) }), onPress }];
   };
   return (
     <Column gap="$s">
@@ -54,7 +60,7 @@ export function Findings({ findings, missing = [], here, onLeave }: FindingsProp
           message={findingText(finding, locale)}
           actions={[
             ...finding.cures.map((cure) => ({ label: cureText(cure, locale), onPress: () => edit(cure.apply) })),
-            ...linkTo(finding.at, t(commonText.goThere)),
+            ...linkTo(finding.at),
           ]}
         />
       ))}

@@ -19,7 +19,7 @@ export function EmittersPlate(): ReactElement {
     ufh && { label: t(roomsText.floorWater), value: regime(ufh, locale) },
     radiators && { label: t(roomsText.radiatorWater), value: regime(radiators, locale) },
     ufh && !radiators && { label: t(roomsText.pipe), value: locale.unconverted(q(ufh.lengthM, 'm'), 0) },
-    radiators && !ufh && { label: t(roomsText.radiators), value: locale.quantity(q(radiators.lengthM, 'm')) },
+    radiators && !ufh && { label: t(roomsText.radiatorMetres), value: locale.quantity(q(radiators.lengthM, 'm')) },
   ];
   return (
     <Plate

@@ -92,6 +92,17 @@ export function RoomList({ header, notes }: { header: ReactNode; notes: ReactNod
       }}
     />
   );
+  // The area estimate suits a block. A house is usually reckoned from its walls, so there the offer comes first.
+  const inHouse = unit.kind === 'house';
+  const calculate = own.some(({ source }) => source === 'estimated') && (
+    <ListRow
+      icon={BrickWall}
+      title={t(roomsText.calculateAll)}
+      subtitle={t(roomsText.calculateAllHint)}
+      end={false}
+      onPress={() => change(calculateEstimatedRooms())}
+    />
+  );
   const footer = (
     <>
       {count < MAX_ROOMS ? (
@@ -127,15 +138,7 @@ export function RoomList({ header, notes }: { header: ReactNode; notes: ReactNod
       )}
       {count > 0 && (
         <Section>
-          {own.some(({ source }) => source === 'estimated') && (
-            <ListRow
-              icon={BrickWall}
-              title={t(roomsText.calculateAll)}
-              subtitle={t(roomsText.calculateAllHint)}
-              end={false}
-              onPress={() => change(calculateEstimatedRooms())}
-            />
-          )}
+          {!inHouse && calculate}
           {likeCount < project.apartments.length && (
             <ListRow icon={Copy} title={t(roomsText.copyLayout)} onPress={() => setSheet('copy')} />
           )}
@@ -151,7 +154,12 @@ export function RoomList({ header, notes }: { header: ReactNode; notes: ReactNod
   return (
     <>
       <List
-        header={header}
+        header={
+          <>
+            {inHouse && calculate && <Section>{calculate}</Section>}
+            {header}
+          </>
+        }
         footer={footer}
         items={flat.rooms}
         keyOf={({ load }) => load.room.id}

@@ -45,7 +45,7 @@ function FlatsRow({ indexes }: { indexes: number[] }): ReactElement {
   const meanKw = (sumOf(flats, ({ load }) => load.loadW) * design.emitters.basis.loadScale) / count / 1000;
   const where = joined([
     many
-      ? t(roomsText.andOthers, { name: unitName(unit, locale), count: count - 1 })
+      ? t(roomsText.andAlike, { name: unitName(unit, locale) })
       : unit.kind !== 'house' && floorName(unit.floor, locale),
     sameArea && locale.quantity(q(unit.areaM2, 'm2')),
   ]);

@@ -40,7 +40,7 @@ export function TypicalRooms({
               {type}
             </Text>
             <Text kind="caption" align="center">
-              {t(roomsText.roomCount, { count: typicalRooms(type, unit).length })}
+              {t(roomsText.spaceCount, { count: typicalRooms(type, unit).length })}
             </Text>
           </Touchable>
         );

@@ -46,7 +46,7 @@ export const commonText = {
   howCalculated: phrase('How was this calculated?', 'Nasıl hesaplandı?'),
   note: phrase('Note', 'Not'),
   fillIn: phrase('Fill it in', 'Bilgiyi gir'),
-  goThere: phrase('Go there', 'İlgili alana git'),
+  goTo: phrase('Go to {place}', '{place} sayfasına git'),
   disclaimerTitle: phrase('Disclaimer', 'Yasal uyarı'),
   disclaimer: phrase(
     'Results are preliminary. A qualified engineer must verify the final selection against project conditions and current manufacturer data.',

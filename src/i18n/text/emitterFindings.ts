@@ -34,8 +34,8 @@ export const emitterFindingText: PhraseTable<EmitterFindingCode> = {
     'A room would need {worst} circuits or radiators; above {limit} none is laid out. Check its supply length and the water temperatures.',
   ),
   floorShort: phrase(
-    'The floor cannot heat {count} rooms: {total} short in all, up to {worst} in one.',
-    'Yerden ısıtma {count} odada yetmiyor: toplam {total} eksik, bir odada en çok {worst}.',
+    'Underfloor heating falls {total} short in {count} spaces, by up to {worst} in one.',
+    'Yerden ısıtma {count} mahalde yetmiyor: toplam {total} eksik, bir mahalde en çok {worst}.',
     'The floor falls {total} short of the room’s heat loss.',
   ),
   radiatorWaterInvalid: phrase(
@@ -83,6 +83,7 @@ export const emitterCureText: PhraseTable<EmitterCureCode> = {
   enableRadiators: phrase('Use radiators', 'Radyatörü aç'),
   disableFloor: phrase('Switch underfloor heating off', 'Yerden ısıtmayı kapat'),
   disableRadiators: phrase('Switch radiators off', 'Radyatörü kapat'),
+  radiatorsInstead: phrase('Use radiators instead', 'Yalnız radyatörle ısıt'),
   closerSpacing: phrase('Lay the pipes closer', 'Boru aralığını sıklaştır'),
   useTile: phrase('Change the covering to tile', 'Kaplamayı seramik yap'),
   raiseFloorSupply: phrase('Raise the supply temperature', 'Gidiş sıcaklığını yükselt'),

@@ -1,4 +1,12 @@
-import { phrase } from '@/i18n/phrase';
+import type { Insulation } from '@/core/project/basis';
+import { phrase, type Phrase } from '@/i18n/phrase';
+
+/** For where no label says that the level is one of insulation. */
+export const insulatedText: Record<Insulation, Phrase> = {
+  none: phrase('Uninsulated', 'Yalıtımsız'),
+  old: phrase('Insulated to an old standard', 'Eski standartta yalıtımlı'),
+  current: phrase('Insulated to the current standard', 'Güncel standartta yalıtımlı'),
+};
 
 export const stepText = {
   title: phrase('Steps of the job', 'İşin adımları'),

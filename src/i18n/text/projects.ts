@@ -7,10 +7,10 @@ export const projectsText = {
     'Binayı beş adımda tanımlayın; ısı yükünü, kazan dairesini, prensip şemasını ve malzeme listesini alın.',
   ),
   openSample: phrase('Open a sample project', 'Örnek projeyi aç'),
-  sampleName: phrase('Sample: Ihlamur Apartments', 'Örnek: Ihlamur Apartmanı'),
+  sampleName: phrase('Sample: Lale Court', 'Örnek: Lale Apartmanı'),
   sampleNotes: phrase(
-    'An invented building to try the app on. Change anything, or delete it from the projects list.',
-    'Uygulamayı denemeniz için hazırlanmış hayalî bir bina. Dilediğiniz gibi değiştirebilir ya da proje listesinden silebilirsiniz.',
+    'An invented building to try things on. Change it, or delete it from the projects list.',
+    'Denemeniz için hayalî bir bina. Değiştirebilir ya da proje listesinden silebilirsiniz.',
   ),
   newProject: phrase('New project', 'Yeni proje'),
   search: phrase('Search projects', 'Projelerde ara'),

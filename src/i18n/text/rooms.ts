@@ -6,11 +6,14 @@ export const roomsText = {
   radiatorWater: phrase('Radiator water', 'Radyatör suyu'),
   circuits: phrase('Circuits', 'Devreler'),
   radiators: phrase('Radiators', 'Radyatörler'),
+  radiatorMetres: phrase('Radiators’ length', 'Radyatör metrajı'),
   pipe: phrase('Pipe', 'Boru'),
   flow: phrase('Flow', 'Debi'),
   rooms: phrase('Rooms', 'Odalar'),
   manifolds: phrase('Manifolds', 'Kolektörler'),
   roomCount: phrase('{count} rooms', '{count} oda', '1 room'),
+  // In Turkish a 3+1 has three "oda", so its seven rooms need the engineer's word.
+  spaceCount: phrase('{count} rooms', '{count} mahal'),
   circuitCount: phrase('{count} circuits', '{count} devre', '1 circuit'),
   radiatorCount: phrase('{count} radiators', '{count} radyatör', '1 radiator'),
   manifoldCount: phrase('{count} manifolds', '{count} kolektör', '1 manifold'),
@@ -23,7 +26,8 @@ export const roomsText = {
   byLayout: phrase('By layout', 'Oda planına göre'),
   byFlat: phrase('Flat by flat', 'Daire daire'),
   andOthers: phrase('{name} and {count} more', '{name} ve {count} benzeri'),
-  typicalRooms: phrase('Typical rooms', 'Hazır oda planı'),
+  andAlike: phrase('{name} and those like it', '{name} ve benzerleri'),
+  typicalRooms: phrase('Add typical rooms', 'Hazır oda planı ekleyin'),
   typicalForOne: phrase(
     'One tap adds these rooms, scaled to the area. The load stays the same.',
     'Tek dokunuşla, alana göre ölçeklenmiş odalar eklenir. Isı yükü değişmez.',
@@ -46,7 +50,7 @@ export const roomsText = {
     'Tahmini odalara, sonra düzelteceğiniz tipik duvar ve pencereler eklenir',
   ),
 
-  scope: phrase('Changes apply to', 'Değişiklikler şuraya uygulanır'),
+  scope: phrase('Changes apply to', 'Hangi daireler değişsin?'),
   scopeTitle: phrase('This flat or all like it?', 'Yalnız bu daire mi, tüm benzerleri mi?'),
   scopeMessage: phrase(
     '{count} flats are alike. Changed alone, this one gets its own copy of the rooms.',
@@ -55,8 +59,8 @@ export const roomsText = {
   likeFlats: phrase('All {count} like it', 'Benzer {count} daire'),
   onlyThis: phrase('This one only', 'Yalnız bu daire'),
 
-  variant: phrase('Results shown for', 'Sonuçları gösterilen'),
-  variantWarned: phrase('Results shown for (others have warnings)', 'Sonuçları gösterilen (diğerlerinde uyarı var)'),
+  variant: phrase('Results shown for', 'Gösterilen sonuçlar'),
+  variantWarned: phrase('Results shown for (others have warnings)', 'Gösterilen sonuçlar (diğerlerinde uyarı var)'),
 
   addRoom: phrase('Add a room', 'Oda ekle'),
   newRoom: phrase('New room', 'Yeni oda'),

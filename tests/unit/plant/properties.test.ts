@@ -154,11 +154,13 @@ describe('an ordinary building', () => {
       fc.property(ordinaryProjects, (project) => {
         for (const key of ['expansion:main', 'expansion:primary', 'expansion:boiler'].filter((k) => isOn(project, k))) {
           const of = (code) => figure(project, key, code);
+          const fillsBoilers = project.exchangerEnabled ? 'expansion:primary' : 'expansion:main';
+          const fillBar = figure(project, key === 'expansion:boiler' ? fillsBoilers : key, 'fill');
           const vesselL = of('volume') * (key === 'expansion:boiler' ? 1 : piece(project, key).count);
           const densityAt = (tempC) => fluidProperties(heatingFluid(project), tempC).densityKgM3;
           const gasBarL = (of('precharge') + 1) * vesselL;
-          const hotGasL = gasBarL / (of('fill') + 1) - of('systemVolume') * (densityAt(10) / densityAt(80) - 1);
-          expect(of('fill')).toBeGreaterThanOrEqual(of('precharge') + 0.3 - 1e-9);
+          const hotGasL = gasBarL / (fillBar + 1) - of('systemVolume') * (densityAt(10) / densityAt(80) - 1);
+          expect(fillBar).toBeGreaterThanOrEqual(of('precharge') + 0.3 - 1e-9);
           expect(gasBarL / hotGasL - 1).toBeLessThanOrEqual(of('setting') - 0.5 + 1e-9);
         }
         expect(figure(project, 'expansion:main', 'precharge')).toBeGreaterThan(

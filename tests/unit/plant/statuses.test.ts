@@ -2,6 +2,7 @@ import { designOf } from '@/core/design/design';
 import { numbersInUse } from '@/core/design/plant/assumptions';
 import { installedEquipment } from '@/core/design/plant/equipment';
 import { DEFAULT_BASIS } from '@/core/project/basis';
+import { NEW_ENVELOPE } from '@/core/project/newRoom';
 import { updateById } from '@/core/lists';
 
 import { withRooms } from '../rooms/support';
@@ -132,6 +133,12 @@ describe('a load far under the usual', () => {
     expect(notesOf(halved)).toEqual(['roomLossesLow']);
     expect(findingOf(halved, 'roomLossesLow').params).toMatchObject({ share: { value: 50 } });
     expect(notesOf({ ...halved, loadOverrideKw: 30 })).toEqual([]);
+  });
+
+  test('is a warning that leads to the rooms for as long as their walls are only typical', () => {
+    const withWalls = (walls) => withRooms(plantOf(), { areaM2: 100, envelope: { ...NEW_ENVELOPE, ...walls } });
+    expect(findingOf(withWalls({}), 'roomLossesLow')).toMatchObject({ severity: 'warning', at: { screen: 'rooms' } });
+    expect(findingOf(withWalls({ outerWallM: 10, windowM2: 15 }), 'roomLossesLow').severity).toBe('note');
   });
 });
 

@@ -126,7 +126,7 @@ describe('a floor that falls short', () => {
   test('says by how much, and keeps the flow for the whole load', () => {
     const project = oneRoom({ areaM2: 10, covering: 'tile', heatLossW: 1500 });
     expectNear(findingOf(project, 'floorShort').params.total.value, 1500 - 980.4, 0.005);
-    expect(cureCodes(project, 'floorShort')).toEqual(['radiatorsForRest']);
+    expect(cureCodes(project, 'floorShort')).toEqual(['radiatorsInstead', 'radiatorsForRest']);
     expectNear(solve(project).emitters.ufh.flowM3h, (1.5 * 0.86) / 7);
   });
 
@@ -139,10 +139,19 @@ describe('a floor that falls short', () => {
 
   test('radiators for the rest take only the rest, and bathrooms keep their floor', () => {
     const project = giveTypicalRooms('3+1')(block({ insulation: 'none' }));
-    const shortKw = findingOf(project, 'floorShort').params.total.value / 1000;
+    const { value: shortKw, unit } = findingOf(project, 'floorShort').params.total;
+    expect(unit).toBe('kW');
     const { emitters, flat } = solve(cured(project, 'floorShort', 'radiatorsForRest'));
     expectNear(emitters.radiators.heatKw, shortKw);
     expect(flat.rooms.every(({ loops }) => loops.length > 0)).toBe(true);
+  });
+
+  test('by over a quarter of the building’s load is offered radiators instead', () => {
+    const bare = block({ provinceCode: '25', insulation: 'none' });
+    expect(cureCodes(bare, 'floorShort')).toEqual(['radiatorsInstead', 'radiatorsForRest']);
+    const { emitters } = solve(cured(bare, 'floorShort', 'radiatorsInstead'));
+    expect(emitters).toMatchObject({ ufh: null, findings: [] });
+    expectNear(emitters.radiators.heatKw, (600 * 135 * 41) / 30_000);
   });
 
   test('the estimated area can be cured too', () => {

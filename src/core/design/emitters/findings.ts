@@ -1,10 +1,11 @@
 import { cure, note, warning, type Cure, type FieldRef } from '@/core/design/results';
 import { MAX_LOOP_M } from '@/core/formulas/loops';
+import { sumOf } from '@/core/lists';
 import { memoByIdentity } from '@/core/memo';
 import type { Apartment } from '@/core/project/building';
 import { setting, type Project } from '@/core/project/project';
 import { MAX_ROOM_TERMINALS } from '@/core/project/rooms';
-import { q, type Unit } from '@/core/units';
+import { convert, q, type Quantity, type Unit } from '@/core/units';
 
 import { remedyCure, type Affected } from './remedies';
 import type {
@@ -74,10 +75,14 @@ const talliesOf = memoByIdentity((issues: readonly FlatIssue[]): Tally[] => {
   return [...tallies.values()];
 });
 
+/** A whole building's shortfall is too long a number in W. */
+const readable = (value: number, unit: Unit): Quantity =>
+  unit === 'W' && value >= 10_000 ? q(value / 1000, 'kW') : q(value, unit);
+
 function findingOf(tally: Tally, first: Apartment, affected: () => Affected[]): EmitterFinding {
   const { code, count, total, worst } = tally;
   const { unit, concerns, severity, limit = 0 } = ISSUE_KINDS[code];
-  const params = { count, total: q(total, unit), worst: q(worst, unit), limit: q(limit, unit) };
+  const params = { count, total: readable(total, unit), worst: readable(worst, unit), limit: q(limit, unit) };
   const cures = tally.remedies.map((remedy) => remedyCure(remedy, code, affected));
   const at: FieldRef =
     code === 'radiatorWaterInvalid'
@@ -116,12 +121,24 @@ export function tooManyTerminals(limit: number): EmitterFinding {
   return { ...warning('tooManyTerminals', { limit }), concerns: 'rooms' };
 }
 
+/** A floor that leaves more of the building's load than this is seldom worth laying. */
+const HOPELESS_SHARE = 0.25;
+
+function offerRadiatorsAlone(finding: EmitterFinding, flats: readonly FlatEmitters[]): EmitterFinding {
+  if (finding.code !== 'floorShort') return finding;
+  const short = finding.params.total as Quantity;
+  const loadW = sumOf(flats, ({ load }) => load.loadW);
+  if (convert(short.value, short.unit, 'W') <= loadW * HOPELESS_SHARE) return finding;
+  const instead = toggle('radiatorsInstead', { ufhEnabled: false, radiatorsEnabled: true });
+  return { ...finding, cures: [instead, ...finding.cures] };
+}
+
 export function buildingFindings(
   project: Project,
   flats: readonly FlatEmitters[],
   circuits: Pick<Emitters, 'ufh' | 'radiators'>,
 ): EmitterFinding[] {
-  const findings = issueFindings(project.apartments, flats);
+  const findings = issueFindings(project.apartments, flats).map((finding) => offerRadiatorsAlone(finding, flats));
   if (!project.ufhEnabled && !project.radiatorsEnabled) {
     const cures = [toggle('enableFloor', { ufhEnabled: true }), toggle('enableRadiators', { radiatorsEnabled: true })];
     return [{ ...warning('noEmitters', {}, cures), concerns: 'rooms' }, ...findings];

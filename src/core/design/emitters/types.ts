@@ -175,7 +175,8 @@ export type RemedyCode =
   | 'assignCircuits'
   | 'regroupManifolds';
 
-export type EmitterCureCode = RemedyCode | 'enableFloor' | 'enableRadiators' | 'disableFloor' | 'disableRadiators';
+export type EmitterCureCode =
+  RemedyCode | 'enableFloor' | 'enableRadiators' | 'disableFloor' | 'disableRadiators' | 'radiatorsInstead';
 
 export interface EmitterFinding extends Finding<EmitterFindingCode, EmitterCureCode> {
   /** Whose status it changes: `manifold:ufh`, `radiators`, or neither in particular. */

@@ -39,7 +39,7 @@ function oneOutSteps(boilers: BoilerDesign): Step<EquipmentStepCode>[] {
 
 export function boilerEquipment(inputs: PlantInputs, water: Water, findings: DesignFinding[]): Equipment[] {
   const { project } = inputs;
-  const { boilers, climate, loads } = inputs.draft;
+  const { boilers } = inputs.draft;
   const count = boilers.count.value;
   const oneOut = withOneBoilerOut(boilers);
   const units = installedUnits('boiler', {
@@ -64,7 +64,7 @@ export function boilerEquipment(inputs: PlantInputs, water: Water, findings: Des
       },
     ],
     editAt: project.cascadeEnabled ? { screen: 'draft', field: 'boilerCountOverride' } : null,
-    findings: [...checkLoad(project, climate, loads), ...boilers.findings, ...findings],
+    findings: [...checkLoad(project, inputs.draft, inputs.emitters), ...boilers.findings, ...findings],
     missing: unsizedTankInputs(inputs),
     steps: () => [...boilerSteps(project, boilers), ...oneOutSteps(boilers)],
   });

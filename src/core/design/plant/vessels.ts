@@ -57,7 +57,8 @@ export function heatingVessel(project: Project, water: Water, place: VesselPlace
   const { count, size } = chooseVessels(need);
   const volume = assign(project, kind, 'volume', { need: need.nominalL / count, suggested: size });
   const totalL = count * volume.value;
-  const fill = fillWindow(need, totalL);
+  // A body of water is filled to one pressure, its main vessel's, and the boilers' own vessels take that too.
+  const fill = kind === 'expansion:boiler' ? null : fillWindow(need, totalL);
   return installed(kind, {
     count: places * count,
     figures: {
