@@ -3,9 +3,9 @@ import { RefusedFile } from '@/core/files/problems';
 import { between } from '@/core/files/steps';
 import type { Project } from '@/core/project/project';
 import { FORMAT_VERSION } from '@/core/project/version';
-import { clearData, keepingCopy, listCopies, putBackCopy, type Copy } from '@/storage/copies';
+import { keepingCopy, listCopies, putBackCopy, type Copy } from '@/storage/copies';
 import { migrateRecords } from '@/storage/open';
-import { loadPreferences, putPreference } from '@/storage/preferences';
+import { putPreference, removePreferences } from '@/storage/preferences';
 import { listAllProjects, putProject, setProjectDeletedAt } from '@/storage/projects';
 import type { Storage } from '@/storage/storage';
 import { loadWholeBook, putWholeBook } from '@/storage/wholeBook';
@@ -56,7 +56,7 @@ export async function makeBackup(app: App, onProgress: OnProgress = () => undefi
   return { bytes, createdAt: backup.createdAt, flaw };
 }
 
-function replaceKeepingCopy(app: App, replace: (storage: Storage) => Promise<void>): Promise<void> {
+function replaceKeepingCopy(app: App, replace: (storage: Storage, kept: Copy) => Promise<void>): Promise<void> {
   const facts = { before: 'restore', madeAt: app.services.now(), version: FORMAT_VERSION } as const;
   return app.replaceData((storage) => keepingCopy(storage, facts, replace));
 }
@@ -64,14 +64,14 @@ function replaceKeepingCopy(app: App, replace: (storage: Storage) => Promise<voi
 /** Puts the backup in place of everything, all or nothing. */
 export function restoreBackup(app: App, backup: Backup, onProgress: OnProgress = () => undefined): Promise<void> {
   const { createdAt, projects, book, bin } = backup;
-  return replaceKeepingCopy(app, async (storage) => {
-    const ofDevice = [...(await loadPreferences(storage))].filter(([key]) => !BACKED_UP_PREFERENCES.includes(key));
-    const preferences = new Map([...ofDevice, ...Object.entries(backup.preferences)]);
-    preferences.set(BACKUP_STATUS.key, { madeAt: createdAt, putOffAt: null });
-    await clearData(storage);
+  const preferences = { ...backup.preferences, [BACKUP_STATUS.key]: { madeAt: createdAt, putOffAt: null } };
+  return replaceKeepingCopy(app, async (storage, kept) => {
+    // Those that belong to the device stay.
+    await putBackCopy(storage, kept, ['preferences']);
+    await storage.write(removePreferences(BACKED_UP_PREFERENCES));
     await storage.write(
       ...putWholeBook(book, bin),
-      ...[...preferences].map(([key, value]) => putPreference(key, value)),
+      ...Object.entries(preferences).map(([key, value]) => putPreference(key, value)),
     );
     for (const [position, project] of projects.entries()) {
       onProgress(position / projects.length);

@@ -1,6 +1,7 @@
 import { Q } from '@nozbe/watermelondb';
 
-import { DATA_TABLES } from './schema';
+import type { SqlDriver } from './driver';
+import { DATA_TABLES, type Table } from './schema';
 import { destroyRows, putRows, type Storage } from './storage';
 
 /** All the user's data as it was before it was replaced, kept in tables of its own beside the live ones. */
@@ -23,20 +24,30 @@ export async function listCopies(storage: Storage): Promise<Copy[]> {
   return rows.map(({ data }): Copy => JSON.parse(data)).sort((a, b) => b.number - a.number);
 }
 
-/** Runs `change` after copying what is there, in one transaction. The oldest copies then make room. */
+/** Renames a table and makes an empty one in its place, which writes none of its rows again. */
+async function setAside(driver: SqlDriver, table: string, newName: string): Promise<void> {
+  const definitions = await driver.all<{ type: string; name: string; sql: string }>(
+    'select type, name, sql from sqlite_master where tbl_name = ? and sql is not null order by type desc',
+    [table],
+  );
+  const dropIndexes = definitions.filter(({ type }) => type === 'index').map(({ name }) => `drop index "${name}"`);
+  const rename = `alter table "${table}" rename to ${newName}`;
+  await driver.exec([...dropIndexes, rename, ...definitions.map(({ sql }) => sql)].join(';'));
+}
+
+/** In one transaction, sets all data aside as a copy and lets `refill` fill the empty tables. The oldest copies go. */
 export function keepingCopy(
   outside: Storage,
   facts: Pick<Copy, 'before' | 'madeAt' | 'version'>,
-  change: (storage: Storage) => Promise<void>,
+  refill: (storage: Storage, kept: Copy) => Promise<void>,
 ): Promise<void> {
   return outside.atomically(async (storage, driver) => {
     const older = await listCopies(storage);
     const projects = (await storage.rows('projects', Q.where('deleted_at', null))).length;
     const copy: Copy = { ...facts, number: (older[0]?.number ?? 0) + 1, projects };
-    for (const table of DATA_TABLES)
-      await driver.exec(`create table ${tableOf(copy, table)} as select * from "${table}"`);
+    for (const table of DATA_TABLES) await setAside(driver, table, tableOf(copy, table));
     await storage.write(putRows('copies', [{ id: String(copy.number), data: JSON.stringify(copy) }]));
-    await change(storage);
+    await refill(storage, copy);
     for (const dropped of older.slice(MAX_COPIES - 1)) {
       for (const table of DATA_TABLES) await driver.exec(`drop table ${tableOf(dropped, table)}`);
       await storage.write(destroyRows('copies', Q.where('id', String(dropped.number))));
@@ -44,16 +55,9 @@ export function keepingCopy(
   });
 }
 
-export function clearData(storage: Storage): Promise<void> {
+/** Into empty tables. Its records keep their version, so the caller migrates them. */
+export function putBackCopy(storage: Storage, copy: Copy, tables: readonly Table[] = DATA_TABLES): Promise<void> {
   return storage.atomically(async (_, driver) => {
-    for (const table of DATA_TABLES) await driver.exec(`delete from "${table}"`);
-  });
-}
-
-/** Its records keep their version, so the caller migrates them. */
-export function putBackCopy(outside: Storage, copy: Copy): Promise<void> {
-  return outside.atomically(async (storage, driver) => {
-    await clearData(storage);
-    for (const table of DATA_TABLES) await driver.exec(`insert into "${table}" select * from ${tableOf(copy, table)}`);
+    for (const table of tables) await driver.exec(`insert into "${table}" select * from ${tableOf(copy, table)}`);
   });
 }

@@ -4,7 +4,7 @@ import type { Project } from '@/core/project/project';
 import type { ProjectSummary } from '@/core/project/summary';
 import { migrate, MIGRATIONS, type Migration } from '@/core/project/version';
 
-import { keepingCopy } from './copies';
+import { keepingCopy, putBackCopy } from './copies';
 import type { SqlDriver } from './driver';
 import { loadPreferences, putPreference } from './preferences';
 import { destroyProjects, listAllProjects, loadProject, putProject, setProjectDeletedAt } from './projects';
@@ -12,6 +12,9 @@ import { schema } from './schema';
 import { destroyRows, putRows, Storage } from './storage';
 
 export class NewerDatabaseError extends Error {}
+
+/** Eight times the usual: a browser charges by the write, most of all in a private window. */
+const PAGE_BYTES = 32_768;
 
 export interface Upgrade {
   summaryOf: (project: Project) => ProjectSummary;
@@ -49,9 +52,11 @@ export async function openStorage(driver: SqlDriver, upgrade: Upgrade & { now: (
 
   const storage = new Storage(driver);
   if (version === 0) {
+    await driver.exec(`pragma page_size = ${PAGE_BYTES}`);
     await storage.atomically(() => driver.exec(`${encodeSchema(schema)} pragma user_version = ${latest};`));
   } else if (version < latest) {
-    await keepingCopy(storage, { before: 'migration', madeAt: upgrade.now(), version }, async (inside) => {
+    await keepingCopy(storage, { before: 'migration', madeAt: upgrade.now(), version }, async (inside, kept) => {
+      await putBackCopy(inside, kept);
       await migrateRecords(inside, version, upgrade);
       await driver.exec(`pragma user_version = ${latest}`);
     });

@@ -1,4 +1,6 @@
-import { putRows, type Change, type Storage } from './storage';
+import { Q } from '@nozbe/watermelondb';
+
+import { destroyRows, putRows, type Change, type Storage } from './storage';
 
 export async function loadPreferences(storage: Storage): Promise<Map<string, unknown>> {
   const rows = await storage.rows<{ id: string; data: string }>('preferences');
@@ -7,4 +9,8 @@ export async function loadPreferences(storage: Storage): Promise<Map<string, unk
 
 export function putPreference(key: string, value: unknown): Change {
   return putRows('preferences', [{ id: key, data: JSON.stringify(value) }]);
+}
+
+export function removePreferences(keys: string[]): Change {
+  return destroyRows('preferences', Q.where('id', Q.oneOf(keys)));
 }

@@ -71,6 +71,9 @@ test('the firm, the rates and the bin travel, and what belongs to the device sta
 test('a restore keeps a copy, going back is itself kept, and the last three stay', async () => {
   const { driver, app } = await filledApp();
   const original = userData(driver);
+  const indexes = () =>
+    driver.database.exec(`select name, tbl_name from sqlite_master where sql like 'create index%' order by name`);
+  const indexesBefore = indexes();
   const empty = await backupOf((await freshApp()).app);
   await restoreBackup(app, empty);
   await restoreBackup(app.latest, empty);
@@ -80,6 +83,7 @@ test('a restore keeps a copy, going back is itself kept, and the last three stay
 
   await goBackTo(app.latest, (await keptCopies(app)).at(-1));
   expect(userData(driver)).toEqual(original);
+  expect(indexes()).toEqual(indexesBefore);
   expect(app.latest.projects.list).toHaveLength(2);
   expect((await keptCopies(app)).map(({ number }) => number)).toEqual([4, 3, 2]);
   expect(Object.keys(onDisk(driver)).filter((table) => table.startsWith('copy1_'))).toEqual([]);
