@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Icon, type Glyph } from './Icon';
 import type { Colour } from './palette';
+import { steady } from './steady';
 import { Text } from './Text';
 import { RADIUS, SPACE, usePalette } from './theme';
 import { Touchable } from './Touchable';
@@ -27,7 +28,7 @@ export interface ButtonProps {
   testID?: string;
 }
 
-export function Button({ label, kind = 'secondary', icon, disabled, busy, fill, ...props }: ButtonProps): ReactElement {
+function PlainButton({ label, kind = 'secondary', icon, disabled, busy, fill, ...props }: ButtonProps): ReactElement {
   const palette = usePalette();
   const look = KINDS[kind];
   const box = 'fill' in look && [
@@ -48,6 +49,8 @@ export function Button({ label, kind = 'secondary', icon, disabled, busy, fill, 
   );
 }
 
+export const Button = steady(PlainButton);
+
 export interface IconButtonProps {
   /** What a screen reader says. */
   label: string;
@@ -57,13 +60,15 @@ export interface IconButtonProps {
   disabled?: boolean;
 }
 
-export function IconButton({ label, icon, colour = 'accent', ...props }: IconButtonProps): ReactElement {
+function PlainIconButton({ label, icon, colour = 'accent', ...props }: IconButtonProps): ReactElement {
   return (
     <Touchable {...props} aria-label={label} style={styles.icon}>
       <Icon glyph={icon} colour={colour} size={22} />
     </Touchable>
   );
 }
+
+export const IconButton = steady(PlainIconButton);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: SPACE.s, maxWidth: '100%' },

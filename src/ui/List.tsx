@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, InteractionManager, Platform, StyleSheet, View } from 'react-native';
 
 import { screenStyles } from './Screen';
 import { RADIUS, SPACE, usePalette } from './theme';
+
+// Without a deadline the web's list waits for an idle browser before it fills in, and can stay blank after a scroll.
+if (Platform.OS === 'web') InteractionManager.setDeadline(16);
 
 export interface ListProps<Item> {
   items: readonly Item[];

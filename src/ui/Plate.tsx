@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from './Text';
+import { TEXT_SCALE } from './textScale';
 import { RADIUS, SPACE, usePalette } from './theme';
 
 export interface PlateProps {
@@ -21,8 +22,8 @@ const ROOMY_HEIGHT = 520;
 /** The screen's answer, as an enamel rating plate. */
 export function Plate({ label, number, unit, note, figures = [], testID = 'plate' }: PlateProps): ReactElement {
   const palette = usePalette();
-  const { height, fontScale } = useWindowDimensions();
-  const roomy = height / fontScale >= ROOMY_HEIGHT;
+  const { height } = useWindowDimensions();
+  const roomy = height / TEXT_SCALE >= ROOMY_HEIGHT;
   const brass = { backgroundColor: palette.brass };
   return (
     <View testID={testID} aria-live="polite" style={[styles.plate, { backgroundColor: palette.enamel }]}>
@@ -35,7 +36,7 @@ export function Plate({ label, number, unit, note, figures = [], testID = 'plate
             {label}
           </Text>
           {number !== null && (
-            <Text kind={roomy ? 'display' : 'title'} colour="onEnamel" maxFontSizeMultiplier={1.4}>
+            <Text kind={roomy ? 'display' : 'title'} colour="onEnamel">
               {number}
               {!!unit && <Text kind={roomy ? 'title' : 'figure'} colour="onEnamelMuted">{` ${unit}`}</Text>}
             </Text>

@@ -7,13 +7,16 @@ import { Column, Divider, Panel, Row } from './layout';
 import { ListRow } from './rows';
 import { Text } from './Text';
 
+/** One element for all, which React then never renders twice. */
+const HAIRLINE = <Divider />;
+
 /** Puts a hairline between rows, also between those inside fragments. */
 function ruled(children: ReactNode): ReactNode {
   return Children.toArray(children).map((child, index) => {
     const element = isValidElement<{ children?: ReactNode }>(child) ? child : null;
     return (
       <Fragment key={element?.key ?? index}>
-        {index > 0 && <Divider />}
+        {index > 0 && HAIRLINE}
         {element?.type === Fragment ? ruled(element.props.children) : child}
       </Fragment>
     );

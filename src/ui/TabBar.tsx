@@ -35,11 +35,10 @@ export function TabBar({ tabs, rail }: TabBarProps): ReactElement {
             <Icon glyph={icon} colour={selected ? 'onEnamel' : 'onEnamelMuted'} />
           </View>
           <Text
-            kind={selected ? 'label' : 'caption'}
+            kind={rail ? 'label' : 'tiny'}
             colour={selected ? 'brass' : 'onEnamelMuted'}
             numberOfLines={1}
             maxFontSizeMultiplier={1.1}
-            style={!rail && styles.small}
           >
             {label}
           </Text>
@@ -61,5 +60,4 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     borderRadius: RADIUS.s,
   },
-  small: { fontSize: 11 },
 });

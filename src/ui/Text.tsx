@@ -1,22 +1,44 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
 import { BODY_FONT, SLAB_FONT } from './fonts';
 import type { Colour } from './palette';
+import { BROWSER_TEXT_SCALE } from './textScale';
 import { usePalette } from './theme';
 
+const SIZES = {
+  display: [34, 42],
+  title: [21, 28],
+  figure: [17, 24],
+  body: [16, 22],
+  strong: [16, 22],
+  label: [13, 18],
+  caption: [13, 18],
+  tiny: [11, 16],
+} as const;
+
+type Kind = keyof typeof SIZES;
+
+function sizeOf(kind: Kind, scale = BROWSER_TEXT_SCALE): TextStyle {
+  return { fontSize: SIZES[kind][0] * scale, lineHeight: SIZES[kind][1] * scale };
+}
+
 export const TYPE = StyleSheet.create({
-  display: { fontFamily: SLAB_FONT, fontSize: 34, lineHeight: 42 },
-  title: { fontFamily: SLAB_FONT, fontSize: 21, lineHeight: 28 },
-  figure: { fontFamily: SLAB_FONT, fontSize: 17, lineHeight: 24 },
-  body: { fontFamily: BODY_FONT, fontSize: 16, lineHeight: 22 },
-  strong: { fontFamily: BODY_FONT, fontSize: 16, lineHeight: 22, fontWeight: '600' },
-  label: { fontFamily: BODY_FONT, fontSize: 13, lineHeight: 18, fontWeight: '600' },
-  caption: { fontFamily: BODY_FONT, fontSize: 13, lineHeight: 18 },
+  display: { ...sizeOf('display'), fontFamily: SLAB_FONT },
+  title: { ...sizeOf('title'), fontFamily: SLAB_FONT },
+  figure: { ...sizeOf('figure'), fontFamily: SLAB_FONT },
+  body: { ...sizeOf('body'), fontFamily: BODY_FONT },
+  strong: { ...sizeOf('strong'), fontFamily: BODY_FONT, fontWeight: '600' },
+  label: { ...sizeOf('label'), fontFamily: BODY_FONT, fontWeight: '600' },
+  caption: { ...sizeOf('caption'), fontFamily: BODY_FONT },
+  tiny: { ...sizeOf('tiny'), fontFamily: BODY_FONT, fontWeight: '500' },
 });
 
+/** Large type grows less, as on both phone systems: doubled, one word would fill the screen. */
+const MAX_SCALES: Partial<Record<Kind, number>> = { display: 1.3, title: 1.4, figure: 1.7 };
+
 export interface TextProps extends NativeTextProps {
-  kind?: keyof typeof TYPE;
+  kind?: Kind;
   /** A caption is muted and the rest is ink, unless this says otherwise. */
   colour?: Colour;
   align?: 'center' | 'right';
@@ -26,10 +48,13 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ kind = 'body', colour, align, fill, style, ...props }: TextProps): ReactElement {
   const color = usePalette()[colour ?? (kind === 'caption' ? 'muted' : 'ink')];
+  const maxScale = props.maxFontSizeMultiplier ?? MAX_SCALES[kind];
+  const capped = maxScale !== undefined && BROWSER_TEXT_SCALE > maxScale && sizeOf(kind, maxScale);
   return (
     <NativeText
       {...props}
-      style={[TYPE[kind], fill ? styles.fill : styles.shrink, { color, textAlign: align }, style]}
+      maxFontSizeMultiplier={maxScale}
+      style={[TYPE[kind], capped, fill ? styles.fill : styles.shrink, { color, textAlign: align }, style]}
     />
   );
 }

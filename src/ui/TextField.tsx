@@ -7,6 +7,7 @@ import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { InputBox, type InputBoxProps } from './InputBox';
 import { Column, Inset, Row } from './layout';
+import { steady } from './steady';
 import { Text } from './Text';
 import { useLook, usePalette } from './theme';
 
@@ -26,7 +27,7 @@ export interface TextFieldProps extends InputBoxProps {
   hint?: string;
 }
 
-export function TextField({ error, hint, ...input }: TextFieldProps): ReactElement {
+function PlainTextField({ error, hint, ...input }: TextFieldProps): ReactElement {
   return (
     <Inset gap="$xs">
       <Text kind="label" colour="muted">
@@ -37,6 +38,8 @@ export function TextField({ error, hint, ...input }: TextFieldProps): ReactEleme
     </Inset>
   );
 }
+
+export const TextField = steady(PlainTextField);
 
 export interface SearchFieldProps {
   label: string;

@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Divider, Inset } from './layout';
 import { ListRow } from './rows';
+import { steady } from './steady';
 import { Text } from './Text';
 import { RADIUS, SPACE, usePalette } from './theme';
 import { Touchable } from './Touchable';
@@ -106,7 +107,7 @@ export interface ToggleProps {
 }
 
 /** The whole row is the switch, so it is one large target and one stop for a screen reader. */
-export function ToggleRow({ label, description, icon, value, onChange }: ToggleProps): ReactElement {
+function PlainToggleRow({ label, description, icon, value, onChange }: ToggleProps): ReactElement {
   const palette = usePalette();
   const track = {
     backgroundColor: value ? palette.accent : palette.edge,
@@ -130,6 +131,8 @@ export function ToggleRow({ label, description, icon, value, onChange }: ToggleP
     />
   );
 }
+
+export const ToggleRow = steady(PlainToggleRow);
 
 export function CheckRow({ label, description, value, onChange }: Omit<ToggleProps, 'icon'>): ReactElement {
   return (

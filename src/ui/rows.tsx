@@ -1,10 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type Glyph } from './Icon';
 import type { Colour } from './palette';
+import { steady } from './steady';
 import { Text } from './Text';
+import { TEXT_SCALE } from './textScale';
 import { SPACE, usePalette } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -24,7 +26,7 @@ export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checke
   colour?: Colour;
 }
 
-export function ListRow(props: ListRowProps): ReactElement {
+function PlainListRow(props: ListRowProps): ReactElement {
   const { title, subtitle, icon, value, end, actions, onPress, selected, expanded, colour, testID, ...access } = props;
   const palette = usePalette();
   const content = (
@@ -57,6 +59,8 @@ export function ListRow(props: ListRowProps): ReactElement {
   );
 }
 
+export const ListRow = steady(PlainListRow);
+
 export interface ValueRowProps {
   label: string;
   value: string;
@@ -66,7 +70,7 @@ export interface ValueRowProps {
 }
 
 /** A result with its name. */
-export function ValueRow({ label, value, note, colour, testID }: ValueRowProps): ReactElement {
+export const ValueRow = memo(function ValueRow({ label, value, note, colour, testID }: ValueRowProps) {
   return (
     <View testID={testID} style={rowStyles.row}>
       <View style={rowStyles.words}>
@@ -80,7 +84,7 @@ export function ValueRow({ label, value, note, colour, testID }: ValueRowProps):
       </View>
     </View>
   );
-}
+});
 
 export const rowStyles = StyleSheet.create({
   row: {
@@ -101,7 +105,7 @@ export const rowStyles = StyleSheet.create({
     columnGap: SPACE.m,
     rowGap: SPACE.xs,
   },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: 120 * TEXT_SCALE },
 });
 
 const styles = StyleSheet.create({

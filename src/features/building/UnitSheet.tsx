@@ -70,7 +70,7 @@ export function UnitSheet({ unit, loadW, focusOccupants, onClose }: UnitSheetPro
       </Section>
       {othersDiffer && (
         <Button
-          label={t(editorText.useForAll, { count: occupants })}
+          label={t(editorText.applyToAll, { count: occupants })}
           onPress={() => edit((current) => ({ ...current, apartments: withOccupants(current.apartments, occupants) }))}
         />
       )}

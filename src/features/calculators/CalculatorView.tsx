@@ -7,6 +7,7 @@ import { IconButton } from '@/ui/Button';
 import { useIsTablet } from '@/ui/layout';
 import { Screen, screenStyles, type ScreenProps } from '@/ui/Screen';
 import { SPACE } from '@/ui/theme';
+import { TEXT_SCALE } from '@/ui/textScale';
 
 import { Assumptions, Inputs } from './Inputs';
 import { AnswerPlate, Explanation, Results } from './Results';
@@ -28,8 +29,8 @@ export interface CalculatorViewProps extends Pick<ScreenProps, 'subtitle' | 'onB
 export function CalculatorView({ form, name = '', lead, actions, ...screen }: CalculatorViewProps): ReactElement {
   const { words, calculation } = form;
   const { mode } = form.draft;
-  const { width, fontScale } = useWindowDimensions();
-  const twoColumns = useIsTablet() && width / fontScale >= TWO_COLUMNS_FROM;
+  const { width } = useWindowDimensions();
+  const twoColumns = useIsTablet() && width / TEXT_SCALE >= TWO_COLUMNS_FROM;
   const [sharing, setSharing] = useState(false);
   const inputPane = useRef<ScrollView>(null);
   useEffect(() => {

@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Thermometer from 'lucide-react-native/icons/thermometer';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 
-import { interner } from '@/core/design/interner';
 import {
   findEquipment,
   installedEquipment,
@@ -17,7 +16,6 @@ import { groupsOf } from '@/core/lists';
 import { useProject } from '@/features/project/ProjectContext';
 import { useLocale } from '@/features/shared/contexts';
 import { equipmentName, equipmentSummary } from '@/i18n/equipment';
-import type { Locale } from '@/i18n/locale';
 import { equipmentText, plantText } from '@/i18n/text/plantSettings';
 import { regulationCaveat, regulationHeading, regulationText } from '@/i18n/text/regulations';
 import { Inset } from '@/ui/layout';
@@ -27,7 +25,7 @@ import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 
 import { EquipmentDetail } from './EquipmentDetail';
-import { EquipmentRow, type EquipmentRowProps } from './EquipmentRow';
+import { EquipmentRow } from './EquipmentRow';
 
 const GROUPS = ['boilerRoom', 'pressure', 'circuits', 'hotWater'] as const;
 
@@ -37,66 +35,64 @@ function groupOf(kind: EquipmentKind): (typeof GROUPS)[number] {
   return /expansion|safetyValve/.test(kind) ? 'pressure' : 'boilerRoom';
 }
 
-type Row = Omit<EquipmentRowProps, 'onOpen'>;
-type Open = EquipmentRowProps['onOpen'];
-
-/** Sections get the same plain data for as long as they say the same, so an edit renders only those that change. */
-const sameRows = interner<Row[]>(2 * (GROUPS.length + 1));
-const sameRegulations = interner<Regulation[]>(1);
-
-function rowsOf(items: Equipment[], locale: Locale): Row[] {
-  return sameRows(
-    items.map((item) => ({
-      equipmentKey: item.key,
-      tag: tagRange(item),
-      name: equipmentName(item, locale),
-      summary: item.switchOn ? '' : equipmentSummary(item, locale) || locale.t(equipmentText.notSized),
-      status: item.status,
-    })),
-  );
-}
-
-const listed = (rows: Row[], onOpen: Open) =>
-  rows.map((row) => <EquipmentRow key={row.equipmentKey} {...row} onOpen={onOpen} />);
-
-const Group = memo(function Group({ title, rows, onOpen }: { title: string; rows: Row[]; onOpen: Open }) {
-  return <Section title={title}>{listed(rows, onOpen)}</Section>;
-});
-
-interface FurtherProps {
+interface PlantRowsProps {
   projectId: string;
+  equipment: Equipment[];
   regulations: Regulation[];
-  leftOut: Row[];
-  onOpen: Open;
+  onOpen: (key: string) => void;
 }
 
-const Further = memo(function Further({ projectId, regulations, leftOut, onOpen }: FurtherProps) {
-  const { t } = useLocale();
-  const count = regulations.length;
+const PlantRows = memo(function PlantRows({ projectId, equipment, regulations, onOpen }: PlantRowsProps) {
+  const locale = useLocale();
+  const { t } = locale;
+  const groups = groupsOf(installedEquipment(equipment), ({ kind }) => groupOf(kind));
+  const leftOut = equipment.filter(({ status, number }) => status === 'disabled' && number === 1);
+  const row = (item: Equipment): ReactElement => (
+    <EquipmentRow
+      key={item.key}
+      equipmentKey={item.key}
+      tag={tagRange(item)}
+      name={equipmentName(item, locale)}
+      summary={item.switchOn ? '' : equipmentSummary(item, locale) || t(equipmentText.notSized)}
+      status={item.status}
+      onOpen={onOpen}
+    />
+  );
   return (
-    <Section>
-      <ListRow
-        icon={Thermometer}
-        title={t(plantText.title)}
-        subtitle={t(plantText.link)}
-        onPress={() => router.push(`/project/${projectId}/plant`)}
-      />
-      {count > 0 && (
-        <Disclosure icon={Landmark} title={t(regulationHeading)} subtitle={t(equipmentText.reminders, { count })}>
-          {regulations.map((regulation) => (
-            <Inset key={regulation}>
-              <Text>{t(regulationText[regulation])}</Text>
+    <>
+      {GROUPS.filter((group) => groups.has(group)).map((group) => (
+        <Section key={group} title={t(equipmentText[group])}>
+          {groups.get(group)!.map(row)}
+        </Section>
+      ))}
+      <Section>
+        <ListRow
+          icon={Thermometer}
+          title={t(plantText.title)}
+          subtitle={t(plantText.link)}
+          onPress={() => router.push(`/project/${projectId}/plant`)}
+        />
+        {regulations.length > 0 && (
+          <Disclosure
+            icon={Landmark}
+            title={t(regulationHeading)}
+            subtitle={t(equipmentText.reminders, { count: regulations.length })}
+          >
+            {regulations.map((regulation) => (
+              <Inset key={regulation}>
+                <Text>{t(regulationText[regulation])}</Text>
+              </Inset>
+            ))}
+            <Inset>
+              <Text kind="caption">{t(regulationCaveat)}</Text>
             </Inset>
-          ))}
-          <Inset>
-            <Text kind="caption">{t(regulationCaveat)}</Text>
-          </Inset>
+          </Disclosure>
+        )}
+        <Disclosure icon={CircleMinus} title={t(equipmentText.leftOut)}>
+          {leftOut.map(row)}
         </Disclosure>
-      )}
-      <Disclosure icon={CircleMinus} title={t(equipmentText.leftOut)}>
-        {listed(leftOut, onOpen)}
-      </Disclosure>
-    </Section>
+      </Section>
+    </>
   );
 });
 
@@ -104,27 +100,14 @@ const Further = memo(function Further({ projectId, regulations, leftOut, onOpen 
 export function EquipmentList(): ReactElement {
   const { project, design } = useProject();
   const locale = useLocale();
+  // The rows lie below the fields, so they follow once the answer is painted.
+  const { equipment, plant } = useDeferredValue(design);
   const [openKey, setOpenKey] = useState<string | null>(null);
   const open = openKey === null ? null : findEquipment(design.equipment, openKey);
   const close = (): void => setOpenKey(null);
-  const groups = groupsOf(installedEquipment(design.equipment), ({ kind }) => groupOf(kind));
-  const leftOut = design.equipment.filter(({ status, number }) => status === 'disabled' && number === 1);
   return (
     <>
-      {GROUPS.filter((group) => groups.has(group)).map((group) => (
-        <Group
-          key={group}
-          title={locale.t(equipmentText[group])}
-          rows={rowsOf(groups.get(group)!, locale)}
-          onOpen={setOpenKey}
-        />
-      ))}
-      <Further
-        projectId={project.id}
-        regulations={sameRegulations(design.plant.regulations)}
-        leftOut={rowsOf(leftOut, locale)}
-        onOpen={setOpenKey}
-      />
+      <PlantRows projectId={project.id} equipment={equipment} regulations={plant.regulations} onOpen={setOpenKey} />
       {open && (
         <Sheet title={equipmentName(open, locale)} onClose={close}>
           <EquipmentDetail equipmentKey={open.key} onLeave={close} />

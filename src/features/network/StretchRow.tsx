@@ -1,7 +1,7 @@
 import Flame from 'lucide-react-native/icons/flame';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { flatPipesOf, type Solution } from '@/core/design/network/circuit';
 import { flatValve, type Segment } from '@/core/design/network/detail';
@@ -15,6 +15,7 @@ import { Icon } from '@/ui/Icon';
 import { Column, Row, useIsTablet } from '@/ui/layout';
 import { TONES } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
+import { TEXT_SCALE } from '@/ui/textScale';
 import { RADIUS, SPACE, usePalette } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
@@ -64,8 +65,7 @@ function FlatTile({ solution, flat, onPress }: FlatTileProps): ReactElement {
 }
 
 function useFlatsPerLine(): number {
-  const { fontScale } = useWindowDimensions();
-  return Math.max(1, Math.round((useIsTablet() ? 4 : 2) / fontScale));
+  return Math.max(1, Math.round((useIsTablet() ? 4 : 2) / TEXT_SCALE));
 }
 
 export interface StretchRowProps {

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { WORK_STEPS } from '@/core/project/progress';
 import { openSection, SECTIONS, type SectionName } from '@/features/project/sections';
@@ -8,6 +8,7 @@ import { sectionText } from '@/i18n/text/common';
 import { stepText } from '@/i18n/text/overview';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
+import { TEXT_SCALE } from '@/ui/textScale';
 import { RADIUS, SPACE, usePalette } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
@@ -18,8 +19,7 @@ const TILED = SECTIONS.filter(({ name }) => !ELSEWHERE.includes(name));
 export const SectionTiles = memo(function SectionTiles({ projectId }: { projectId: string }) {
   const { t } = useLocale();
   const palette = usePalette();
-  const { fontScale } = useWindowDimensions();
-  const tile = [styles.tile, { flexBasis: TILE_WIDTH * fontScale, backgroundColor: palette.panel }];
+  const tile = [styles.tile, { flexBasis: TILE_WIDTH * TEXT_SCALE, backgroundColor: palette.panel }];
   return (
     <View
       role="navigation"

@@ -1,11 +1,11 @@
-import { useIsFocused } from 'expo-router';
-import { computed, untracked } from 'mobx';
+import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { createContext, useContext, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { designOf, type Design } from '@/core/design/design';
 import type { Project } from '@/core/project/project';
 import { useApp } from '@/features/shared/contexts';
+import { useWhileFocused } from '@/features/shared/useWhileFocused';
 import { NotFound } from '@/features/shell/NotFound';
 import { ScreenBoundary } from '@/features/shell/ScreenBoundary';
 import { StartFailure } from '@/features/shell/StartFailure';
@@ -62,12 +62,9 @@ function viewOf(open: OpenProject): ProjectView {
   return { project, design: designOf(project), edit, undo, redo, canUndo, canRedo, acceptDisclaimer };
 }
 
-/** A screen under others keeps its last view, so that an edit renders only what is seen. */
 const ViewProvider = observer(function ViewProvider({ open, children }: { open: OpenProject; children: ReactNode }) {
-  const focused = useIsFocused();
   const live = useMemo(() => computed(() => viewOf(open)), [open]);
-  const frozen = useMemo(() => (focused ? null : untracked(() => viewOf(open))), [focused, open]);
-  return <ProjectViewContext value={frozen ?? live.get()}>{children}</ProjectViewContext>;
+  return <ProjectViewContext value={useWhileFocused(() => live.get())}>{children}</ProjectViewContext>;
 });
 
 /** Feeds `useProject` for one screen, and contains that screen's faults. */

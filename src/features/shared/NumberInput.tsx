@@ -1,7 +1,7 @@
 import Diff from 'lucide-react-native/icons/diff';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement, type Ref } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
+import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 
 import type { NumberRule } from '@/core/numberRule';
 import { q, shownUnit } from '@/core/units';
@@ -15,6 +15,7 @@ import { Row } from '@/ui/layout';
 import { rowStyles } from '@/ui/rows';
 import { Text, TYPE } from '@/ui/Text';
 import { FieldError } from '@/ui/TextField';
+import { TEXT_SCALE } from '@/ui/textScale';
 import { SPACE, usePalette } from '@/ui/theme';
 
 import { useLocale } from './contexts';
@@ -68,7 +69,6 @@ export function NumberInput({ inputRef, ...props }: NumberInputProps): ReactElem
   const locale = useLocale();
   const { t } = locale;
   const { accent } = usePalette();
-  const { fontScale } = useWindowDimensions();
   const [visit, setVisit] = useState<'none' | 'now' | 'past'>('none');
 
   const entry = readField(text, rule, locale);
@@ -113,7 +113,7 @@ export function NumberInput({ inputRef, ...props }: NumberInputProps): ReactElem
             setVisit('past');
             props.onBlur?.();
           }}
-          boxStyle={[styles.box, { width: (BOX_WIDTH + (custom || symbol.length > 4 ? 20 : 0)) * fontScale }]}
+          boxStyle={[styles.box, { width: (BOX_WIDTH + (custom || symbol.length > 4 ? 20 : 0)) * TEXT_SCALE }]}
           style={[styles.input, !empty && [TYPE.strong, { color: accent }]]}
           start={
             needsSign && (

@@ -36,6 +36,7 @@ export function AreaStep({ answers, change, insist, units }: StepProps): ReactEl
     />
   );
   const unitRow = (unit: Apartment, index: number): ReactElement => {
+    const slot = slots[index]!;
     const usualM2 = numberIn(answers.areas[unit.kind], rule);
     return (
       <NumberInput
@@ -43,8 +44,8 @@ export function AreaStep({ answers, change, insist, units }: StepProps): ReactEl
         hint={floorName(unit.floor, locale)}
         rule={rule}
         fallback={usualM2 === null ? null : { kind: 'assumed', value: usualM2 }}
-        text={answers.areaBySlot[slots[index]!] ?? ''}
-        onText={(text) => change({ areaBySlot: { ...answers.areaBySlot, [slots[index]!]: text } })}
+        text={answers.areaBySlot[slot] ?? ''}
+        onText={(text) => change({ areaBySlot: { ...answers.areaBySlot, [slot]: text } })}
       />
     );
   };

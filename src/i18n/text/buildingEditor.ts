@@ -25,7 +25,7 @@ export const editorText = {
   occupantsDiffer: phrase('They differ now', 'Şu an daireler farklı'),
   occupantsMissing: phrase('Occupants missing', 'Kişi sayısı eksik'),
   occupantsHint: phrase('Sizes the hot-water tank', 'Boyler hacmini belirler'),
-  useForAll: phrase('Use {count} for every flat', 'Tüm dairelerde {count} kişi kullan'),
+  applyToAll: phrase('Use {count} for every flat', 'Tüm dairelerde {count} kişi kullan'),
   factorTable: phrase('Heat-loss factors at 30 K, {unit}', '30 K için birim ısı kayıpları, {unit}'),
   factorsAndRule: phrase('Factor table and the rule of thumb', 'Katsayı tablosu ve pratik hesap'),
   factorNote: phrase(

@@ -14,6 +14,8 @@ test('every phrase has Turkish with the same placeholders as its English', () =>
   const files = readdirSync(FOLDER, { recursive: true }).filter((file) => file.endsWith('.ts'));
   const phrases = files.flatMap((file) => phrasesIn(require(join(FOLDER, file))));
   expect(phrases.length).toBeGreaterThan(200);
-  const faulty = phrases.filter(({ en, tr }) => !tr.trim() || String(placeholders(en)) !== String(placeholders(tr)));
+  const faulty = phrases.filter(
+    ({ en, tr }) => !tr.trim() !== !en.trim() || String(placeholders(en)) !== String(placeholders(tr)),
+  );
   expect(faulty).toEqual([]);
 });

@@ -1,0 +1,142 @@
+import AxeBuilder from '@axe-core/playwright';
+
+import { BOOK, fullJob } from '../support/fullJob';
+import { importProject } from './support/files';
+import { expect, TABLET, test } from './support/fixtures';
+
+/** Shows every screen of a project that uses every feature, and the main sheets, and has each checked. */
+async function everyScreen(app, check) {
+  const { page } = app;
+  const faults = [];
+  const look = async (name) => {
+    await expect(page.getByRole('button').first()).toBeVisible();
+    await expect(page.getByRole('progressbar').filter({ visible: true })).toHaveCount(0);
+    faults.push(...(await check(name)).map((fault) => `${name}: ${fault}`));
+  };
+  const visit = async (path) => {
+    // As the browser's own Back and Forward do: a page load for each screen would treble the time.
+    await page.evaluate(async (url) => {
+      history.pushState(null, '', url);
+      dispatchEvent(new PopStateEvent('popstate'));
+      for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
+    }, path);
+    await look(path.replace(/\/project\/[^/]+/, 'project'));
+  };
+  await look('empty');
+  const job = fullJob();
+  const project = await importProject(app, job, BOOK);
+  const [flat] = job.apartments;
+  const room = job.layouts.find(({ id }) => id === flat.layoutId).rooms[0];
+  const projectRoutes = [
+    ...'draft plant building rooms rooms/settings network diagram what-if parts offers offers/edit calculations share basis'.split(
+      ' ',
+    ),
+    `building?apartmentId=${flat.id}`,
+    `rooms/flat?apartmentId=${flat.id}`,
+    `rooms/room?apartmentId=${flat.id}&roomId=${room.id}`,
+    'diagram-full',
+    ...[1, 2, 3, 4, 5].map((step) => `wizard?step=${step}`),
+  ];
+  await look('overview');
+  for (const route of projectRoutes) await visit(`${project}/${route}`);
+  const settings = ['general', 'firm', 'basis', 'data', 'disclaimer'].map((name) => `/settings/${name}`);
+  for (const path of [
+    '/',
+    '/calculators',
+    '/calculator/expansion',
+    '/calculator/pipe',
+    '/settings',
+    ...settings,
+    '/bin',
+    '/quotes',
+    '/products',
+  ]) {
+    await visit(path);
+  }
+  await app.tap(BOOK.products[0].name);
+  await look('product');
+  return faults;
+}
+
+const seriousViolations = (page) => async () => {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html }) => `${id} ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`),
+    );
+};
+
+/** Text that runs out of the window or out of a box that hides it, or that ends in an ellipsis. */
+function clippedText() {
+  const clipped = [];
+  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  while (walker.nextNode()) {
+    const { parentElement: element, textContent: text } = walker.currentNode;
+    if (!text.trim() || !element.checkVisibility() || element.closest('svg, textarea')) continue;
+    const range = document.createRange();
+    range.selectNode(walker.currentNode);
+    const box = range.getBoundingClientRect();
+    for (let frame = element; frame; frame = frame.parentElement) {
+      const { overflowX, overflowY } = getComputedStyle(frame);
+      const bounds = frame.getBoundingClientRect();
+      if (/auto|scroll/.test(overflowX) && frame.scrollWidth > frame.clientWidth) break;
+      const cutSideways = overflowX !== 'visible' && (box.right > bounds.right + 1 || box.left < bounds.left - 1);
+      const cutBelow = /hidden|clip/.test(overflowY) && box.bottom > bounds.bottom + 4;
+      if (cutSideways || cutBelow) clipped.push(text.slice(0, 60));
+      if (cutSideways || cutBelow || /auto|scroll/.test(overflowY)) break;
+    }
+  }
+  return clipped;
+}
+
+test.describe.configure({ timeout: 400_000 });
+
+test('axe finds no serious violation on any screen: phone, light', async ({ app, page }) => {
+  expect(await everyScreen(app, seriousViolations(page))).toEqual([]);
+});
+
+test.describe(() => {
+  test.use({ ...TABLET, colorScheme: 'dark' });
+
+  test('axe finds no serious violation on any screen: tablet, dark', async ({ app, page }) => {
+    expect(await everyScreen(app, seriousViolations(page))).toEqual([]);
+  });
+});
+
+test.describe(() => {
+  test.use({ locale: 'tr-TR' });
+
+  test('nothing is clipped at 200 % text size', async ({ app, page }) => {
+    const cdp = await page.context().newCDPSession(page);
+    await cdp.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+    await page.reload();
+    await expect(app.button('Oluştur').getByText('Oluştur')).toHaveCSS('font-size', '32px');
+    const check = async (name) => {
+      if (process.env.SHOTS) await page.screenshot({ path: `/tmp/shots/big-${name.replace(/\W+/g, '_')}.png` });
+      return page.evaluate(clippedText);
+    };
+    expect(await everyScreen(app, check)).toEqual([]);
+  });
+});
+
+test('with the keyboard up, the result and the field that is typed in both stay in view', async ({ app, page }) => {
+  const project = await importProject(app, fullJob(), BOOK);
+  const fields = [
+    [`${project}/draft`, 'Coil power of each tank'],
+    [`${project}/building`, 'Occupants of every flat'],
+    [`${project}/wizard?step=2`, 'Flats per floor'],
+    ['/calculator/expansion', 'Static height'],
+  ];
+  for (const [path, label] of fields) {
+    await page.goto(path);
+    // What a keyboard leaves of a 740-point phone.
+    await page.setViewportSize({ width: 360, height: 430 });
+    await app.field(label).click();
+    await expect(app.field(label)).toBeInViewport({ ratio: 1 });
+    await expect(app.plate()).toBeInViewport({ ratio: 1 });
+  }
+});
