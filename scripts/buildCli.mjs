@@ -1,12 +1,18 @@
+import { readdirSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import { build } from 'esbuild';
 
+const root = fileURLToPath(new URL('..', import.meta.url));
+const outdir = 'build/cli';
+
 // Self-contained, and split so that a command loads only the code that it uses.
-await build({
-  absWorkingDir: fileURLToPath(new URL('..', import.meta.url)),
+const { metafile } = await build({
+  absWorkingDir: root,
   entryPoints: { plumbcalc: 'src/cli/main.ts' },
-  outdir: 'build/cli',
+  outdir,
+  metafile: true,
   outExtension: { '.js': '.mjs' },
   bundle: true,
   splitting: true,
@@ -19,3 +25,8 @@ await build({
   },
   logLevel: 'warning',
 });
+
+// Chunks are named by their content, so those of earlier builds would pile up and be packed.
+for (const name of readdirSync(join(root, outdir))) {
+  if (!(`${outdir}/${name}` in metafile.outputs)) rmSync(join(root, outdir, name), { force: true });
+}
