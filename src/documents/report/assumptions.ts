@@ -97,7 +97,7 @@ function boilerLines(job: Job): Assumption[] {
 const EMITTER_FIELDS = {
   losses: [
     'wallUWm2K', 'windowUWm2K', 'roofUWm2K', 'floorUWm2K', 'coldWallUWm2K', 'bridgeWm2K', 'roomHeightM',
-    'airChangesPerH', 'permeabilityM3hM2', 'unheatedFactor', 'atticFactor', 'groundFactor', 'warmUpWm2',
+    'airChangesPerH', 'unheatedFactor', 'atticFactor', 'groundFactor', 'warmUpWm2',
   ],
   floor: [
     'floorMaxSupplyC', 'floorDeltaTK', 'supplyLenM', 'screedMm', 'screedWmK', 'tileM2KW', 'parquetM2KW', 'carpetM2KW',
@@ -123,8 +123,9 @@ function emitterGroups(job: Job): [Phrase, Assumption[]][] {
     rooms.some((room) => lossSourceOf(room) === 'calculated'),
   );
   const rating = settings.radiatorRatedWm === null ? '75/65' : settings.radiatorRating;
+  const leakage: EmitterNumber[] = settings.n50PerH === null ? ['permeabilityM3hM2'] : ['n50PerH', 'shielding'];
   return present<[Phrase, Assumption[]]>(
-    calculatesRooms && [emitterSettingsText.losses, EMITTER_FIELDS.losses.map(line)],
+    calculatesRooms && [emitterSettingsText.losses, [...EMITTER_FIELDS.losses, ...leakage].map(line)],
     ufh && [
       draftText.ufh,
       [

@@ -86,7 +86,7 @@ export const reportText = {
   reserve: phrase('{reserve} reserve', 'Emniyet payı {reserve}'),
   typedLoad: phrase('Typed; calculated {calculated}', 'Elle girildi; hesaplanan {calculated}'),
   outdoors: phrase('{specific} at {outdoor} outdoors', '{outdoor} dış sıcaklıkta {specific}'),
-  tankNeed: phrase('Need {need}', 'İhtiyaç {need}'),
+  tankNeed: phrase('Need {need} at 60 °C', '60 °C’de ihtiyaç {need}'),
   temperatures: phrase('Outdoors / indoors', 'Dış / iç sıcaklık'),
   loops: phrase('{count} loops', '{count} devre', '1 loop'),
   radiators: phrase('{count} radiators', '{count} radyatör', '1 radiator'),

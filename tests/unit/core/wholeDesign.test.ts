@@ -8,9 +8,11 @@ import { editNetwork, setPipeSizes } from '@/core/project/network';
 import { editPlant } from '@/core/project/plant';
 import { PROJECT_RULES, setting } from '@/core/project/project';
 import { DEFAULT_UNITS, q, shownUnit } from '@/core/units';
+import { assumptionsChapter } from '@/documents/report/assumptions';
 import { summaryPage } from '@/documents/report/summary';
 import { createLocale } from '@/i18n/locale';
 import { fieldText, readEntry } from '@/i18n/numberEntry';
+import { emitterNumberNames } from '@/i18n/text/emitterSettings';
 
 import { jobOf } from '../../support/papers';
 import { block } from '../../support/projects';
@@ -47,6 +49,15 @@ test('a room typed as 3,000 W reaches the load, the boilers and the report', () 
   // 7 × 7,467 W, then 7 × 8,227 W.
   expect(headline(project)).toEqual(['52.27 kW', '1 × 60 kW']);
   expect(headline(editAll(project, withRoom('r1', { heatLossW: 3000 })))).toEqual(['57.59 kW', '2 × 35 kW']);
+});
+
+test('the report lists the leakage figure that the load rests on, and not the other', () => {
+  const listed = (project) => {
+    const text = JSON.stringify(assumptionsChapter(jobOf(project)));
+    return ['permeabilityM3hM2', 'n50PerH', 'shielding'].filter((field) => text.includes(emitterNumberNames[field].en));
+  };
+  expect(listed(izmirVilla())).toEqual(['permeabilityM3hM2']);
+  expect(listed(emitterSetting({ n50PerH: 4 })(izmirVilla()))).toEqual(['n50PerH', 'shielding']);
 });
 
 test('a load that is shown and typed again in the other unit ten times is still 100 kW and 4.3 m³/h', () => {

@@ -36,7 +36,7 @@ describe('the design report', () => {
   test('sums the job up on its first page, under the firm’s letterhead', () => {
     const [first, second] = report.pages;
     // 2,400 m² × 70 W/m² × 32 K / 30 K, and 72 people × 50 L.
-    for (const text of ['179.2 kW', '4 × 60 kW', '2 × 2,000 L', 'Need 3,600 L', '06 Jan 2027 · Rev. B']) {
+    for (const text of ['179.2 kW', '4 × 60 kW', '2 × 2,000 L', 'Need 3,600 L at 60 °C', '06 Jan 2027 · Rev. B']) {
       expect(first.text).toContain(text);
     }
     for (const text of [project.name, project.client, OFFICE.name, OFFICE.engineer, OFFICE.email]) {
