@@ -68,7 +68,8 @@ export interface ProjectPurchasing {
 
 export const PURCHASING_RULES = {
   wastePct: { unit: 'pct', min: 0, max: 50, assumed: 5 },
-  marginPct: { unit: 'pct', min: 0, max: 1000, assumed: 0 },
+  // Above 0, or an offer made without a thought for it would show the client the purchase prices.
+  marginPct: { unit: 'pct', min: 0, max: 1000, assumed: 15 },
   vatPct: { ...VAT_RULE, assumed: STANDARD_VAT_PCT },
 } satisfies Record<string, AssumedRule>;
 

@@ -12,6 +12,7 @@ import { BackupReminder } from '@/features/backup/BackupReminder';
 import { ImportButton } from '@/features/backup/ImportButton';
 import { useApp, useLocale } from '@/features/shared/contexts';
 import { lazyComponent } from '@/features/shared/lazyComponent';
+import { useWhileFocused } from '@/features/shared/useWhileFocused';
 import { commonText, tabText } from '@/i18n/text/common';
 import { projectsText } from '@/i18n/text/projects';
 import { Button } from '@/ui/Button';
@@ -42,7 +43,7 @@ export const ProjectsScreen = observer(function ProjectsScreen() {
   const [query, setQuery] = useState('');
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [actingOn, setActingOn] = useState<ProjectSummary | null>(null);
-  const all = projects.list;
+  const all = useWhileFocused(() => projects.list);
   const actions = actingOn && <ProjectActions summary={actingOn} onClose={() => setActingOn(null)} />;
 
   if (all.length === 0) {
@@ -59,7 +60,7 @@ export const ProjectsScreen = observer(function ProjectsScreen() {
 
   const matches = searchFor(query);
   const shown = query ? all.filter((summary) => matches(searchTextOf(summary))) : all;
-  const previewId = selectedId !== null && projects.has(selectedId) ? selectedId : all[0]!.id;
+  const previewId = selectedId !== null && all.some(({ id }) => id === selectedId) ? selectedId : all[0]!.id;
   const open = (id: string): void => (tablet ? setSelectedId(id) : router.push(`/project/${id}`));
   const list = (
     <Screen

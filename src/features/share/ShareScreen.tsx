@@ -58,7 +58,7 @@ export function ShareScreen(): ReactElement {
   const hasNetwork = Boolean(design.network.ufh ?? design.network.radiators);
   const { edits, pricing } = project.purchasing;
   const hasPrices = pricing.labour !== null || Object.values(edits).some(({ productId }) => productId !== null);
-  const hasMargin = Boolean(pricing.marginPct);
+  const hasMargin = pricing.marginPct !== 0;
   return (
     <ProjectScreen section="share" footer={(making ?? failed) && <Outcome {...sharing} />}>
       {design.missing.length > 0 && <Notice tone="missing" message={t(shareText.missingData)} />}

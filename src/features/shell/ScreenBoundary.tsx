@@ -32,7 +32,10 @@ function Failure(props: Pick<ScreenBoundaryProps, 'history'> & { error: Error; o
       <EmptyState icon={TriangleAlert} title={t(shellText.screenFailedTitle)} message={t(shellText.screenFailed)}>
         <Button kind="primary" label={t(commonText.retry)} onPress={retry} />
         {history?.canUndo && <Button label={t(shellText.undoLastEdit)} onPress={thenReset(history.undo)} />}
-        <Button label={t(tabText.projects)} onPress={thenReset(() => router.dismissTo('/'))} />
+        <Button
+          label={t(tabText.projects)}
+          onPress={thenReset(() => (router.canDismiss() ? router.dismissTo('/') : router.navigate('/')))}
+        />
         <Text kind="caption" align="center" selectable>
           {error.message}
         </Text>

@@ -79,7 +79,7 @@ export const shareText = {
     'Projede eksik bilgi var. Belgelerde bu belirtilir.',
   ),
   noPrices: phrase('Enter a supplier’s prices first', 'Önce tedarikçi fiyatlarını girin'),
-  noMargin: phrase('No margin is set, so it shows your own cost', 'Kâr girilmedi; alış fiyatlarınız görünür'),
+  noMargin: phrase('The margin is 0, so it shows your own cost', 'Kâr oranı 0; alış fiyatlarınız görünür'),
   projectFile: phrase('Project file', 'Proje dosyası'),
   projectFileAbout: phrase('To open in this app on another device', 'Başka bir cihazda bu uygulamayla açmak için'),
 };

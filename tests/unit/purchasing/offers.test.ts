@@ -173,9 +173,15 @@ describe('the client’s price', () => {
     expect([sold.unpriced, sold.rates]).toEqual([[lines[2]], [euroAt(50)]]);
   });
 
+  test('shows no purchase price before a margin is typed', () => {
+    const { offer: sold } = price([line('a')], offer('A', 0, { a: 100 }), { rates: [] });
+    expect(lira(sold.lines[0].unitPrice)).toBe(115);
+  });
+
   test('leaves out labour in a currency that has no rate, and says so', () => {
     const { offer: sold } = price([line('a')], offer('A', 0, { a: 100 }), {
       rates: [],
+      marginPct: 0,
       labour: { amount: 5000, currency: 'EUR' },
     });
     expect([sold.labour, lira(sold.subtotal)]).toEqual([null, 100]);
