@@ -55,7 +55,7 @@ export function Notice({ tone, title, message, actions = [], testID }: NoticePro
       {actions.length > 0 && (
         <Row flexWrap="wrap" justifyContent="flex-end">
           {actions.map((action) => (
-            <Button key={action.label} {...action} />
+            <Button key={action.label} fill={actions.length > 1} {...action} />
           ))}
         </Row>
       )}

@@ -9,9 +9,10 @@ import { figureNames } from '@/i18n/text/equipment';
 import { offersText } from '@/i18n/text/offers';
 import { reportText } from '@/i18n/text/papers';
 import { partNames } from '@/i18n/text/partNames';
-import { roomKindNames } from '@/i18n/text/roomNames';
+import { lossSourceNames, roomKindNames } from '@/i18n/text/roomNames';
 import { roomsText } from '@/i18n/text/rooms';
 import { settingsText } from '@/i18n/text/settings';
+import { documentText } from '@/i18n/text/share';
 import { wizardText } from '@/i18n/text/wizard';
 
 import { readPdf } from '../support/readers';
@@ -96,13 +97,16 @@ export async function erzurumRetrofit(app) {
 
   const { report, fitter, request } = await takePapers(app);
   expect(report.pages[0].text).toMatch(figures(app, 'Palandöken Apartmanı', '221.4 kW', '5 × 60 kW'));
-  expect(report.text).toMatch(figures(app, '106.6'));
+  expect(report.pages[0].text).toMatch(figures(app, '106.6 kW', '2 × 60 kW'));
   // 221.4 kW × 0.86 ÷ 20 K
   expect(report.text).toMatch(figures(app, '9.52 m³/h'));
   expect(fitter.text).toContain(app.t(roomKindNames.kitchen));
   expect(lineOf(app, request, 'heatExchanger')).toMatch(/250.kW.*\|1\|/);
   expect(lineOf(app, request, 'heatMeter')).toContain('|12|');
   expect(lineOf(app, request, 'floorPipe')).toBeUndefined();
+  // With no price yet, the client's offer leads to where prices are entered.
+  await app.tap(documentText.offer.title);
+  await expect(app.button(offersText.enterOffer)).toBeVisible();
 }
 
 export async function izmirVilla(app) {
@@ -129,6 +133,9 @@ export async function izmirVilla(app) {
   await app.type(roomsText.windows, 14);
   // 56 m², 2.8 m high, at 22 °C. In W/K: walls 30.8 × 0.55, glass 14 × 1.9, slab 56 × 0.4 × 0.3, air 78.4 × 0.34.
   await expect(app.plate()).toContainText(figures(app, '1,692 W'));
+  await app.back();
+  await expect(app.byId('room-row').nth(0)).toContainText(app.t(lossSourceNames.calculated));
+  await expect(app.byId('room-row').nth(1)).toContainText(app.t(roomsText.typicalWalls));
   await app.section('overview');
   // The other nine rooms, with typical walls and reckoned alike, lose 4,726 W.
   await expect(app.plate()).toContainText(figures(app, '6.42 kW', '1 × 12 kW'));

@@ -1,13 +1,11 @@
-import { documentText, shareText } from '@/i18n/text/share';
+import { shareText } from '@/i18n/text/share';
 
 import { block } from '../support/projects';
 import { readPdf, readXlsx, recordsOf } from '../support/readers';
 import { LOGO, priced } from '../support/threeJobs';
-import { downloadOf, importProject } from './support/files';
+import { download } from './jobSteps';
+import { importProject } from './support/files';
 import { expect, test } from './support/fixtures';
-
-const download = (app, kind) =>
-  downloadOf(app, () => app.tap(kind === 'report' ? shareText.downloadReport : documentText[kind].title));
 
 async function chooseLogo(app, buffer) {
   const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tap('Choose a logo')]);

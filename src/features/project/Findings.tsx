@@ -7,6 +7,7 @@ import { goToField } from '@/features/shared/fieldLinks';
 import { cureText, findingText, missingText } from '@/i18n/findings';
 import { unitName } from '@/i18n/names';
 import { commonText, sectionText, statusText } from '@/i18n/text/common';
+import { emitterSettingsText } from '@/i18n/text/emitterSettings';
 import { plantText } from '@/i18n/text/plantSettings';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
@@ -28,9 +29,11 @@ export function Findings({ findings, missing = [], here, onLeave }: FindingsProp
   const locale = useLocale();
   const { t } = locale;
   if (findings.length + missing.length === 0) return null;
-  const placeOf = ({ screen, apartmentId }: FieldRef): string => {
+  const placeOf = ({ screen, field, apartmentId }: FieldRef): string => {
     const unit = apartmentId && project.apartments.find(({ id }) => id === apartmentId);
-    return unit ? unitName(unit, locale) : t(screen === 'plant' ? plantText.title : sectionText[screen]);
+    if (unit) return unitName(unit, locale);
+    if (screen === 'rooms' && Object.hasOwn(project.emitters, field)) return t(emitterSettingsText.title);
+    return t(screen === 'plant' ? plantText.title : sectionText[screen]);
   };
   const linkTo = (at: FieldRef | undefined, label?: string) => {
     if (!at || (at.screen === here && !at.apartmentId)) return [];

@@ -6,6 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { isWarning } from '@/core/design/emitters/findings';
+import { restsOnTypicalWalls } from '@/core/design/emitters/flat';
 import type { RoomEmitters } from '@/core/design/emitters/types';
 import { sumOf } from '@/core/lists';
 import { replaceRooms } from '@/core/project/layoutEdits';
@@ -54,7 +55,9 @@ function RoomRow({ room }: { room: RoomEmitters }): ReactElement {
           {t(roomsText.shortBy, { heat: q(shortW, 'W') })}
         </Text>
       ) : (
-        <Text kind="caption">{t(lossSourceNames[load.source])}</Text>
+        <Text kind="caption">
+          {t(restsOnTypicalWalls(load) ? roomsText.typicalWalls : lossSourceNames[load.source])}
+        </Text>
       )}
     </Column>
   );

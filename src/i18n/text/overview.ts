@@ -12,7 +12,7 @@ export const stepText = {
   title: phrase('Steps of the job', 'İşin adımları'),
   next: phrase('Up next', 'Sıradaki'),
   chooseSystem: phrase('Underfloor, radiators, a tank?', 'Yerden ısıtma, radyatör, boyler?'),
-  addRooms: phrase('Typical rooms in one tap, or your own', 'Hazır oda planı ya da kendi odalarınız'),
+  addRooms: phrase('Typical rooms, or your own', 'Hazır plan seçin ya da oda girin'),
   share: phrase('Report, fitter’s sheet, price request', 'Rapor, montaj föyü, fiyat talebi'),
   offers: phrase('Compare suppliers, price the job', 'Teklifleri karşılaştırın, işi fiyatlandırın'),
   more: phrase('More about this job', 'Projenin diğer bölümleri'),

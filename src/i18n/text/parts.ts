@@ -7,7 +7,7 @@ export const partsText = {
   noPricesYet: phrase('No prices yet. Enter a supplier’s offer.', 'Henüz fiyat yok. Tedarikçi teklifi girin.'),
   unpriced: phrase(
     '{count} of {total} lines have no price',
-    '{total} kalemden {count} kalemin fiyatı yok',
+    '{total} kalemin {count} tanesi fiyatsız',
     '1 of {total} lines has no price',
   ),
   incomplete: phrase('{label} (incomplete)', '{label} (eksik)'),

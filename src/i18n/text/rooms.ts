@@ -45,6 +45,7 @@ export const roomsText = {
   ),
   replace: phrase('Replace', 'Değiştir'),
   calculateAll: phrase('Calculate from walls and windows', 'Duvar ve pencerelerden hesapla'),
+  typicalWalls: phrase('Typical walls', 'Tipik ölçü'),
   calculateAllHint: phrase(
     'Estimated rooms get typical walls and windows for you to correct',
     'Tahmini odalara, sonra düzelteceğiniz tipik duvar ve pencereler eklenir',

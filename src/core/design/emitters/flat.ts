@@ -12,7 +12,7 @@ export function noTerminals(): TerminalTotals {
 }
 
 /** A calculated loss looks exact, and is often half the estimate, so the user is told where it is still a guess. */
-function restsOnTypicalWalls({ room: { envelope }, calculation }: RoomLoad): boolean {
+export function restsOnTypicalWalls({ room: { envelope }, calculation }: RoomLoad): boolean {
   return envelope?.outerWallM === null && calculation !== null && calculation.partsW.walls > 0;
 }
 
