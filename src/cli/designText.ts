@@ -10,6 +10,7 @@ import { cureText, findingText, missingText } from '@/i18n/findings';
 import { buildingSummary, countTimes } from '@/i18n/names';
 import { statusText } from '@/i18n/text/common';
 import { regulationHeading, regulationText } from '@/i18n/text/regulations';
+import { stepLine } from '@/i18n/working';
 
 import { english } from './input';
 
@@ -80,12 +81,7 @@ function pressures({ equipment }: Design): string[] {
 
 function workings({ equipment }: Design): string[] {
   return installedEquipment(equipment).flatMap((item) =>
-    section(
-      `${tagRange(item)} ${equipmentName(item, english)}`,
-      equipmentSteps(item, english).map(
-        ({ title, numbers, result }) => `${title}: ${numbers && `${numbers} = `}${result}`,
-      ),
-    ),
+    section(`${tagRange(item)} ${equipmentName(item, english)}`, equipmentSteps(item, english).map(stepLine)),
   );
 }
 

@@ -2,12 +2,12 @@
 // prettier-ignore
 export type Unit =
   | 'none' | 'pct'
-  | 'kW' | 'W' | 'kcalH' | 'Wm2' | 'kcalHm2' | 'Wm' | 'kcalHm' | 'kWh' | 'WK' | 'Wm2K' | 'WmK' | 'm2KW'
+  | 'kW' | 'W' | 'kcalH' | 'Wm2' | 'kcalHm2' | 'Wm' | 'kcalHm' | 'kWh' | 'Wm2K' | 'WmK' | 'm2KW'
   | 'C' | 'K'
-  | 'mWC' | 'kPa' | 'bar' | 'Pa' | 'PaM'
-  | 'm3h' | 'Lh' | 'Lmin' | 'Ls' | 'kv' | 'airM3h' | 'gasM3h' | 'kgH'
+  | 'mWC' | 'kPa' | 'bar' | 'PaM'
+  | 'm3h' | 'Lh' | 'Lmin' | 'Ls' | 'kv' | 'airM3h' | 'gasM3h'
   | 'm' | 'cm' | 'mm' | 'm2' | 'm3' | 'L' | 'LkW' | 'Lday' | 'ms'
-  | 'min' | 'h' | 'perH' | 'kgM3' | 'kJkgK' | 'kWhM3' | 'mPaS' | 'loadUnits';
+  | 'min' | 'h' | 'perH' | 'kgM3' | 'kWhM3' | 'mPaS' | 'loadUnits';
 
 export interface Quantity {
   value: number;
@@ -40,7 +40,7 @@ const CONVERTIBLE: Partial<Record<Unit, number>>[] = [
   { W: 1, kW: 1000, kcalH: 1000 / KCAL_H_PER_KW },
   { Wm2: 1, kcalHm2: 1000 / KCAL_H_PER_KW },
   { Wm: 1, kcalHm: 1000 / KCAL_H_PER_KW },
-  { kPa: 1, Pa: 0.001, bar: 100, mWC: KPA_PER_MWC },
+  { kPa: 1, bar: 100, mWC: KPA_PER_MWC },
   { Lh: 1, m3h: 1000, Lmin: 60, Ls: 3600 },
   { mm: 1, cm: 10, m: 1000 },
   { L: 1, m3: 1000 },

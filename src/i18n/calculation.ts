@@ -28,7 +28,7 @@ import { commonText } from './text/common';
 import { floorStepTitles, loopStepTitles, radiatorStepTitles } from './text/emitterSteps';
 import { pipeStepTitles } from './text/pipes';
 import { plantFormulaTitles } from './text/plantFormulas';
-import { describeSteps, type WorkedStep } from './working';
+import { describeSteps, stepLine, type WorkedStep } from './working';
 
 const BORROWED_TITLES: Record<BorrowedStepCode, Phrase> = {
   ...loopStepTitles,
@@ -285,9 +285,7 @@ export function describeCalculation(
 export function calculationAsText(report: CalculationReport, { t }: Locale, withSteps = false): string {
   const section = (title: Phrase, lines: string[]) => (lines.length > 0 ? [[t(title), ...lines].join('\n')] : []);
   const listed = (lines: Line[]) => lines.map(({ label, value }) => `• ${label}: ${value}`);
-  const worked = report.steps.map(
-    ({ title, numbers, result }, index) => `${index + 1}. ${title}: ${numbers && `${numbers} = `}${result}`,
-  );
+  const worked = report.steps.map((step, index) => `${index + 1}. ${stepLine(step)}`);
   return [
     report.headline ? `${report.title}: ${report.headline}` : report.title,
     ...section(calculationText.results, listed(report.results)),

@@ -3,6 +3,7 @@ import type { Equipment, EquipmentType, FigureCode } from '@/core/design/plant/e
 import type { Quantity } from '@/core/units';
 
 import type { Locale } from './locale';
+import { regimeText } from './names';
 import type { Phrase } from './phrase';
 import { draftStepTitles } from './text/draftDesign';
 import { equipmentNames, equipmentReasons, figureNames, plantStepTitles, regimeNames } from './text/equipment';
@@ -62,7 +63,7 @@ export function equipmentRatings(
     }
     const [hot, cool] = REGIMES[line].map((code) => figures[code]);
     if (!hot || !cool) return [];
-    return { label: locale.t(regimeNames[line]), value: `${locale.number(hot.value, 1)}/${locale.quantity(cool)}` };
+    return { label: locale.t(regimeNames[line]), value: regimeText(hot.value, cool.value, locale) };
   });
 }
 

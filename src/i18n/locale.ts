@@ -32,7 +32,6 @@ const MAX_DECIMALS: Partial<Record<Unit, number>> = {
   kcalH: 0,
   kcalHm: 0,
   Wm: 0,
-  Pa: 0,
   PaM: 0,
   Lh: 0,
   airM3h: 0,

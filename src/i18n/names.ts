@@ -37,6 +37,11 @@ export function countTimes(count: number, size: Quantity, locale: Locale): strin
   return `${locale.number(count)}\u00a0×\u00a0${locale.quantity(size)}`;
 }
 
+/** "70/50 °C" */
+export function regimeText(supplyC: number, returnC: number, { number, quantity }: Locale): string {
+  return `${number(supplyC, 1)}/${quantity(q(returnC, 'C'))}`;
+}
+
 export function boilersText({ count, unitKw }: BoilerDesign, locale: Locale): string {
   return countTimes(count.value, q(unitKw.value, 'kW'), locale);
 }

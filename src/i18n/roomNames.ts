@@ -1,5 +1,6 @@
 import type { ManifoldGroup, Terminal } from '@/core/design/emitters/types';
 import type { FlatLoad, RoomLoad } from '@/core/design/loads';
+import type { EmitterSettings } from '@/core/project/rooms';
 
 import type { Locale } from './locale';
 import { floorName } from './names';
@@ -26,4 +27,9 @@ export function terminalRoomName({ roomId }: Pick<Terminal, 'roomId'>, flat: Fla
 export function manifoldName({ name, number, provisional }: ManifoldGroup, { t }: Locale): string {
   if (provisional) return t(roomNameText.unassigned);
   return name.trim() ? name : t(roomNameText.manifold, { number });
+}
+
+/** "16 × 2" */
+export function floorPipeName(size: EmitterSettings['floorPipe']): string {
+  return size.replace('x', ' × ');
 }

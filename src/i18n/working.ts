@@ -53,3 +53,8 @@ export function describeSteps<Code extends string>(
     };
   });
 }
+
+/** A step on one line of plain text. */
+export function stepLine({ title, numbers, result }: WorkedStep): string {
+  return `${title}: ${numbers && `${numbers} = `}${result}`;
+}

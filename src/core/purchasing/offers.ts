@@ -1,4 +1,4 @@
-import { groupsOf } from '@/core/lists';
+import { addTo, groupsOf } from '@/core/lists';
 import { compareTurkish } from '@/core/search';
 import type { Currency } from '@/core/settings';
 
@@ -97,7 +97,7 @@ export function supplierOffers(
   rates: readonly ExchangeRate[],
 ): SupplierOffer[] {
   const needed = new Map<string | null, number>();
-  for (const { productId, quantity } of lines) needed.set(productId, (needed.get(productId) ?? 0) + quantity);
+  for (const { productId, quantity } of lines) addTo(needed, productId, quantity);
 
   return [...quotesBySupplier(lines, book)].map(([key, quotes]) => {
     const { supplier } = newestOf(quotes.values());

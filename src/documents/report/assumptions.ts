@@ -15,6 +15,7 @@ import type { Job } from '@/documents/job';
 import { equipmentName, figureText } from '@/i18n/equipment';
 import { networkAssumptions } from '@/i18n/network';
 import type { Phrase } from '@/i18n/phrase';
+import { floorPipeName } from '@/i18n/roomNames';
 import { buildingText, insulationText } from '@/i18n/text/building';
 import { editorText } from '@/i18n/text/buildingEditor';
 import { commonText, sectionText } from '@/i18n/text/common';
@@ -136,7 +137,7 @@ function emitterGroups(job: Job): [Phrase, Assumption[]][] {
           ufh.supply.override === null ? 'calculated' : 'typed',
         ),
         ...EMITTER_FIELDS.floor.map(line),
-        choice(emitterSettingsText.pipe, settings.floorPipe.replace('x', ' × ')),
+        choice(emitterSettingsText.pipe, floorPipeName(settings.floorPipe)),
         choice(emitterSettingsText.restCovering, locale.t(coveringNames[settings.restCovering])),
       ],
     ],

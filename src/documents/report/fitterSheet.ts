@@ -11,6 +11,7 @@ import { floorName, unitName } from '@/i18n/names';
 import { pipeName } from '@/i18n/network';
 import { dotted } from '@/i18n/parts';
 import type { Phrase } from '@/i18n/phrase';
+import { floorPipeName } from '@/i18n/roomNames';
 import { figureNames } from '@/i18n/text/equipment';
 import { networkCircuitNames, networkText } from '@/i18n/text/network';
 import { columnText, fitterText, paperText } from '@/i18n/text/papers';
@@ -172,7 +173,7 @@ function terminalTable({ key, solution }: CircuitNetwork, kind: FlatKind, { proj
   const about = dotted(
     t(networkCircuitNames[key]),
     t(fitterText.branch, { pipe: pipeName(inside.branch.size, locale) }),
-    isFloor && t(fitterText.floorPipe, { pipe: project.emitters.floorPipe.replace('x', ' × ') }),
+    isFloor && t(fitterText.floorPipe, { pipe: floorPipeName(project.emitters.floorPipe) }),
   );
   return [
     { kind: 'paragraph', text: about, leadsIn: true },

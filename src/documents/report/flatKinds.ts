@@ -29,7 +29,7 @@ function numberRanges(numbers: readonly number[]): string {
 }
 
 /** Of units of one kind. Those with a name of their own go by it. */
-export function unitList(units: readonly Apartment[], locale: Locale): string {
+function unitList(units: readonly Apartment[], locale: Locale): string {
   const numbered = units.filter(({ label }) => !label.trim());
   if (numbered.length < 2) return units.map((unit) => unitName(unit, locale)).join(', ');
   const numbers = numberRanges(numbered.map(({ number }) => number));

@@ -4,6 +4,7 @@ import { loadSteps } from '@/core/design/loads';
 import { LOSS_PARTS } from '@/core/design/roomLoads';
 import { groupsOf, sumOf } from '@/core/lists';
 import { buildingTotals } from '@/core/project/building';
+import { tenths } from '@/core/tolerance';
 import { q } from '@/core/units';
 import type { Step } from '@/core/working';
 import type { Job } from '@/documents/job';
@@ -67,7 +68,7 @@ function flatsTable({ project, design, locale }: Job, kinds: readonly FlatKind[]
 
 /** "3 × 85 m + 1 × 60 m" */
 function sizesText(sizes: readonly number[], unit: 'm' | 'mm', locale: Locale): string {
-  const alike = groupsOf(sizes, (size) => Math.round(size * 10) / 10);
+  const alike = groupsOf(sizes, tenths);
   return [...alike].map(([size, { length }]) => countTimes(length, q(size, unit), locale)).join(' + ');
 }
 
@@ -193,21 +194,22 @@ function roomBlocks(job: Job, kinds: readonly FlatKind[]): Block[] {
   ];
 }
 
+/** How a typed load bears on the rooms; null without one. */
+export function scaledText({ design: { loads, emitters }, locale }: Job): string | null {
+  const scaled = { typed: q(loads.loadKw.value, 'kW'), scale: emitters.basis.loadScale };
+  return loads.loadKw.override === null ? null : locale.t(reportText.scaled, scaled);
+}
+
 export function loadsChapter(job: Job): Block[] {
   const { project, design, locale } = job;
   const { t } = locale;
-  const { loads, climate, emitters } = design;
+  const { loads, climate } = design;
   const kinds = flatKinds(job);
   const working = !job.leftOut.includes('working');
-  const scaled = { typed: q(loads.loadKw.value, 'kW'), scale: emitters.basis.loadScale };
+  const scaled = scaledText(job);
   return present<Block>(
     working && { kind: 'working', steps: describeSteps(loadSteps(project, climate, loads), loadStepTitles, locale) },
-    loads.loadKw.override !== null && {
-      kind: 'notice',
-      tone: 'note',
-      title: t(commonText.typed),
-      text: t(reportText.scaled, scaled),
-    },
+    scaled && { kind: 'notice', tone: 'note', title: t(commonText.typed), text: scaled },
     heading(t(reportText.byFlat)),
     kinds.length < project.apartments.length && leadIn(t(reportText.likeFlats)),
     ...flatsTable(job, kinds).map(table),

@@ -5,8 +5,7 @@ import { buildingTotals } from '@/core/project/building';
 import { q } from '@/core/units';
 import type { Job } from '@/documents/job';
 import { equipmentName, equipmentSummary } from '@/i18n/equipment';
-import type { Locale } from '@/i18n/locale';
-import { boilersText, tanksText } from '@/i18n/names';
+import { boilersText, regimeText, tanksText } from '@/i18n/names';
 import { dotted } from '@/i18n/parts';
 import type { Phrase } from '@/i18n/phrase';
 import { buildingText, insulationText } from '@/i18n/text/building';
@@ -20,12 +19,7 @@ import { reportSectionNames } from '@/i18n/text/reportSections';
 import { heading, present, remark, type Bar, type Block, type Fact } from './blocks';
 import { missingNotices, openWarnings, signatures } from './paper';
 
-/** "70/50 °C" */
-function regime(supplyC: number, returnC: number, { number, quantity }: Locale): string {
-  return `${number(supplyC, 1)}/${quantity(q(returnC, 'C'))}`;
-}
-
-export function headlineFacts({ project, design, locale }: Job): Fact[] {
+function headlineFacts({ project, design, locale }: Job): Fact[] {
   const { t, quantity } = locale;
   const { loads, boilers, tank, climate } = design;
   const specific = q((loads.loadKw.value * 1000) / buildingTotals(project.apartments).areaM2, 'Wm2');
@@ -95,16 +89,16 @@ function systemFacts({ project, design, locale }: Job): Fact[] {
     { label: t(buildingText.insulation), value: t(insulationText[project.insulation]) },
     {
       label: t(plantText.regime),
-      value: regime(plant.water.boilerSupplyC.value, plant.water.boilerReturnC.value, locale),
+      value: regimeText(plant.water.boilerSupplyC.value, plant.water.boilerReturnC.value, locale),
     },
     ufh && {
       label: t(draftText.ufh),
-      value: dotted(quantity(q(ufh.heatKw, 'kW')), regime(ufh.supplyC, ufh.returnC, locale)),
+      value: dotted(quantity(q(ufh.heatKw, 'kW')), regimeText(ufh.supplyC, ufh.returnC, locale)),
       note: dotted(t(reportText.loops, { count: ufh.terminals }), quantity(q(ufh.lengthM, 'm'))),
     },
     radiators && {
       label: t(draftText.radiators),
-      value: dotted(quantity(q(radiators.heatKw, 'kW')), regime(radiators.supplyC, radiators.returnC, locale)),
+      value: dotted(quantity(q(radiators.heatKw, 'kW')), regimeText(radiators.supplyC, radiators.returnC, locale)),
       note: dotted(t(reportText.radiators, { count: radiators.terminals }), quantity(q(radiators.lengthM, 'm'))),
     },
     ...['pump:ufh', 'pump:radiators', 'separator', 'heatExchanger', 'expansion:main', 'gas'].map(sized),

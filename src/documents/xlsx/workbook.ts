@@ -7,10 +7,12 @@ import { convert, q, shownUnit, type Quantity, type Unit } from '@/core/units';
 import type { Job } from '@/documents/job';
 import { present } from '@/documents/report/blocks';
 import { flatKinds, kindTitle, type FlatKind } from '@/documents/report/flatKinds';
+import { scaledText } from '@/documents/report/loads';
 import { issueText, jobFacts } from '@/documents/report/paper';
 import { listedParts } from '@/documents/report/parts';
 import { circuitsOf } from '@/documents/report/pipes';
 import type { Value } from '@/documents/report/table';
+import { columnsIn } from '@/documents/report/table';
 import { insideOf, loopOf, radiatorOf, type Port } from '@/documents/report/terminals';
 import { equipmentName } from '@/i18n/equipment';
 import { findingText, missingText } from '@/i18n/findings';
@@ -23,7 +25,7 @@ import { buildingText } from '@/i18n/text/building';
 import { commonText, statusText } from '@/i18n/text/common';
 import { figureNames } from '@/i18n/text/equipment';
 import { networkCircuitNames } from '@/i18n/text/network';
-import { columnText, reportText, workbookText } from '@/i18n/text/papers';
+import { columnText, workbookText } from '@/i18n/text/papers';
 import { lossSourceNames } from '@/i18n/text/roomNames';
 
 import type { Sheet, SheetColumn } from './sheet';
@@ -79,11 +81,6 @@ function summary({ project, design, locale, column }: Kit): Contents {
   };
 }
 
-function scaledNote({ design: { loads, emitters }, locale }: Kit): string[] {
-  const scaled = { typed: q(loads.loadKw.value, 'kW'), scale: emitters.basis.loadScale };
-  return loads.loadKw.override === null ? [] : [locale.t(reportText.scaled, scaled)];
-}
-
 function loads(kit: Kit): Contents {
   const { kinds, column, total } = kit;
   const count = column(columnText.likeFlats, undefined, { summed: true });
@@ -99,7 +96,7 @@ function loads(kit: Kit): Contents {
       total(columnText.totalLoad, load, count),
     ],
     rows: kinds.map((kind) => [kind.units, kind.number, kind.count, kind.areaM2, kind.emitters.load.loadW / 1000]),
-    below: scaledNote(kit),
+    below: present(scaledText(kit)),
   };
 }
 
@@ -130,7 +127,7 @@ function rooms(kit: Kit): Contents {
         shortW >= 1 ? shortW : null,
       ]),
     ),
-    below: scaledNote(kit),
+    below: present(scaledText(kit)),
   };
 }
 
@@ -270,7 +267,7 @@ function parts(kit: Kit): Contents {
 export function workbookSheets(job: Job): Sheet[] {
   const { project, design, locale } = job;
   const { t } = locale;
-  const column: Kit['column'] = (title, unit, more) => ({ title: t(title), unit, ...more });
+  const column: Kit['column'] = columnsIn(locale);
   const total: Kit['total'] = (title, each, ...times) =>
     column(title, each.unit, { productOf: [each, ...times], summed: true });
   const kit: Kit = { ...job, kinds: flatKinds(job), column, total };

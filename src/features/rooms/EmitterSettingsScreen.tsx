@@ -17,6 +17,7 @@ import { useProject } from '@/features/project/ProjectContext';
 import { ProjectScreen } from '@/features/project/ProjectScreen';
 import { useLocale } from '@/features/shared/contexts';
 import { NumberField, type NumberFieldProps } from '@/features/shared/NumberField';
+import { floorPipeName } from '@/i18n/roomNames';
 import { emitterNumberNames, emitterSettingsText as text } from '@/i18n/text/emitterSettings';
 import { roomsText } from '@/i18n/text/rooms';
 import { SegmentedField, ToggleRow } from '@/ui/choices';
@@ -77,7 +78,7 @@ function FloorSettings(): ReactElement {
       {settings('floorDeltaTK', 'supplyLenM')}
       <SegmentedField
         label={t(text.pipe)}
-        options={FLOOR_PIPES.map((value) => ({ value, label: value.replace('x', ' × ') }))}
+        options={FLOOR_PIPES.map((value) => ({ value, label: floorPipeName(value) }))}
         {...choice('floorPipe')}
       />
       <SegmentedField label={t(text.widestSpacing)} options={SPACING_OPTIONS} {...choice('widestSpacingCm')} />

@@ -13,7 +13,6 @@ export const drawingText = {
   typicalFlat: phrase('Typical flat × {count}', 'Tipik daire × {count}'),
   typicalUnit: phrase('Typical unit × {count}', 'Tipik bölüm × {count}'),
   legend: phrase('Legend', 'Gösterim'),
-  project: phrase('Project', 'Proje'),
   withSeparator: phrase('Heating plant with hydraulic separator', 'Denge kaplı ısıtma merkezi'),
   withExchanger: phrase('Heating plant with plate heat exchanger', 'Plakalı eşanjörlü ısıtma merkezi'),
   load: phrase('Heat load', 'Isı yükü'),
