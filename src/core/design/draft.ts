@@ -4,6 +4,7 @@ import type { Project } from '@/core/project/project';
 import { designBoilers, type BoilerDesign } from './boilers';
 import { designClimate, type Climate } from './climate';
 import { designLoads, type Loads } from './loads';
+import { atInsulation } from './otherInsulation';
 import { checkTank, designTank, type TankDesign, type TankFinding } from './tank';
 
 /** The first half of a design: load, tanks and boilers. Enough for the wizard, the list and "what if". */
@@ -28,5 +29,8 @@ export function designDraft(project: Project): Draft {
 /** The same building at each insulation level. A typed load or boiler would hide the difference, so they are set aside. */
 export function compareInsulation(project: Project): { insulation: Insulation; draft: Draft }[] {
   const calculated = { ...project, loadOverrideKw: null, boilerCountOverride: null, boilerKwOverride: null };
-  return INSULATION_LEVELS.map((insulation) => ({ insulation, draft: designDraft({ ...calculated, insulation }) }));
+  return INSULATION_LEVELS.map((insulation) => ({
+    insulation,
+    draft: designDraft(atInsulation(calculated, insulation)),
+  }));
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { compareInsulation } from '@/core/design/draft';
+import { designDraft } from '@/core/design/draft';
+import { INSULATION_LEVELS } from '@/core/project/basis';
 import { q } from '@/core/units';
 import { useLocale } from '@/features/shared/contexts';
 import { buildingText, insulationText } from '@/i18n/text/building';
@@ -12,11 +13,11 @@ import type { StepProps } from './useWizard';
 
 export function InsulationStep({ answers, change, result }: StepProps): ReactElement {
   const { t, quantity } = useLocale();
-  const options = compareInsulation(result!.project).map(({ insulation, draft }) => ({
+  const options = INSULATION_LEVELS.map((insulation) => ({
     value: insulation,
     label: t(insulationText[insulation]),
     description: t(insulationHints[insulation]),
-    figure: quantity(q(draft.loads.loadKw.value, 'kW')),
+    figure: quantity(q(designDraft({ ...result!.project, insulation }).loads.loadKw.calculated, 'kW')),
   }));
   return (
     <Section>

@@ -43,7 +43,7 @@ export const draftText = {
   installed: phrase('Installed', 'Kurulu güç'),
   useInProject: phrase('Insulation in this project', 'Projede kullanılan yalıtım'),
   whatIfOverrides: phrase(
-    'A typed load or boiler is set aside here. Room losses and U-values that you typed stay as they are.',
-    'Elle girilen yük ve kazan burada dikkate alınmaz. Elle girilen oda kayıpları ve U değerleri değişmez.',
+    'A typed load or boiler is set aside here. Typed room losses and U-values count for the project’s own level, and follow the insulation in the other two.',
+    'Elle girilen yük ve kazan burada dikkate alınmaz. Elle girilen oda kayıpları ve U değerleri projenin kendi düzeyi için geçerlidir; diğer iki düzeyde yalıtıma göre değişir.',
   ),
 };

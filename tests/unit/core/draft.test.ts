@@ -10,6 +10,7 @@ import { projectSchema } from '@/core/project/projectSchema';
 
 import { block } from '../../support/projects';
 import { expectStepsToHold } from '../../support/steps';
+import { withRooms, withSettings } from '../rooms/support';
 
 const boilersOf = (project) => {
   const { count, unitKw } = designDraft(project).boilers;
@@ -47,6 +48,30 @@ describe('load', () => {
       [86.4, 51.2, 44.8].map((kw) => expect.closeTo(kw, 9)),
     );
     expect(levels.map(({ draft }) => draft.boilers.totalKw)).toEqual([120, 60, 60]);
+  });
+
+  test('what if takes typed room losses along with the factor', () => {
+    const surveyed = withRooms(block({ insulation: 'none' }), { areaM2: 100, heatLossW: 13_500 });
+    // The factors are 135, 80 and 70 W/m².
+    expect(compareInsulation(surveyed).map(({ draft }) => draft.loads.flatsW[0])).toEqual(
+      [13_500, 8000, 7000].map((watts) => expect.closeTo(watts, 6)),
+    );
+  });
+
+  test('what if insulates a typed wall, and keeps windows that are already better', () => {
+    const typed = (insulation, emitters) => withSettings(block({ insulation }), emitters);
+    const uValues = (project) =>
+      compareInsulation(project).map(({ draft: { loads } }) => [loads.basis.wallUWm2K, loads.basis.windowUWm2K]);
+    expect(uValues(typed('none', { wallUWm2K: 1.8, windowUWm2K: 1.4 }))).toEqual([
+      [1.8, 1.4],
+      [0.5, 1.4],
+      [0.35, 1.4],
+    ]);
+    expect(uValues(typed('current', { wallUWm2K: 0.2 }))).toEqual([
+      [1.31, 2.7],
+      [0.5, 2.6],
+      [0.2, 1.8],
+    ]);
   });
 });
 
