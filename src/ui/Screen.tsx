@@ -46,7 +46,7 @@ export function Screen(props: ScreenProps): ReactElement {
               {title}
             </Text>
             {!!subtitle && (
-              <Text kind="caption" numberOfLines={1}>
+              <Text kind="caption" numberOfLines={2} maxFontSizeMultiplier={1.4}>
                 {subtitle}
               </Text>
             )}

@@ -81,7 +81,7 @@ export function Summary({ onJump }: { onJump: (item: Equipment) => void }): Reac
                 <Text kind="label" colour={ink}>
                   {`${names} · ${t(statusText[item.status])}`}
                 </Text>
-                <Text kind="caption" colour="ink" numberOfLines={2}>
+                <Text kind="caption" colour="ink">
                   {problems}
                 </Text>
               </Column>

@@ -44,11 +44,7 @@ export const PriceRow = memo(function PriceRow(props: PriceRowProps) {
     <Column testID={`price-${line.key}`} role="group" aria-label={rowLabel(row, locale)}>
       <Column paddingHorizontal="$l" paddingTop="$m">
         <MarkedTitle mark={line.tag} title={product.name} />
-        {!!details && (
-          <Text kind="caption" numberOfLines={2}>
-            {details}
-          </Text>
-        )}
+        {!!details && <Text kind="caption">{details}</Text>}
       </Column>
       <AmountInput
         label={locale.t(quoteText.unitPrice)}

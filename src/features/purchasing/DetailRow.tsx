@@ -5,6 +5,7 @@ import { Meter } from '@/ui/Bars';
 import type { Colour } from '@/ui/palette';
 import { rowStyles } from '@/ui/rows';
 import { Text } from '@/ui/Text';
+import { TEXT_SCALE } from '@/ui/textScale';
 import { RADIUS, SPACE, usePalette } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
@@ -80,7 +81,7 @@ const styles = StyleSheet.create({
   mark: { minWidth: 24, paddingHorizontal: SPACE.xs, paddingVertical: 2, borderRadius: RADIUS.s },
   struck: { textDecorationLine: 'line-through' },
   bar: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
-  meter: { width: '58%' },
+  meter: { width: `${58 / TEXT_SCALE}%` },
   barText: { flex: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
 });

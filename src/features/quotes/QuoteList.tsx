@@ -1,5 +1,6 @@
 import Scale from 'lucide-react-native/icons/scale';
 import { memo, useMemo } from 'react';
+import { View } from 'react-native';
 
 import type { Book } from '@/core/purchasing/book';
 import { searchQuotes } from '@/core/purchasing/listing';
@@ -11,7 +12,7 @@ import { useLocale } from '@/features/shared/contexts';
 import { dotted, productMake, productRating } from '@/i18n/parts';
 import { compareText } from '@/i18n/text/quotes';
 import { Icon } from '@/ui/Icon';
-import { Column, Row } from '@/ui/layout';
+import { Row } from '@/ui/layout';
 import { List } from '@/ui/List';
 import { rowStyles } from '@/ui/rows';
 import { Text } from '@/ui/Text';
@@ -34,14 +35,16 @@ const ProductHeading = memo(function ProductHeading({ product, selected, onCompa
     <Touchable
       aria-label={locale.t(compareText.compareProduct, { name: dotted(product.name, details) })}
       onPress={() => onCompare(product)}
-      style={[rowStyles.row, { backgroundColor: selected ? palette.accentSoft : palette.well }]}
+      style={[
+        rowStyles.row,
+        { flexWrap: 'wrap', rowGap: 0 },
+        { backgroundColor: selected ? palette.accentSoft : palette.well },
+      ]}
     >
-      <Column flex={1}>
-        <Text kind="figure" numberOfLines={3}>
-          {product.name}
-        </Text>
+      <View style={rowStyles.label}>
+        <Text kind="figure">{product.name}</Text>
         {!!details && <Text kind="caption">{details}</Text>}
-      </Column>
+      </View>
       <Row gap="$xs">
         <Icon glyph={Scale} colour="accent" size={18} />
         <Text kind="label" colour="accent">
