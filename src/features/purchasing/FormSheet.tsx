@@ -1,14 +1,13 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { useLocale } from '@/features/shared/contexts';
-import { DiscardQuestion } from '@/features/shared/LeaveGuard';
+import { GuardedSheet } from '@/features/shared/LeaveGuard';
 import { useTask } from '@/features/shared/useTask';
 import { commonText } from '@/i18n/text/common';
 import { bookText } from '@/i18n/text/products';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
-import { Sheet } from '@/ui/Sheet';
 import { FieldError } from '@/ui/TextField';
 
 import type { Form } from './form';
@@ -44,7 +43,6 @@ export function FormSheet(props: FormSheetProps): ReactElement {
   const { title, form, faultyFields, onSave, onDelete, onClose, children } = props;
   const { t } = useLocale();
   const task = useTask();
-  const [asking, setAsking] = useState(false);
   const finish = (work: FormSheetProps['onSave']): void =>
     task.run(async () => {
       await work();
@@ -52,9 +50,10 @@ export function FormSheet(props: FormSheetProps): ReactElement {
     });
   const save = (): void => (faultyFields.length > 0 ? form.setTried(true) : finish(onSave));
   return (
-    <Sheet
+    <GuardedSheet
       title={title}
-      onClose={() => (form.dirty ? setAsking(true) : onClose())}
+      unsaved={form.dirty}
+      onClose={onClose}
       footer={
         <>
           <SaveProblem fields={form.tried ? faultyFields : []} failed={task.failed} />
@@ -64,7 +63,6 @@ export function FormSheet(props: FormSheetProps): ReactElement {
       }
     >
       {children}
-      {asking && <DiscardQuestion onDiscard={onClose} onCancel={() => setAsking(false)} />}
-    </Sheet>
+    </GuardedSheet>
   );
 }

@@ -15,8 +15,10 @@ import { CIRCUIT_RULES, circuitId } from '@/core/project/rooms';
 import { q } from '@/core/units';
 import { useProject } from '@/features/project/ProjectContext';
 import { useLocale } from '@/features/shared/contexts';
+import { GuardedSheet } from '@/features/shared/LeaveGuard';
 import { NumberInput } from '@/features/shared/NumberInput';
 import { manifoldName, roomName } from '@/i18n/roomNames';
+import { commonText } from '@/i18n/text/common';
 import { roomNameText } from '@/i18n/text/roomNames';
 import { roomsText } from '@/i18n/text/rooms';
 import { Button } from '@/ui/Button';
@@ -24,7 +26,7 @@ import { Section } from '@/ui/Section';
 import { SelectRow } from '@/ui/SelectRow';
 
 import { useFlat } from './FlatContext';
-import { FormSheet, useNumberDraft } from './FormSheet';
+import { useNumberDraft } from './useNumberDraft';
 
 export interface CircuitSheetProps {
   room: RoomEmitters;
@@ -74,11 +76,11 @@ export function CircuitSheet({ room, number, onClose }: CircuitSheetProps): Reac
   };
   const calculatedLh = loop && basis.floor && flowForLoad(loop.heatW, basis.floor.deltaTK, basis.floor.glycolFactor);
   return (
-    <FormSheet
+    <GuardedSheet
       title={name}
       subtitle={roomName(load, flat.load, locale)}
       unsaved={edited || moved}
-      onSave={save}
+      footer={<Button fill kind="primary" label={t(commonText.save)} onPress={save} />}
       onClose={onClose}
     >
       <Section footnote={load.isRest ? t(roomsText.restCircuit) : undefined}>
@@ -125,6 +127,6 @@ export function CircuitSheet({ room, number, onClose }: CircuitSheetProps): Reac
           }}
         />
       )}
-    </FormSheet>
+    </GuardedSheet>
   );
 }

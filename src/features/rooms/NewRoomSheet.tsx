@@ -12,18 +12,20 @@ import { MAX_NAME_LENGTH } from '@/core/schemas';
 import { q } from '@/core/units';
 import { useProject } from '@/features/project/ProjectContext';
 import { useLocale } from '@/features/shared/contexts';
+import { GuardedSheet } from '@/features/shared/LeaveGuard';
 import { NumberInput } from '@/features/shared/NumberInput';
 import { commonText } from '@/i18n/text/common';
 import { roomKindNames } from '@/i18n/text/roomNames';
 import { roomsText } from '@/i18n/text/rooms';
+import { Button } from '@/ui/Button';
 import { Plate } from '@/ui/Plate';
 import { Section } from '@/ui/Section';
 import { TextField } from '@/ui/TextField';
 
 import { useFlat } from './FlatContext';
-import { FormSheet, useNumberDraft } from './FormSheet';
 import { CoveringChoice, KindChoice, SpacingChoice, StoreyChoice } from './roomChoices';
 import { joined, terminalsSummary } from './summaries';
+import { useNumberDraft } from './useNumberDraft';
 
 export function NewRoomSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { project, design } = useProject();
@@ -54,10 +56,10 @@ export function NewRoomSheet({ onClose }: { onClose: () => void }): ReactElement
     onClose();
   };
   return (
-    <FormSheet
+    <GuardedSheet
       title={t(roomsText.newRoom)}
       unsaved={area.changed || loss.changed || choices !== start}
-      onSave={save}
+      footer={<Button fill kind="primary" label={t(commonText.save)} onPress={save} />}
       onClose={onClose}
       pinned={
         <Plate
@@ -110,6 +112,6 @@ export function NewRoomSheet({ onClose }: { onClose: () => void }): ReactElement
           onChangeText={(name) => choose({ name })}
         />
       </Section>
-    </FormSheet>
+    </GuardedSheet>
   );
 }

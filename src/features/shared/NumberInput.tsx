@@ -38,6 +38,8 @@ export interface NumberInputProps {
   required?: boolean;
   /** Shows "required" before the field was touched: set it once the user has tried to go on. */
   insist?: boolean;
+  /** Leaves out the reset button, which would double each row of a long list. Clearing the field does the same. */
+  inList?: boolean;
   hint?: string;
   /** A problem that the rule cannot see, such as one between two fields. */
   error?: string | null;
@@ -140,7 +142,7 @@ export function NumberInput({ inputRef, ...props }: NumberInputProps): ReactElem
           ))}
         </Row>
       )}
-      {fallback && !empty && (
+      {fallback && !empty && !props.inList && (
         <Button
           kind="quiet"
           icon={RotateCcw}

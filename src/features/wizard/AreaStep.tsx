@@ -42,6 +42,7 @@ export function AreaStep({ answers, change, insist, units }: StepProps): ReactEl
       <NumberInput
         label={unitName(unit, locale)}
         hint={floorName(unit.floor, locale)}
+        inList
         rule={rule}
         fallback={usualM2 === null ? null : { kind: 'assumed', value: usualM2 }}
         text={answers.areaBySlot[slot] ?? ''}

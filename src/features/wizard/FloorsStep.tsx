@@ -33,6 +33,7 @@ export function FloorsStep({ answers, change, insist }: StepProps): ReactElement
     const names = { floor: floorName(floor, locale) };
     const units = (field: 'flats' | 'shops', assumed: number) => ({
       rule: { ...BUILDING_RULES.unitsOfOneKind, assumed },
+      inList: true,
       text: typed?.[field] ?? '',
       onText: (text: string) => change({ byFloor: { ...answers.byFloor, [floor]: { ...typed, [field]: text } } }),
     });

@@ -1,13 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { useState } from 'react';
 
 import type { NumberRule } from '@/core/numberRule';
 import { useLocale } from '@/features/shared/contexts';
-import { DiscardQuestion } from '@/features/shared/LeaveGuard';
 import { readField, type NumberInputProps } from '@/features/shared/NumberInput';
 import { fieldText } from '@/i18n/numberEntry';
-import { commonText } from '@/i18n/text/common';
-import { Button } from '@/ui/Button';
-import { Sheet, type SheetProps } from '@/ui/Sheet';
 
 export interface NumberDraft {
   /** Null while empty, and undefined while it is not a value that the rule allows. */
@@ -25,25 +21,4 @@ export function useNumberDraft(rule: NumberRule, initial: number | null): Number
   const changed = text !== initialText;
   const typed = entry.kind === 'value' ? entry.value : entry.kind === 'empty' ? null : undefined;
   return { value: changed ? typed : initial, changed, input: { rule, text, onText } };
-}
-
-export interface FormSheetProps extends Omit<SheetProps, 'footer'> {
-  unsaved: boolean;
-  onSave: () => void;
-}
-
-/** A sheet with a Save button, which asks before it drops what was typed. */
-export function FormSheet({ unsaved, onSave, onClose, children, ...sheet }: FormSheetProps): ReactElement {
-  const { t } = useLocale();
-  const [leaving, setLeaving] = useState(false);
-  return (
-    <Sheet
-      {...sheet}
-      onClose={() => (unsaved ? setLeaving(true) : onClose())}
-      footer={<Button fill kind="primary" label={t(commonText.save)} onPress={onSave} />}
-    >
-      {children}
-      {leaving && <DiscardQuestion onDiscard={onClose} onCancel={() => setLeaving(false)} />}
-    </Sheet>
-  );
 }
