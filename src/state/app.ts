@@ -16,6 +16,8 @@ export interface Environment {
   /** An ISO timestamp. */
   now: () => string;
   newId: () => string;
+  /** Saving waits for this, so that an edit is shown first. */
+  afterPaint: (work: () => void) => void;
 }
 
 export interface Services extends Environment {
@@ -35,7 +37,7 @@ export class App {
 
   static async start(driver: SqlDriver, environment: Environment): Promise<App> {
     const storage = await openStorage(driver, { now: environment.now, summaryOf });
-    return App.load(storage, { ...environment, storage, saves: new SaveQueue() });
+    return App.load(storage, { ...environment, storage, saves: new SaveQueue(environment.afterPaint) });
   }
 
   private static async load(from: Storage, services: Services): Promise<App> {

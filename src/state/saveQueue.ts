@@ -8,6 +8,8 @@ export class SaveQueue {
   private readonly state = observable.box<SaveStatus>('saved');
   private draining: Promise<boolean> | null = null;
 
+  constructor(private readonly afterPaint: (work: () => void) => void) {}
+
   get status(): SaveStatus {
     return this.state.get();
   }
@@ -16,8 +18,7 @@ export class SaveQueue {
     this.waiting.set(key, write);
     // A failure stays on screen until a write has gone through.
     if (this.status === 'saved') this.setStatus('saving');
-    // In a later task, so that the edit is painted first.
-    setTimeout(() => void this.flush());
+    this.afterPaint(() => void this.flush());
   }
 
   /** Writes what is waiting, and tells whether all of it is now on disk. */

@@ -3,9 +3,10 @@ import { randomUUID } from 'expo-crypto';
 import { openExpoDriver } from '@/storage/expoDriver';
 
 import { App } from './app';
+import { afterPaint } from './progress';
 
 export async function startOnDevice(): Promise<App> {
-  return App.start(await openExpoDriver(), { now: () => new Date().toISOString(), newId: randomUUID });
+  return App.start(await openExpoDriver(), { now: () => new Date().toISOString(), newId: randomUUID, afterPaint });
 }
 
 export { NewerDatabaseError } from '@/storage/open';

@@ -1,5 +1,7 @@
 import { useRef, useState } from 'react';
 
+import { afterPaint } from '@/state/progress';
+
 export interface Task {
   busy: boolean;
   /** The last run threw. The caller shows that, and the user's input stays for another try. */
@@ -16,7 +18,7 @@ export function useTask(): Task {
     running.current = true;
     setState('busy');
     // In a later task, so that the progress is painted before any heavy work.
-    new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)))
+    new Promise<void>(afterPaint)
       .then(work)
       .then(
         () => setState('idle'),
