@@ -69,9 +69,8 @@ export function searchQuotes(book: Book, query: string, words: CategoryWords): Q
   for (const { product, text, quotes } of quoteIndex(book)) {
     const category = categories.get(product.category)!;
     const left = wanted.filter((word) => !text.includes(word) && !category.includes(word));
-    const found: Quote[] = [];
-    for (const entry of quotes) if (left.every((word) => entry.text.includes(word))) found.push(entry.quote);
-    if (found.length > 0) groups.push({ product, quotes: found });
+    const found = left.reduce((kept, word) => kept.filter((entry) => entry.text.includes(word)), quotes);
+    if (found.length > 0) groups.push({ product, quotes: found.map((entry) => entry.quote) });
   }
   return groups;
 }

@@ -71,7 +71,9 @@ function survey(remainder: Remainder, shipping: readonly number[], states: Uint8
   let { settled } = remainder;
   let floor = shipping.reduce((sum, charge, supplier) => (states[supplier] === IN ? sum + charge : sum), 0);
   let cost = floor;
-  for (const line of remainder.open) {
+  // A counted loop, because `for … of` is slower without a JIT, as on a phone.
+  for (let index = 0; index < remainder.open.length; index++) {
+    const line = remainder.open[index]!;
     const { suppliers, excess } = line;
     // Past the end there is no supplier and so no state, which ends each of these loops.
     let best = 0;
