@@ -1,1 +1,3 @@
-export { BinRoute as default } from '@/features/backup/BinRoute';
+import { lazyComponent } from '@/features/shared/lazyComponent';
+
+export default lazyComponent(async () => (await import('@/features/backup/BinScreen')).BinScreen);

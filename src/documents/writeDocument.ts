@@ -19,7 +19,7 @@ import { writeXlsx } from './xlsx/writeXlsx';
 
 /**
  * The code that screens use too. It is handed in, because the web export would move whatever two lazy chunks both
- * import into the first load.
+ * import into one that every screen loads.
  */
 export interface Borrowed {
   diagram: () => Promise<{ sceneOf: typeof sceneOf; writeSvg: typeof writeSvg }>;

@@ -1,4 +1,15 @@
-import { boxOf, grown, overlapping, plus, runLength, samePoint, segmentsOf, STEPS, type Box } from './geometry';
+import {
+  boxOf,
+  grown,
+  overlapCount,
+  overlapping,
+  plus,
+  runLength,
+  samePoint,
+  segmentsOf,
+  STEPS,
+  type Box,
+} from './geometry';
 import type { Point } from './primitives';
 import type { Port } from './symbols/shape';
 
@@ -58,14 +69,14 @@ function clashCost(route: readonly Point[], { symbols, labels, upright, level }:
   const boxes = segmentsOf(route).map(boxOf);
   let cost = 0;
   for (const box of boxes) {
-    cost += overlapping(box, symbols).length * COSTS.throughSymbol;
+    cost += overlapCount(box, symbols) * COSTS.throughSymbol;
     if (cost >= limit) return cost;
   }
   for (const box of boxes) {
     const alongside = isUpright(box)
-      ? overlapping({ ...box, left: box.left - PIPE_SPACING, right: box.right + PIPE_SPACING }, upright)
-      : overlapping({ ...box, top: box.top - PIPE_SPACING, bottom: box.bottom + PIPE_SPACING }, level);
-    cost += alongside.length * COSTS.alongPipe + overlapping(box, labels).length * COSTS.throughLabel;
+      ? overlapCount({ ...box, left: box.left - PIPE_SPACING, right: box.right + PIPE_SPACING }, upright)
+      : overlapCount({ ...box, top: box.top - PIPE_SPACING, bottom: box.bottom + PIPE_SPACING }, level);
+    cost += alongside * COSTS.alongPipe + overlapCount(box, labels) * COSTS.throughLabel;
     if (cost >= limit) return cost;
   }
   return cost;
@@ -112,13 +123,17 @@ function lengthAlong({ start, end }: Ends, { axis, place, first, last }: Way): n
 /** Short ways are tried first, so that most of the others need not even be built. */
 function cheapest(ends: Ends, ways: readonly Way[], near: Near, toBeat: Choice): Choice {
   let best = toBeat;
+  // Every way runs along both stubs, so it pays for the symbols that lie on them.
+  const stubs = [boxOf([ends.from, ends.start]), boxOf([ends.end, ends.to])];
+  const unavoidable = new Set(stubs.flatMap((stub) => overlapping(stub, near.symbols))).size * COSTS.throughSymbol;
   const byLength = ways.map((way) => ({ way, length: lengthAlong(ends, way) })).sort((a, b) => a.length - b.length);
   for (const { way, length } of byLength) {
-    if (length >= best.cost) break;
+    if (length + unavoidable >= best.cost) break;
     const route = tidied(pointsAlong(ends, way));
     if (!route) continue;
     const cost = length + (route.length - 2) * COSTS.bend;
-    const clash = cost < best.cost ? clashCost(route, near, best.cost - cost) : 0;
+    if (cost + unavoidable >= best.cost) continue;
+    const clash = clashCost(route, near, best.cost - cost);
     if (cost + clash < best.cost) best = { route, cost: cost + clash, clash };
   }
   return best;
@@ -147,7 +162,7 @@ function detours(start: Point, end: Point, axis: Axis, symbols: readonly Box[]):
   const distance = (place: number): number => Math.abs(place - start[axis]) + Math.abs(place - end[axis]);
   const isFree = (place: number): boolean => {
     const channel = boxOf([start, end].map((point) => ({ ...point, [axis]: place })));
-    return overlapping(channel, symbols).length === 0;
+    return overlapCount(channel, symbols) === 0;
   };
   return channels(start, end, axis, symbols)
     .filter(isFree)
@@ -177,7 +192,7 @@ export function findRoute(from: Port, to: Port, surroundings: Surroundings): Poi
   );
   const best = cheapest(ends, plain, near, { route: directRoute(from, to), cost: Infinity, clash: Infinity });
   // An end that the user has put on top of a symbol has no clear way out.
-  const buried = [start, end].some((point) => overlapping(boxOf([point]), near.symbols).length > 0);
+  const buried = [start, end].some((point) => overlapCount(boxOf([point]), near.symbols) > 0);
   if (best.clash < COSTS.alongPipe || buried) return best.route;
   return cheapest(
     ends,

@@ -1,9 +1,5 @@
-import { lazy } from 'react';
+import { lazyComponent } from '@/features/shared/lazyComponent';
 
-// All from one chunk: Metro moves whatever two chunks share into the first load.
-const load = () => import('./parts');
-
-export const BinScreen = lazy(async () => ({ default: (await load()).BinScreen }));
-export const DataSettings = lazy(async () => ({ default: (await load()).DataSettings }));
-export const ExportProject = lazy(async () => ({ default: (await load()).ExportProject }));
-export const FileSheet = lazy(async () => ({ default: (await load()).FileSheet }));
+// The projects list offers these, and is the one screen in the first load.
+export const ExportProject = lazyComponent(async () => (await import('./ExportProject')).ExportProject);
+export const FileSheet = lazyComponent(async () => (await import('./FileSheet')).FileSheet, null);

@@ -1,4 +1,4 @@
-import { Suspense, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { pickFile } from '@/platform/pickFile';
 import type { PickedFile } from '@/platform/pickedFile';
@@ -16,10 +16,6 @@ export function useOpenFile(): { pick: () => void; sheet: ReactElement | null } 
       (picked) => picked && setFile(picked),
       (error: unknown) => setFile(unreadable(error)),
     );
-  const sheet = file && (
-    <Suspense>
-      <FileSheet file={file} onPickAnother={pick} onClose={() => setFile(null)} />
-    </Suspense>
-  );
+  const sheet = file && <FileSheet file={file} onPickAnother={pick} onClose={() => setFile(null)} />;
   return { pick, sheet };
 }

@@ -1,15 +1,17 @@
+import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import Languages from 'lucide-react-native/icons/languages';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Stamp from 'lucide-react-native/icons/stamp';
 import type { ComponentType } from 'react';
 
-import { DATA_PAGE } from '@/features/backup/dataPage';
+import { DataSettings } from '@/features/backup/DataSettings';
 import { FirmSettings } from '@/features/share/FirmSettings';
 import type { Phrase } from '@/i18n/phrase';
 import { commonText } from '@/i18n/text/common';
 import { firmText } from '@/i18n/text/firm';
 import { settingsText } from '@/i18n/text/settings';
+import { dataText } from '@/i18n/text/shell';
 import type { Glyph } from '@/ui/Icon';
 
 import { BasisSettings } from './BasisSettings';
@@ -41,7 +43,7 @@ export const SETTINGS_PAGES: readonly SettingsPage[] = [
     icon: SlidersHorizontal,
     Content: BasisSettings,
   },
-  DATA_PAGE,
+  { name: 'data', title: dataText.title, hint: dataText.hint, icon: DatabaseBackup, Content: DataSettings },
   {
     name: 'disclaimer',
     title: commonText.disclaimerTitle,

@@ -25,7 +25,7 @@ function Failure(props: Pick<ScreenBoundaryProps, 'history'> & { error: Error; o
     act();
     onReset();
   };
-  // React remembers a part that failed to load, so on the web only a reload asks for it again.
+  // A part that failed to load may be from a version that is gone, so the web reloads.
   const retry = error.name === 'AsyncRequireError' ? () => startAgain(onReset) : onReset;
   return (
     <Screen title={t(commonText.appName)} onBack={router.canGoBack() ? () => goBack('/') : undefined}>
