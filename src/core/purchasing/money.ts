@@ -72,7 +72,7 @@ const MILLION = 1_000_000;
 
 /** Exact for any number typed with up to six decimals. */
 export function ratioOf(value: number): Ratio {
-  return { over: BigInt(Math.round(value * MILLION)), under: BigInt(MILLION) };
+  return { over: BigInt(Math.round(value * MILLION)), under: 1_000_000n };
 }
 
 /** 1 + pct ÷ 100; a negative percentage is a discount. */
@@ -92,7 +92,8 @@ export function inverse({ over, under }: Ratio): Ratio {
 /** The one place where money is rounded: once, half up. With `into`, the ratio is an exchange rate. */
 export function scaled(amount: Money, { over, under }: Ratio, into?: Currency): Money {
   const { amount: minorUnits, currency: own } = amount.toJSON();
-  return money(halfUp(minorUnits * over, under, calculator), into ?? own.code);
+  const product = minorUnits * over;
+  return money(product % under === 0n ? product / under : halfUp(product, under, calculator), into ?? own.code);
 }
 
 /** From plain decimal text, with no floating point on the way. Null where it has parts of a minor unit. */

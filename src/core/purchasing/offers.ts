@@ -85,6 +85,13 @@ export function newestOf(quotes: Iterable<Quote>): Quote {
   return [...quotes].reduce((newest, quote) => (quote.createdAt > newest.createdAt ? quote : newest));
 }
 
+/** True of most of a supplier's quotes, and then only one of them needs working out. */
+function sameShipping(a: Quote, b: Quote): boolean {
+  return (
+    a.shipping === b.shipping && a.currency === b.currency && a.vatPct === b.vatPct && a.vatIncluded === b.vatIncluded
+  );
+}
+
 function withPurchases(order: Omit<Order, 'purchases' | 'total'>, purchases: Purchase[]): Order {
   const amounts = [order.shipping, ...purchases.map(({ cost }) => cost)];
   return { ...order, purchases, total: totalOf(amounts, currencyOf(order.shipping)) };
@@ -108,9 +115,9 @@ export function supplierOffers(
         const cost = paid(goodsAmount(quote, line.quantity), quote);
         return { line, quote, cost, stock: stockOf(quote, needed.get(line.productId)!) };
       });
-      const alike = groupsOf(purchases, ({ quote: q }) => `${q.shipping} ${q.currency} ${q.vatPct} ${q.vatIncluded}`);
-      const dearest = [...alike.values()]
-        .map(([first]) => ({ shipping: paid(shippingAmount(first!.quote), first!.quote), shippingQuote: first!.quote }))
+      const dearest = purchases
+        .filter(({ quote }, index) => index === 0 || !sameShipping(quote, purchases[index - 1]!.quote))
+        .map(({ quote }) => ({ shipping: paid(shippingAmount(quote), quote), shippingQuote: quote }))
         .reduce((a, b) => (compareMoney(b.shipping, a.shipping) > 0 ? b : a));
       return withPurchases({ key, supplier, ...dearest }, purchases);
     };

@@ -24,7 +24,10 @@ const UNDECIDED = 0;
 const IN = 1;
 const OUT = 2;
 
-/** A line's bids, cheapest first, each as its excess over the cheapest. */
+/**
+ * A line's bids, cheapest first, each as its excess over the cheapest. They end with one more supplier, who is always
+ * in and infinitely dear, so that no loop has to watch for the end.
+ */
 interface Choices {
   suppliers: number[];
   excess: number[];
@@ -44,7 +47,8 @@ function worthwhile(bids: readonly Bid[], shipping: readonly bigint[]): Choices 
   const kept = bids
     .filter(({ cost }) => cost <= delivered)
     .map(({ supplier, cost }) => ({ supplier, excess: Number(cost - cheapest) }))
-    .sort((a, b) => a.excess - b.excess);
+    .sort((a, b) => a.excess - b.excess)
+    .concat({ supplier: shipping.length, excess: Infinity });
   return { suppliers: kept.map(({ supplier }) => supplier), excess: kept.map(({ excess }) => excess) };
 }
 
@@ -65,33 +69,35 @@ interface Survey {
 type Remainder = Pick<Survey, 'open' | 'settled'>;
 
 function survey(remainder: Remainder, shipping: readonly number[], states: Uint8Array): Survey {
-  const leastSaving = shipping.map(() => 0);
-  const mostSaving = shipping.map(() => 0);
+  const leastSaving = new Array<number>(shipping.length).fill(0);
+  const mostSaving = leastSaving.slice();
   const open: Choices[] = [];
   let { settled } = remainder;
-  let floor = shipping.reduce((sum, charge, supplier) => (states[supplier] === IN ? sum + charge : sum), 0);
+  let floor = 0;
+  for (let supplier = 0; supplier < shipping.length; supplier++)
+    if (states[supplier] === IN) floor += shipping[supplier]!;
   let cost = floor;
   // A counted loop, because `for … of` is slower without a JIT, as on a phone.
-  for (let index = 0; index < remainder.open.length; index++) {
-    const line = remainder.open[index]!;
+  for (let index = 0, lines = remainder.open; index < lines.length; index++) {
+    const line = lines[index]!;
     const { suppliers, excess } = line;
-    // Past the end there is no supplier and so no state, which ends each of these loops.
     let best = 0;
-    while (states[suppliers[best]!] === OUT) best++;
-    const cheapest = excess[best] ?? Infinity;
-    if (states[suppliers[best]!] !== UNDECIDED) {
+    let state: number;
+    while ((state = states[suppliers[best]!]!) === OUT) best++;
+    const cheapest = excess[best]!;
+    if (state === IN) {
       settled += cheapest;
       continue;
     }
     open.push(line);
     let second = best + 1;
-    while (states[suppliers[second]!] === OUT) second++;
+    while ((state = states[suppliers[second]!]!) === OUT) second++;
     let firstIn = second;
-    while (firstIn < suppliers.length && states[suppliers[firstIn]!] !== IN) firstIn++;
-    const paid = excess[firstIn] ?? Infinity;
+    while (state !== IN) state = states[suppliers[++firstIn]!]!;
+    const paid = excess[firstIn]!;
     floor += cheapest;
     cost += paid;
-    leastSaving[suppliers[best]!]! += (excess[second] ?? Infinity) - cheapest;
+    leastSaving[suppliers[best]!]! += excess[second]! - cheapest;
     for (let bid = best; bid < firstIn; bid++) mostSaving[suppliers[bid]!]! += paid - excess[bid]!;
   }
   return { open, settled, floor: floor + settled, cost: cost + settled, leastSaving, mostSaving };
@@ -116,7 +122,7 @@ function pruned(lines: Remainder, shipping: readonly number[], start: Uint8Array
 export function cheapestSplit(bidsByLine: readonly (readonly Bid[])[], shippingBySupplier: readonly bigint[]): Split {
   const lines = { open: bidsByLine.map((bids) => worthwhile(bids, shippingBySupplier)), settled: 0 };
   const shipping = shippingBySupplier.map(Number);
-  let best = pruned(lines, shipping, new Uint8Array(shipping.length).fill(IN));
+  let best = pruned(lines, shipping, new Uint8Array(shipping.length + 1).fill(IN));
   let bestCost = survey(lines, shipping, best).cost;
   let visitsLeft = shipping.length > ALWAYS_EXACT_SUPPLIERS ? MAX_LINE_VISITS : Infinity;
   let exact = true;
@@ -163,7 +169,7 @@ export function cheapestSplit(bidsByLine: readonly (readonly Bid[])[], shippingB
       return;
     }
   };
-  search(new Uint8Array(shipping.length), lines);
+  search(new Uint8Array(shipping.length + 1).fill(IN, shipping.length), lines);
 
   // Between equally cheap splits, leave out a supplier who adds nothing.
   const chosen = pruned(lines, shipping, best);
