@@ -55,7 +55,10 @@ export function InputBox({
         keyboardAppearance={scheme}
         autoComplete="off"
         {...input}
+        // react-native-web selects a moment after the focus, and would swallow a digit typed meanwhile.
+        selectTextOnFocus={input.selectTextOnFocus && Platform.OS !== 'web'}
         onFocus={(event) => {
+          if (input.selectTextOnFocus && Platform.OS === 'web') (event.target as unknown as HTMLInputElement).select();
           setFocused(true);
           input.onFocus?.(event);
         }}

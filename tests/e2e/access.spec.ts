@@ -85,9 +85,19 @@ function clippedText() {
   while (walker.nextNode()) {
     const { parentElement: element, textContent: text } = walker.currentNode;
     if (!text.trim() || !element.checkVisibility() || element.closest('svg, textarea')) continue;
-    const range = document.createRange();
-    range.selectNode(walker.currentNode);
-    const box = range.getBoundingClientRect();
+    // Word by word, because the space at the end of a line may hang outside its box.
+    const words = [...text.matchAll(/\S+/g)].map(({ index, 0: word }) => {
+      const range = document.createRange();
+      range.setStart(walker.currentNode, index);
+      range.setEnd(walker.currentNode, index + word.length);
+      return range.getBoundingClientRect();
+    });
+    const edges = (side) => words.map((word) => word[side]);
+    const box = {
+      left: Math.min(...edges('left')),
+      right: Math.max(...edges('right')),
+      bottom: Math.max(...edges('bottom')),
+    };
     for (let frame = element; frame; frame = frame.parentElement) {
       const { overflowX, overflowY } = getComputedStyle(frame);
       const bounds = frame.getBoundingClientRect();

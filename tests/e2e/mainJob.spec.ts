@@ -175,3 +175,20 @@ test('a project keeps its lists until the user updates it; units and language ch
   await page.goto(project);
   await expect(app.plate()).toContainText(/Isı yükü44,8 kW.*1.×.50.kW/);
 });
+
+test('a tap selects a number, and the first digit typed over it is never lost', async ({ app, page }) => {
+  await app.fillWizard();
+  await page.getByRole('tab', { name: 'Area' }).click();
+  const area = app.field('Net area of a flat');
+  await area.click();
+  await page.keyboard.type('85');
+  await expect(area).toHaveValue('85');
+
+  await area.blur();
+  await area.evaluate((input) => {
+    input.focus();
+    document.execCommand('insertText', false, '1');
+  });
+  await page.keyboard.type('50', { delay: 50 });
+  await expect(area).toHaveValue('150');
+});
