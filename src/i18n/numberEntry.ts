@@ -67,6 +67,11 @@ export function readEntry(text: string, rule: NumberRule, typedUnit: Unit = rule
   return breach ? { kind: breach } : { kind: 'value', value };
 }
 
+/** Reads a field's text, which is in the user's unit. */
+export function readField(text: string, rule: NumberRule, { units }: Locale): Entry {
+  return readEntry(text, rule, shownUnit(rule.unit, units));
+}
+
 /** A stored value as a field shows it: in the user's unit, ungrouped. A `rounded` one has a result's few digits. */
 export function fieldText(value: number, unit: Unit, locale: Locale, rounded = false): string {
   const to = shownUnit(unit, locale.units);

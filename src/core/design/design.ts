@@ -31,7 +31,7 @@ export interface Design extends Draft {
 
 export const designOf = memoByIdentity((project: Project): Design => {
   const draft = designDraft(project);
-  const emitters = designEmitters(project, draft.climate, draft.loads);
+  const emitters = designEmitters(project, draft.loads);
   const network = designNetwork(project, emitters);
   const { plant, equipment } = designPlant({ project, draft, emitters, network });
   const ofEquipment = equipment.flatMap((item) => item.findings);

@@ -78,7 +78,7 @@ export function designLoads(project: Project, climate: Climate): Loads {
 
 export type LoadStepCode = 'effectiveLoad' | 'buildingLoad' | 'buildingLoadWithRooms';
 
-export function loadSteps(_project: Project, climate: Climate, loads: Loads): Step<LoadStepCode>[] {
+export function loadSteps(climate: Climate, loads: Loads): Step<LoadStepCode>[] {
   const ownLossW = sumOf(loads.flats, (flat) => flat.ownLossW);
   const estimatedM2 = sumOf(loads.flats, (flat) => flat.estimatedM2);
   const terms = { A: q(estimatedM2, 'm2'), q: q(climate.effectiveWm2, 'Wm2') };

@@ -208,7 +208,7 @@ export function loadsChapter(job: Job): Block[] {
   const working = !job.leftOut.includes('working');
   const scaled = scaledText(job);
   return present<Block>(
-    working && { kind: 'working', steps: describeSteps(loadSteps(project, climate, loads), loadStepTitles, locale) },
+    working && { kind: 'working', steps: describeSteps(loadSteps(climate, loads), loadStepTitles, locale) },
     scaled && { kind: 'notice', tone: 'note', title: t(commonText.typed), text: scaled },
     heading(t(reportText.byFlat)),
     kinds.length < project.apartments.length && leadIn(t(reportText.likeFlats)),

@@ -14,8 +14,8 @@ import {
 import { q } from '@/core/units';
 import { useLocale } from '@/features/shared/contexts';
 import { useIsLinkTarget } from '@/features/shared/fieldLinks';
-import { NumberInput, readField } from '@/features/shared/NumberInput';
-import { entryProblem } from '@/i18n/numberEntry';
+import { NumberInput } from '@/features/shared/NumberInput';
+import { entryProblem, readField } from '@/i18n/numberEntry';
 import { settingsText } from '@/i18n/text/settings';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/choices';

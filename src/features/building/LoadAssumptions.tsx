@@ -82,7 +82,7 @@ export function LoadAssumptions(props: LoadAssumptionsProps): ReactElement {
       ) : (
         <FactorTable {...props} />
       )}
-      <Working steps={() => describeSteps(loadSteps(project, climate, loads), loadStepTitles, locale)} />
+      <Working steps={() => describeSteps(loadSteps(climate, loads), loadStepTitles, locale)} />
     </Section>
   );
 }

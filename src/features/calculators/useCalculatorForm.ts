@@ -7,9 +7,8 @@ import type { Basis } from '@/core/project/basis';
 import type { CalcMode, CalcRecord, CalculatorId, GivenInputs, InputValue } from '@/core/project/calculations';
 import { shownUnit, type Unit } from '@/core/units';
 import { useLocale } from '@/features/shared/contexts';
-import { readField } from '@/features/shared/NumberInput';
 import { CalculatorWords } from '@/i18n/calculation';
-import { fieldText } from '@/i18n/numberEntry';
+import { fieldText, readField } from '@/i18n/numberEntry';
 
 /** A calculator's form as it is remembered. Values are in the declaration's units, whatever the user's are. */
 export interface CalculatorDraft {

@@ -29,7 +29,7 @@ export function BoilerSection(): ReactElement {
   const { status, findings } = findEquipment(design.equipment, 'boiler:1')!;
   const bar = (label: string, powerKw: number) => ({ label, value: powerKw, text: quantity(q(powerKw, 'kW')) });
   const steps = () => [
-    ...describeSteps(loads.loadKw.override === null ? loadSteps(project, climate, loads) : [], loadStepTitles, locale),
+    ...describeSteps(loads.loadKw.override === null ? loadSteps(climate, loads) : [], loadStepTitles, locale),
     ...describeSteps(boilerSteps(project, boilers), draftStepTitles, locale),
   ];
   return (

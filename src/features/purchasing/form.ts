@@ -2,10 +2,9 @@ import { useCallback, useState } from 'react';
 import { ValidationError, type Schema } from 'yup';
 
 import type { NumberRule } from '@/core/numberRule';
-import { shownUnit } from '@/core/units';
 import type { Locale } from '@/i18n/locale';
 import { readAmount } from '@/i18n/money';
-import { fieldText, readEntry } from '@/i18n/numberEntry';
+import { fieldText, readField } from '@/i18n/numberEntry';
 import type { Phrase } from '@/i18n/phrase';
 import { entryText } from '@/i18n/text/entry';
 import { bookText } from '@/i18n/text/products';
@@ -14,7 +13,7 @@ import { bookText } from '@/i18n/text/products';
 // becomes NaN, which no schema takes; its field says why.
 
 export function typedNumber(text: string, rule: NumberRule, locale: Locale): number | null {
-  const entry = readEntry(text, rule, shownUnit(rule.unit, locale.units));
+  const entry = readField(text, rule, locale);
   return entry.kind === 'value' ? entry.value : entry.kind === 'empty' ? null : NaN;
 }
 

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import type { NumberRule } from '@/core/numberRule';
 import { useLocale } from '@/features/shared/contexts';
-import { readField, type NumberInputProps } from '@/features/shared/NumberInput';
-import { fieldText } from '@/i18n/numberEntry';
+import type { NumberInputProps } from '@/features/shared/NumberInput';
+import { fieldText, readField } from '@/i18n/numberEntry';
 
 export interface NumberDraft {
   /** Null while empty, and undefined while it is not a value that the rule allows. */

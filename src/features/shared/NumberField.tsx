@@ -1,13 +1,13 @@
 import { useRef, useState, type ReactElement } from 'react';
 
 import { q, shownUnit } from '@/core/units';
-import { fieldText } from '@/i18n/numberEntry';
+import { fieldText, readField } from '@/i18n/numberEntry';
 import { entryText } from '@/i18n/text/entry';
 import type { EditOptions } from '@/state/openProject';
 
 import { useLocale } from './contexts';
 import { useIsLinkTarget } from './fieldLinks';
-import { assumptionOf, NumberInput, readField, type NumberInputProps } from './NumberInput';
+import { assumptionOf, NumberInput, type NumberInputProps } from './NumberInput';
 
 export interface NumberFieldProps extends Pick<
   NumberInputProps,

@@ -5,8 +5,7 @@ import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 
 import type { NumberRule } from '@/core/numberRule';
 import { q, shownUnit } from '@/core/units';
-import type { Locale } from '@/i18n/locale';
-import { entryProblem, fieldText, readEntry, type Entry } from '@/i18n/numberEntry';
+import { entryProblem, fieldText, readField } from '@/i18n/numberEntry';
 import { commonText } from '@/i18n/text/common';
 import { Button, IconButton } from '@/ui/Button';
 import { Chip } from '@/ui/choices';
@@ -52,11 +51,6 @@ export interface NumberInputProps {
   inputRef?: Ref<TextInput>;
   /** For amounts that are no quantity, such as money: their symbol, and their own reading of the text. */
   custom?: { symbol: string; problem: string | null };
-}
-
-/** Reads a field's text, which is in the user's unit. */
-export function readField(text: string, rule: NumberRule, { units }: Locale): Entry {
-  return readEntry(text, rule, shownUnit(rule.unit, units));
 }
 
 export function assumptionOf(rule: NumberRule & { assumed?: number }): Fallback | null {

@@ -48,7 +48,7 @@ describe('a flat’s load', () => {
     const { loads, climate } = solve(typed);
     expect(Math.round(loads.flatsW[0])).toBe(8227);
     expect(loads.loadKw.value).toBeCloseTo(49.36, 2);
-    expectStepsToHold(loadSteps(typed, climate, loads));
+    expectStepsToHold(loadSteps(climate, loads));
   });
 
   test('a typed 0 is a loss of 0, and that room gets no terminal', () => {

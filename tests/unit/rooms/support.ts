@@ -11,7 +11,7 @@ import { block } from '../../support/projects';
 export function solve(project) {
   const climate = designClimate(project);
   const loads = designLoads(project, climate);
-  const emitters = designEmitters(project, climate, loads);
+  const emitters = designEmitters(project, loads);
   return { climate, loads, emitters, flat: emitters.flats[0], room: emitters.flats[0].rooms[0] };
 }
 

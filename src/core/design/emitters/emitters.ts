@@ -1,4 +1,3 @@
-import type { Climate } from '@/core/design/climate';
 import { interner } from '@/core/design/interner';
 import type { FlatLoad, Loads } from '@/core/design/loads';
 import { overridable } from '@/core/design/results';
@@ -95,7 +94,7 @@ function ufhCircuitOf(
   return circuit && { ...circuit, supply, neededSupplyC, manifolds, pipe: basis.pipe, frictionC: basis.frictionC };
 }
 
-export function designEmitters(project: Project, _climate: Climate, loads: Loads): Emitters {
+export function designEmitters(project: Project, loads: Loads): Emitters {
   const basis = internBasis(emitterBasisOf(project, loads));
   const flats = solveFlats(loads.flats, basis);
   if (!flats) {
