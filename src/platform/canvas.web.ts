@@ -1,7 +1,7 @@
 import { useEffect, type RefObject } from 'react';
 import type { View, ViewStyle } from 'react-native';
 
-export type WheelHandler = (x: number, y: number, turn: number) => void;
+import type { WheelHandler } from './canvas';
 
 const PIXELS_PER_LINE = 32;
 /** A trackpad's pinch arrives as a wheel with Ctrl held, in much smaller steps. */

@@ -1,7 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
-import type { PickedFile } from './pickedFile';
+/** A file that the user chose. Its size is known before it is read, so that a huge one can be refused at once. */
+export interface PickedFile {
+  name: string;
+  size: number;
+  read: () => Promise<Uint8Array>;
+}
 
 /** Of any type, because messaging apps rename files. Null if the user cancels. */
 export async function pickFile(): Promise<PickedFile | null> {

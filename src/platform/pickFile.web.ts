@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import type { PickedFile } from './pickedFile';
+import type { PickedFile } from './pickFile';
 
 export async function pickFile(): Promise<PickedFile | null> {
   const asset = (await getDocumentAsync({ base64: false })).assets?.[0];

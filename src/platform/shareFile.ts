@@ -33,7 +33,7 @@ function save(file: OutgoingFile, folder: Directory): void {
 }
 
 /** False when the user closed the folder picker. A share sheet does not say what became of the file. */
-export async function shareFile(file: OutgoingFile, delivery: Delivery = DELIVERIES[0]): Promise<boolean> {
+export async function shareFile(file: OutgoingFile, delivery: Delivery): Promise<boolean> {
   if (delivery === 'share') {
     await share(file);
     return true;

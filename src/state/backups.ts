@@ -6,9 +6,9 @@ import { FORMAT_VERSION } from '@/core/project/version';
 import { keepingCopy, listCopies, putBackCopy, type Copy } from '@/storage/copies';
 import { migrateRecords } from '@/storage/open';
 import { putPreference, removePreferences } from '@/storage/preferences';
+import { loadWholeBook, putBook } from '@/storage/priceBook';
 import { listAllProjects, putProject, setProjectDeletedAt } from '@/storage/projects';
 import type { Storage } from '@/storage/storage';
-import { loadWholeBook, putWholeBook } from '@/storage/wholeBook';
 
 import type { App } from './app';
 import { BACKUP_STATUS } from './backupStatus';
@@ -70,7 +70,7 @@ export function restoreBackup(app: App, backup: Backup, onProgress: OnProgress =
     await putBackCopy(storage, kept, ['preferences']);
     await storage.write(removePreferences(BACKED_UP_PREFERENCES));
     await storage.write(
-      ...putWholeBook(book, bin),
+      ...putBook(book, bin),
       ...Object.entries(preferences).map(([key, value]) => putPreference(key, value)),
     );
     for (const [position, project] of projects.entries()) {

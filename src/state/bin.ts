@@ -2,9 +2,8 @@ import type { ProjectSummary } from '@/core/project/summary';
 import { findProduct } from '@/core/purchasing/book';
 import type { Product } from '@/core/purchasing/product';
 import type { Quote } from '@/core/purchasing/quote';
-import { loadBookBin } from '@/storage/priceBook';
+import { destroyFromBook, loadBookBin } from '@/storage/priceBook';
 import { destroyProjects, listAllProjects } from '@/storage/projects';
-import { destroyFromBook } from '@/storage/wholeBook';
 
 import type { App } from './app';
 import { PriceBook } from './priceBook';

@@ -20,7 +20,7 @@ async function insertRows(driver: SqlDriver, oneRowSql: string, rows: SqlValue[]
 }
 
 function unsupported(): never {
-  throw new Error('This adapter has no sync, reset or local storage');
+  throw new Error('This adapter only fetches queries and writes batches');
 }
 
 /**
@@ -47,30 +47,16 @@ export function createAdapter(driver: SqlDriver, schema: AppSchema): DatabaseAda
   return {
     schema,
     dbName: 'plumbcalc',
-    find: (table, id, done) =>
-      fromPromise(
-        driver
-          .all<RawRecord>(`select * from "${table}" where "id" = ?`, [id])
-          .then(([raw]) => raw && recordOrId(table, raw)),
-        done,
-      ),
     query: (query, done) =>
       fromPromise(
         select(query).then((rows) => rows.map((raw) => recordOrId(query.table, raw))),
         done,
       ),
-    queryIds: (query, done) =>
-      fromPromise(
-        select(query).then((rows) => rows.map(({ id }) => id)),
-        done,
-      ),
     unsafeQueryRaw: (query, done) => fromPromise(select(query), done),
-    count: (query, done) =>
-      fromPromise(
-        driver.all<{ count: number }>(...encodeQuery(query, true)).then(([row]) => row?.count ?? 0),
-        done,
-      ),
     batch: (operations, done) => fromPromise(runBatch(operations), done),
+    find: unsupported,
+    queryIds: unsupported,
+    count: unsupported,
     getDeletedRecords: unsupported,
     destroyDeletedRecords: unsupported,
     unsafeLoadFromSync: unsupported,

@@ -1,6 +1,7 @@
 import { Q } from '@nozbe/watermelondb';
 
 import type { SqlDriver } from './driver';
+import { listProjects } from './projects';
 import { DATA_TABLES, type Table } from './schema';
 import { destroyRows, putRows, type Storage } from './storage';
 
@@ -20,7 +21,7 @@ const tableOf = (copy: Copy, table: string): string => `"copy${copy.number}_${ta
 
 /** The newest first. */
 export async function listCopies(storage: Storage): Promise<Copy[]> {
-  const rows = await storage.rows<{ id: string; data: string }>('copies');
+  const rows = await storage.rows('copies');
   return rows.map(({ data }): Copy => JSON.parse(data)).sort((a, b) => b.number - a.number);
 }
 
@@ -43,7 +44,7 @@ export function keepingCopy(
 ): Promise<void> {
   return outside.atomically(async (storage, driver) => {
     const older = await listCopies(storage);
-    const projects = (await storage.rows('projects', Q.where('deleted_at', null))).length;
+    const projects = (await listProjects(storage)).length;
     const copy: Copy = { ...facts, number: (older[0]?.number ?? 0) + 1, projects };
     for (const table of DATA_TABLES) await setAside(driver, table, tableOf(copy, table));
     await storage.write(putRows('copies', [{ id: String(copy.number), data: JSON.stringify(copy) }]));

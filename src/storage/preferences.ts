@@ -3,7 +3,7 @@ import { Q } from '@nozbe/watermelondb';
 import { destroyRows, putRows, type Change, type Storage } from './storage';
 
 export async function loadPreferences(storage: Storage): Promise<Map<string, unknown>> {
-  const rows = await storage.rows<{ id: string; data: string }>('preferences');
+  const rows = await storage.rows('preferences');
   return new Map(rows.map(({ id, data }) => [id, JSON.parse(data)]));
 }
 

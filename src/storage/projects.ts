@@ -18,7 +18,7 @@ interface PageRow {
 }
 
 export async function listProjects(storage: Storage): Promise<ProjectSummary[]> {
-  const rows = await storage.rows<{ id: string; data: string }>('projects', Q.where('deleted_at', null));
+  const rows = await storage.rows('projects', Q.where('deleted_at', null));
   return rows.map(({ data }) => JSON.parse(data));
 }
 
@@ -26,7 +26,7 @@ export async function listProjects(storage: Storage): Promise<ProjectSummary[]> 
 export async function listAllProjects(
   storage: Storage,
 ): Promise<{ summary: ProjectSummary; deletedAt: string | null }[]> {
-  const rows = await storage.rows<{ id: string; data: string; deleted_at: string | null }>('projects');
+  const rows = await storage.rows('projects');
   return rows.map((row) => ({ summary: JSON.parse(row.data), deletedAt: row.deleted_at }));
 }
 

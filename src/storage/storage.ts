@@ -6,6 +6,13 @@ import { modelClasses, schema, type Table } from './schema';
 
 export type Row = { id: string } & Record<string, SqlValue>;
 
+/** As it is read. `data` is the record's JSON, and only the tables that have a bin have `deleted_at`. */
+interface RecordRow {
+  id: string;
+  data: string;
+  deleted_at: string | null;
+}
+
 /**
  * Finds its records, and gives the function that prepares them: WatermelonDB wants no wait between that and the batch.
  * Several changes given to one `write` succeed or fail together.
@@ -20,7 +27,7 @@ export class Storage {
     private readonly insideTransaction = false,
   ) {}
 
-  rows<Found extends { id: string }>(table: Table, ...clauses: Q.Clause[]): Promise<Found[]> {
+  rows<Found extends { id: string } = RecordRow>(table: Table, ...clauses: Q.Clause[]): Promise<Found[]> {
     return this.inTurn(() => this.database().get(table).query(clauses).unsafeFetchRaw());
   }
 

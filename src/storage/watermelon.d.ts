@@ -3,7 +3,7 @@
 declare module '@nozbe/watermelondb/adapters/sqlite/encodeQuery' {
   import type { SerializedQuery } from '@nozbe/watermelondb/Query';
 
-  export default function encodeQuery(query: SerializedQuery, count?: boolean): [string, (string | number | null)[]];
+  export default function encodeQuery(query: SerializedQuery): [string, (string | number | null)[]];
 }
 
 declare module '@nozbe/watermelondb/adapters/sqlite/encodeBatch' {

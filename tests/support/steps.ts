@@ -4,7 +4,7 @@ import { numbersOf } from '@/i18n/working';
 const english = createLocale('en');
 
 /** Works out a step's printed line as a reader with a pocket calculator would. */
-export function evaluatePrinted(printed) {
+function evaluatePrinted(printed) {
   const source = printed
     .replaceAll(',', '')
     .replaceAll(';', ',')

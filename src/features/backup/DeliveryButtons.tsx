@@ -12,7 +12,7 @@ import { Button } from '@/ui/Button';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 
-const ICONS = { share: Share2, save: FolderDown, download: Download };
+export const DELIVERY_ICONS = { share: Share2, save: FolderDown, download: Download };
 
 export interface DeliveryButtonsProps {
   /** Of the platform's usual way. */
@@ -31,7 +31,7 @@ export function DeliveryButtons({ label, deliver }: DeliveryButtonsProps): React
         <Button
           key={delivery}
           kind={index === 0 ? 'primary' : 'secondary'}
-          icon={ICONS[delivery]}
+          icon={DELIVERY_ICONS[delivery]}
           label={index === 0 ? label : t(dataText.saveToFolder)}
           busy={task.busy && index === 0}
           disabled={task.busy}

@@ -6,7 +6,7 @@ import { checkProjectFile, type ProjectFile } from '@/core/project/file';
 import { useLocale } from '@/features/shared/contexts';
 import { backupText, fileText } from '@/i18n/text/files';
 import { dataText } from '@/i18n/text/shell';
-import type { PickedFile } from '@/platform/pickedFile';
+import type { PickedFile } from '@/platform/pickFile';
 import { inBackground, letScreenPaint, type OnProgress } from '@/state/progress';
 import { Progress } from '@/ui/Bars';
 import { Button } from '@/ui/Button';

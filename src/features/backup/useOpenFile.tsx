@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { pickFile } from '@/platform/pickFile';
-import type { PickedFile } from '@/platform/pickedFile';
+import { pickFile, type PickedFile } from '@/platform/pickFile';
 
 import { FileSheet } from './lazyParts';
 

@@ -7,8 +7,7 @@ import { settingsText } from '@/i18n/text/settings';
 import { SegmentedField } from '@/ui/choices';
 import { Section } from '@/ui/Section';
 
-/** Each in its own language, so that it can be found from the other. */
-const LANGUAGE_NAMES = { tr: 'Türkçe', en: 'English' };
+import { LANGUAGE_NAMES } from './languageNames';
 
 export const GeneralSettings = observer(function GeneralSettings() {
   const app = useApp();

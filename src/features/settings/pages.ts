@@ -6,7 +6,6 @@ import Stamp from 'lucide-react-native/icons/stamp';
 import type { ComponentType } from 'react';
 
 import { DataSettings } from '@/features/backup/DataSettings';
-import { FirmSettings } from '@/features/share/FirmSettings';
 import type { Phrase } from '@/i18n/phrase';
 import { commonText } from '@/i18n/text/common';
 import { firmText } from '@/i18n/text/firm';
@@ -16,6 +15,7 @@ import type { Glyph } from '@/ui/Icon';
 
 import { BasisSettings } from './BasisSettings';
 import { Disclaimer } from './Disclaimer';
+import { FirmSettings } from './FirmSettings';
 import { GeneralSettings } from './GeneralSettings';
 
 export interface SettingsPage {

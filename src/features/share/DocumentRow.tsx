@@ -1,10 +1,8 @@
 import Copy from 'lucide-react-native/icons/copy';
-import Download from 'lucide-react-native/icons/download';
-import FolderDown from 'lucide-react-native/icons/folder-down';
-import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 
 import type { DocumentKind } from '@/core/documentKinds';
+import { DELIVERY_ICONS } from '@/features/backup/DeliveryButtons';
 import { useLocale } from '@/features/shared/contexts';
 import { documentText, shareText } from '@/i18n/text/share';
 import { DELIVERIES } from '@/platform/shareFile';
@@ -16,7 +14,7 @@ import { FILE_TYPE_OF } from './makeFile';
 import type { Sharing } from './useSharing';
 
 export const USUAL_DELIVERY = DELIVERIES[0];
-export const DELIVERY_ICON = USUAL_DELIVERY === 'download' ? Download : Share2;
+export const DELIVERY_ICON = DELIVERY_ICONS[USUAL_DELIVERY];
 
 interface DocumentProps {
   kind: DocumentKind;
@@ -28,7 +26,7 @@ export function SaveButton({ kind, send }: DocumentProps): ReactElement | null {
   const { t } = useLocale();
   if (!DELIVERIES.includes('save')) return null;
   const label = t(shareText.saveAs, { document: t(documentText[kind].title) });
-  return <IconButton label={label} icon={FolderDown} onPress={() => send({ kind, delivery: 'save' })} />;
+  return <IconButton label={label} icon={DELIVERY_ICONS.save} onPress={() => send({ kind, delivery: 'save' })} />;
 }
 
 export function DocumentRow({

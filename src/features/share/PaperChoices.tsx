@@ -8,7 +8,9 @@ import { FIRM } from '@/core/firm';
 import { MAX_REVISION_LENGTH, setting } from '@/core/project/project';
 import { MAX_NAME_LENGTH } from '@/core/schemas';
 import { useProject } from '@/features/project/ProjectContext';
+import { LANGUAGE_NAMES } from '@/features/settings/languageNames';
 import { useApp, useLocale } from '@/features/shared/contexts';
+import { LANGUAGES } from '@/i18n/phrase';
 import { buildingText } from '@/i18n/text/building';
 import { firmText } from '@/i18n/text/firm';
 import { reportSectionNames } from '@/i18n/text/reportSections';
@@ -47,10 +49,7 @@ export const SectionChoice = observer(function SectionChoice() {
   );
 });
 
-const LANGUAGES = [
-  { value: 'tr', label: 'Türkçe' },
-  { value: 'en', label: 'English' },
-] as const;
+const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export const PaperDetails = observer(function PaperDetails() {
   const { preferences } = useApp();
@@ -73,7 +72,7 @@ export const PaperDetails = observer(function PaperDetails() {
       <TextField label={t(shareText.revision)} maxLength={MAX_REVISION_LENGTH} {...field('revision')} />
       <SegmentedField
         label={t(shareText.language)}
-        options={LANGUAGES}
+        options={LANGUAGE_OPTIONS}
         value={options.language ?? language}
         onChange={(chosen) =>
           preferences.set(PAPER_OPTIONS, { ...options, language: chosen === language ? null : chosen })

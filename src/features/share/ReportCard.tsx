@@ -5,12 +5,13 @@ import { useLocale } from '@/features/shared/contexts';
 import { documentText, shareText } from '@/i18n/text/share';
 import { Button } from '@/ui/Button';
 import { Column, Inset, Row } from '@/ui/layout';
+import { PALETTES } from '@/ui/palette';
 import { Text } from '@/ui/Text';
 
 import { DELIVERY_ICON, SaveButton, USUAL_DELIVERY } from './DocumentRow';
-import { PAPER } from './Letterhead';
 import type { Sharing } from './useSharing';
 
+const PAPER = PALETTES.light;
 const TEXT_LINE_WIDTHS = ['100%', '84%', '100%', '68%', '92%'] as const;
 
 /** The report's first page, in miniature. */

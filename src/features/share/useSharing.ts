@@ -1,6 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
-import { Share } from 'react-native';
 
 import type { DocumentKind } from '@/core/documentKinds';
 import { FIRM } from '@/core/firm';
@@ -13,7 +12,9 @@ import { createLocale } from '@/i18n/locale';
 import { shareText } from '@/i18n/text/share';
 import { fileNameOf, type Delivery } from '@/platform/outgoingFile';
 import { shareFile } from '@/platform/shareFile';
+import { shareText as shareMessage } from '@/platform/shareText';
 import { PriceBook } from '@/state/priceBook';
+import { letScreenPaint } from '@/state/progress';
 import { useToast } from '@/ui/Toast';
 
 import { makeFile } from './makeFile';
@@ -39,7 +40,7 @@ function paced(show: (share: number) => void): Progress {
   return async (share) => {
     if (Date.now() - paintedAt < PAINT_EVERY_MS) return;
     show(share);
-    await new Promise((resolve) => setTimeout(resolve));
+    await letScreenPaint();
     paintedAt = Date.now();
   };
 }
@@ -73,7 +74,7 @@ export function useSharing(): Sharing {
     if (delivery === 'copy') {
       if (!(await setStringAsync(String(file.content)))) throw new Error('The clipboard refused the text');
       toast({ message: locale.t(shareText.copied) });
-    } else if (kind === 'requestText' && delivery === 'share') await Share.share({ message: String(file.content) });
+    } else if (kind === 'requestText' && delivery === 'share') await shareMessage(String(file.content));
     else if ((await shareFile(file, delivery)) && delivery !== 'share') {
       const done = delivery === 'save' ? shareText.saved : shareText.downloaded;
       toast({ message: locale.t(done, { name: fileNameOf(file) }) });

@@ -31,6 +31,7 @@ export function RevisitWizard(): ReactElement {
   }, [finished, project.id]);
 
   const apply = (facts: BuildingFacts): void => {
+    // Assigning to no flat only drops the layouts that removed flats leave unused.
     if (answers !== initial) edit((current) => assignLayout(null, [])({ ...current, ...facts }));
     setAsking(null);
     setFinished(true);

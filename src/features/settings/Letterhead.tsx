@@ -9,10 +9,12 @@ import { Text } from '@/ui/Text';
 import { RADIUS, SPACE } from '@/ui/theme';
 
 /** Paper is white in the dark too. */
-export const PAPER = PALETTES.light;
+const PAPER = PALETTES.light;
 
-function LogoImage({ logo, width, height }: { logo: Logo; width: number; height: number }): ReactElement {
-  const scale = Math.min(width / logo.width, height / logo.height);
+const LOGO_PLACE = { width: 110, height: 48 };
+
+function LogoImage({ logo }: { logo: Logo }): ReactElement {
+  const scale = Math.min(LOGO_PLACE.width / logo.width, LOGO_PLACE.height / logo.height);
   return (
     <Image
       aria-label={useLocale().t(firmText.logo)}
@@ -28,9 +30,9 @@ export function Letterhead({ firm }: { firm: Firm }): ReactElement {
   const align = firm.logo ? 'right' : undefined;
   const lines = [firm.address, [firm.phone, firm.email].filter(Boolean).join(' · ')].filter(Boolean);
   return (
-    <View testID="letterhead" style={styles.paper}>
+    <View style={styles.paper}>
       <View style={styles.head}>
-        {firm.logo && <LogoImage logo={firm.logo} width={110} height={48} />}
+        {firm.logo && <LogoImage logo={firm.logo} />}
         <View style={styles.words}>
           <Text kind="figure" align={align} style={{ color: firm.name ? PAPER.enamel : PAPER.muted }}>
             {firm.name || t(firmText.yourFirm)}
@@ -56,7 +58,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.s,
     padding: SPACE.l,
   },
-  head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m, minHeight: 48 },
+  head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m, minHeight: LOGO_PLACE.height },
   words: { flex: 1 },
   rule: { height: 2, marginTop: SPACE.m, backgroundColor: PAPER.enamel },
   keyline: { height: 1, marginTop: 2, backgroundColor: PAPER.brass },
