@@ -92,13 +92,6 @@ export function overlapping(box: Box, others: readonly Box[]): Box[] {
   return others.filter((other) => overlap(box, other));
 }
 
-/** Builds no list, because a drag asks this thousands of times a frame. */
-export function overlapCount(box: Box, others: readonly Box[]): number {
-  let count = 0;
-  for (let index = 0; index < others.length; index++) if (overlap(box, others[index]!)) count++;
-  return count;
-}
-
 /** Moves every point. Text stays upright and keeps its size. */
 export function mapped(primitive: Primitive, move: (point: Point) => Point): Primitive {
   switch (primitive.kind) {

@@ -1,32 +1,13 @@
-import {
-  boxOf,
-  grown,
-  overlapCount,
-  overlapping,
-  plus,
-  runLength,
-  samePoint,
-  segmentsOf,
-  STEPS,
-  type Box,
-} from './geometry';
+import { boxOf, grown, overlapping, plus, runLength, samePoint, STEPS, type Box } from './geometry';
 import type { Point } from './primitives';
 import type { Port } from './symbols/shape';
-
-/** What a route keeps clear of, where it can. */
-export interface Surroundings {
-  symbols: readonly Box[];
-  labels: readonly Box[];
-  /** The segments of other pipes, which it may cross but should not run along. */
-  pipes: readonly Box[];
-}
+import { TOLLS, tollsIn, type Axis, type Surroundings, type TollOf } from './tolls';
 
 /** How far a pipe leaves a port before it may turn, and how far it stays from a symbol. */
 const CLEARANCE = 10;
 const SEARCH_MARGIN = 90;
 /** In units of length. */
-const COSTS = { bend: 30, throughSymbol: 3000, alongPipe: 600, throughLabel: 50 };
-const PIPE_SPACING = 4;
+const BEND_COST = 30;
 const LANES = [0, 10, -10, 20, -20];
 const SIDE_STEPS = [0, 24, -24];
 const DETOUR_CHANNELS = 8;
@@ -35,7 +16,8 @@ const DETOUR_CHANNELS = 8;
 function tidied(points: readonly Point[]): Point[] | null {
   const kept: Point[] = [];
   for (const point of points) {
-    const [before, last] = [kept.at(-2), kept.at(-1)];
+    const before = kept[kept.length - 2];
+    const last = kept[kept.length - 1];
     if (last && samePoint(last, point)) continue;
     if (before && last && (before.x === point.x ? last.x === point.x : before.y === point.y && last.y === point.y)) {
       if (runLength(before, point) < runLength(before, last) + runLength(last, point)) return null;
@@ -46,49 +28,14 @@ function tidied(points: readonly Point[]): Point[] | null {
   return kept;
 }
 
-const isUpright = (box: Box): boolean => box.left === box.right;
-
-/** The surroundings within reach of one route, with the pipes sorted by their direction. */
-interface Near extends Omit<Surroundings, 'pipes'> {
-  upright: readonly Box[];
-  level: readonly Box[];
-}
-
-function nearTo(area: Box, { symbols, labels, pipes }: Surroundings): Near {
-  const nearPipes = overlapping(area, pipes);
-  return {
-    symbols: overlapping(area, symbols),
-    labels: overlapping(area, labels),
-    upright: nearPipes.filter(isUpright),
-    level: nearPipes.filter((pipe) => !isUpright(pipe)),
-  };
-}
-
-/** Stops counting at `limit`, and looks at the dearest clashes first. */
-function clashCost(route: readonly Point[], { symbols, labels, upright, level }: Near, limit: number): number {
-  const boxes = segmentsOf(route).map(boxOf);
-  let cost = 0;
-  for (const box of boxes) {
-    cost += overlapCount(box, symbols) * COSTS.throughSymbol;
-    if (cost >= limit) return cost;
-  }
-  for (const box of boxes) {
-    const alongside = isUpright(box)
-      ? overlapCount({ ...box, left: box.left - PIPE_SPACING, right: box.right + PIPE_SPACING }, upright)
-      : overlapCount({ ...box, top: box.top - PIPE_SPACING, bottom: box.bottom + PIPE_SPACING }, level);
-    cost += alongside * COSTS.alongPipe + overlapCount(box, labels) * COSTS.throughLabel;
-    if (cost >= limit) return cost;
-  }
-  return cost;
-}
-
-type Axis = 'x' | 'y';
 const AXES: readonly Axis[] = ['x', 'y'];
+const OTHER_AXIS = { x: 'y', y: 'x' } as const;
 
 interface Choice {
   route: Point[];
   cost: number;
-  clash: number;
+  /** Of its cost. */
+  toll: number;
 }
 
 /** A way along a channel that lies at `place` on an axis, entered and left a side-step from its ends. */
@@ -97,6 +44,7 @@ interface Way {
   place: number;
   first: number;
   last: number;
+  length: number;
 }
 
 /** The ends of a route, and the points a stub away from them between which it is free to turn. */
@@ -114,33 +62,51 @@ function pointsAlong({ from, start, end, to }: Ends, { axis, place, first, last 
   return [from, start, entry, onChannel(entry), onChannel(exit), exit, end, to];
 }
 
-function lengthAlong({ start, end }: Ends, { axis, place, first, last }: Way): number {
-  const along = axis === 'x' ? 'y' : 'x';
+function wayOf({ start, end }: Ends, axis: Axis, place: number, first = 0, last = 0): Way {
+  const along = OTHER_AXIS[axis];
   const across = Math.abs(place - start[axis]) + Math.abs(place - end[axis]);
-  return across + Math.abs(first) + Math.abs(last) + Math.abs(end[along] + last - start[along] - first);
+  const length = across + Math.abs(first) + Math.abs(last) + Math.abs(end[along] + last - start[along] - first);
+  return { axis, place, first, last, length };
 }
 
-/** Short ways are tried first, so that most of the others need not even be built. */
-function cheapest(ends: Ends, ways: readonly Way[], near: Near, toBeat: Choice): Choice {
+/** Whether its legs to the channel and the channel already pay this much. The legs share their lines, so they go first. */
+function paysAtLeast(limit: number, { start, end }: Ends, { axis, place, first, last }: Way, tollOf: TollOf): boolean {
+  const along = OTHER_AXIS[axis];
+  const entry = start[along] + first;
+  const exit = end[along] + last;
+  // The two legs are then one run, which pays once for what both touch.
+  if (entry === exit) return false;
+  const legs = tollOf(along, entry, start[axis], place) + tollOf(along, exit, end[axis], place);
+  return legs >= limit || legs + tollOf(axis, place, entry, exit) >= limit;
+}
+
+function tollAlong(route: readonly Point[], tollOf: TollOf): number {
+  let toll = 0;
+  for (let index = 1; index < route.length; index++) {
+    const a = route[index - 1]!;
+    const b = route[index]!;
+    toll += a.x === b.x ? tollOf('x', a.x, a.y, b.y) : tollOf('y', a.y, a.x, b.x);
+  }
+  return toll;
+}
+
+/** A drag asks this for hundreds of ways a frame. Short ones are tried first, so that few need even be built. */
+function cheapest(ends: Ends, ways: Way[], tollOf: TollOf, toBeat: Choice): Choice {
   let best = toBeat;
-  // Every way runs along both stubs, so it pays for the symbols that lie on them.
-  const stubs = [boxOf([ends.from, ends.start]), boxOf([ends.end, ends.to])];
-  const unavoidable = new Set(stubs.flatMap((stub) => overlapping(stub, near.symbols))).size * COSTS.throughSymbol;
-  const byLength = ways.map((way) => ({ way, length: lengthAlong(ends, way) })).sort((a, b) => a.length - b.length);
-  for (const { way, length } of byLength) {
-    if (length + unavoidable >= best.cost) break;
+  for (const way of ways.sort((a, b) => a.length - b.length)) {
+    if (way.length >= best.cost) break;
+    if (paysAtLeast(best.cost - way.length, ends, way, tollOf)) continue;
     const route = tidied(pointsAlong(ends, way));
     if (!route) continue;
-    const cost = length + (route.length - 2) * COSTS.bend;
-    if (cost + unavoidable >= best.cost) continue;
-    const clash = clashCost(route, near, best.cost - cost);
-    if (cost + clash < best.cost) best = { route, cost: cost + clash, clash };
+    const toll = tollAlong(route, tollOf);
+    const cost = way.length + (route.length - 2) * BEND_COST + toll;
+    if (cost < best.cost) best = { route, cost, toll };
   }
   return best;
 }
 
 /** Where a channel may lie on an axis: between the ends first, then beside what is in the way. */
-function channels(start: Point, end: Point, axis: Axis, obstacles: readonly Box[]): number[] {
+function channels({ start, end }: Ends, axis: Axis, obstacles: readonly Box[]): number[] {
   const [from, to] = [start[axis], end[axis]];
   const middle = Math.round((from + to) / 2);
   const places = new Set<number>();
@@ -158,17 +124,22 @@ function channels(start: Point, end: Point, axis: Axis, obstacles: readonly Box[
 }
 
 /** For an end that is boxed in: the nearest channels that are free, reached by a side-step. */
-function detours(start: Point, end: Point, axis: Axis, symbols: readonly Box[]): Way[] {
+function detours(ends: Ends, axis: Axis, symbols: readonly Box[]): Way[] {
+  const { start, end } = ends;
   const distance = (place: number): number => Math.abs(place - start[axis]) + Math.abs(place - end[axis]);
-  const isFree = (place: number): boolean => {
-    const channel = boxOf([start, end].map((point) => ({ ...point, [axis]: place })));
-    return overlapCount(channel, symbols) === 0;
-  };
-  return channels(start, end, axis, symbols)
-    .filter(isFree)
+  const between = overlapping(
+    boxOf([
+      { ...start, [axis]: -Infinity },
+      { ...end, [axis]: Infinity },
+    ]),
+    symbols,
+  );
+  const [low, high] = axis === 'x' ? (['left', 'right'] as const) : (['top', 'bottom'] as const);
+  return channels(ends, axis, symbols)
+    .filter((place) => !between.some((box) => box[low] < place && place < box[high]))
     .sort((a, b) => distance(a) - distance(b))
     .slice(0, DETOUR_CHANNELS)
-    .flatMap((place) => SIDE_STEPS.flatMap((first) => SIDE_STEPS.map((last) => ({ axis, place, first, last }))));
+    .flatMap((place) => SIDE_STEPS.flatMap((first) => SIDE_STEPS.map((last) => wayOf(ends, axis, place, first, last))));
 }
 
 /** The plain way between two ports that face each other or meet in one bend. */
@@ -184,20 +155,20 @@ export function findRoute(from: Port, to: Port, surroundings: Surroundings): Poi
   const facing = samePoint(plus(out, into), { x: 0, y: 0 }) && ahead > 0;
   const stub = facing ? Math.min(CLEARANCE, ahead / 2) : CLEARANCE;
   const [start, end] = [plus(from.at, out, stub), plus(to.at, into, stub)];
-  const near = nearTo(grown(boxOf([start, end]), SEARCH_MARGIN), surroundings);
   const ends = { from: from.at, start, end, to: to.at };
+  const area = grown(boxOf([start, end]), SEARCH_MARGIN);
+  const symbols = overlapping(area, surroundings.symbols);
+  const tollOf = tollsIn({
+    symbols,
+    labels: overlapping(area, surroundings.labels),
+    pipes: overlapping(area, surroundings.pipes),
+  });
 
-  const plain = AXES.flatMap((axis) =>
-    channels(start, end, axis, near.symbols).map((place) => ({ axis, place, first: 0, last: 0 })),
-  );
-  const best = cheapest(ends, plain, near, { route: directRoute(from, to), cost: Infinity, clash: Infinity });
+  const plain = AXES.flatMap((axis) => channels(ends, axis, symbols).map((place) => wayOf(ends, axis, place)));
+  const best = cheapest(ends, plain, tollOf, { route: directRoute(from, to), cost: Infinity, toll: Infinity });
+  if (best.toll < TOLLS.alongPipe) return best.route;
   // An end that the user has put on top of a symbol has no clear way out.
-  const buried = [start, end].some((point) => overlapCount(boxOf([point]), near.symbols) > 0);
-  if (best.clash < COSTS.alongPipe || buried) return best.route;
-  return cheapest(
-    ends,
-    AXES.flatMap((axis) => detours(start, end, axis, near.symbols)),
-    near,
-    best,
-  ).route;
+  if ([start, end].some((point) => overlapping(boxOf([point]), symbols).length > 0)) return best.route;
+  const roundabout = AXES.flatMap((axis) => detours(ends, axis, symbols));
+  return cheapest(ends, roundabout, tollOf, best).route;
 }
