@@ -1,55 +1,29 @@
 import type { DocumentKind } from '@/core/documentKinds';
-import type { describeCalculation, stalenessText } from '@/i18n/calculation';
 
-import type { Scene } from './diagram/primitives';
-import type { sceneOf } from './diagram/scene';
+import { sceneOf } from './diagram/scene';
 import { writeDxf } from './dxf/writeDxf';
 import { writeInp } from './epanet/writeInp';
 import type { Job } from './job';
 import { writePdf } from './pdf/writePdf';
 import { priceRequestSheet, priceRequestText } from './priceRequest';
 import type { Progress } from './progress';
-import type { SavedCalculation } from './report/calculations';
 import { clientOffer } from './report/clientOffer';
 import { designReport } from './report/designReport';
 import { fitterSheet } from './report/fitterSheet';
-import type { writeSvg } from './svg/writeSvg';
+import { writeSvg } from './svg/writeSvg';
 import { workbookSheets } from './xlsx/workbook';
 import { writeXlsx } from './xlsx/writeXlsx';
-
-/**
- * The code that screens use too. It is handed in, because the web export would move whatever two lazy chunks both
- * import into one that every screen loads.
- */
-export interface Borrowed {
-  diagram: () => Promise<{ sceneOf: typeof sceneOf; writeSvg: typeof writeSvg }>;
-  calculators: () => Promise<{ describeCalculation: typeof describeCalculation; stalenessText: typeof stalenessText }>;
-}
 
 /** Null only for the EPANET file of a project without a loop or a radiator. */
 export async function writeDocument(
   kind: DocumentKind,
   job: Job,
-  borrowed: Borrowed,
   progress?: Progress,
 ): Promise<Uint8Array | string | null> {
   const { project, design, locale } = job;
-  const scene = async (): Promise<Scene> => (await borrowed.diagram()).sceneOf(project, design, locale);
-  const calculations = async (): Promise<SavedCalculation[]> => {
-    if (project.calculations.length === 0) return [];
-    const words = await borrowed.calculators();
-    return project.calculations.map((record) => ({
-      ...words.describeCalculation(record, locale),
-      stale: words.stalenessText(record, project, design, locale),
-    }));
-  };
   switch (kind) {
     case 'report':
-      return writePdf(
-        designReport(job, { scene: await scene(), calculations: await calculations() }),
-        locale,
-        progress,
-      );
+      return writePdf(designReport(job), locale, progress);
     case 'fitter':
       return writePdf(fitterSheet(job), locale, progress);
     case 'offer':
@@ -61,9 +35,9 @@ export async function writeDocument(
     case 'requestText':
       return priceRequestText(job);
     case 'svg':
-      return (await borrowed.diagram()).writeSvg(await scene());
+      return writeSvg(sceneOf(project, design, locale));
     case 'dxf':
-      return writeDxf(await scene());
+      return writeDxf(sceneOf(project, design, locale));
     case 'inp':
       return writeInp(project, design);
   }

@@ -1,16 +1,8 @@
 import { designOf } from '@/core/design/design';
 import { FIRM } from '@/core/firm';
 import { EMPTY_BOOK } from '@/core/purchasing/book';
-import { sceneOf } from '@/documents/diagram/scene';
-import { writeSvg } from '@/documents/svg/writeSvg';
 import { writeDocument } from '@/documents/writeDocument';
-import { describeCalculation, stalenessText } from '@/i18n/calculation';
 import { createLocale } from '@/i18n/locale';
-
-const BORROWED = {
-  diagram: async () => ({ sceneOf, writeSvg }),
-  calculators: async () => ({ describeCalculation, stalenessText }),
-};
 
 /** In English with the usual units, unless told otherwise. */
 export function jobOf(project, { language = 'en', units = undefined, ...changes } = {}) {
@@ -28,5 +20,5 @@ export function jobOf(project, { language = 'en', units = undefined, ...changes 
 }
 
 export function documentOf(kind, project, { progress = undefined, ...options } = {}) {
-  return writeDocument(kind, jobOf(project, options), BORROWED, progress);
+  return writeDocument(kind, jobOf(project, options), progress);
 }

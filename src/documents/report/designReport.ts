@@ -1,5 +1,5 @@
 import { REPORT_SECTIONS, type ReportSection } from '@/core/documentKinds';
-import type { Scene } from '@/documents/diagram/primitives';
+import { sceneOf } from '@/documents/diagram/scene';
 import type { Job } from '@/documents/job';
 import { reportText } from '@/i18n/text/papers';
 import { regulationCaveat, regulationHeading, regulationText } from '@/i18n/text/regulations';
@@ -7,7 +7,7 @@ import { reportSectionNames } from '@/i18n/text/reportSections';
 
 import { assumptionsChapter } from './assumptions';
 import { heading, leadIn, type Block, type Paper } from './blocks';
-import { calculationsChapter, type SavedCalculation } from './calculations';
+import { calculationsChapter } from './calculations';
 import { equipmentChapter } from './equipment';
 import { insulationChapter } from './insulation';
 import { loadsChapter } from './loads';
@@ -28,27 +28,22 @@ function warningsChapter(job: Job): Block[] {
   ];
 }
 
-/** What other parts of the app have drawn or worded for the report. */
-export interface Enclosures {
-  scene: Scene;
-  calculations: readonly SavedCalculation[];
-}
-
-export function designReport(job: Job, { scene, calculations }: Enclosures): Paper {
+export function designReport(job: Job): Paper {
+  const { project, design, locale } = job;
   const chapters: Record<Exclude<ReportSection, 'diagram' | 'working'>, (job: Job) => Block[]> = {
     warnings: warningsChapter,
     assumptions: assumptionsChapter,
     loads: loadsChapter,
     equipment: equipmentChapter,
     pipes: pipesChapter,
-    calculations: () => calculationsChapter(job, calculations),
+    calculations: calculationsChapter,
     insulation: insulationChapter,
     parts: partsChapter,
   };
   const blocksOf = (section: ReportSection): Block[] => {
     if (section === 'working' || job.leftOut.includes(section)) return [];
-    const title = job.locale.t(reportSectionNames[section]);
-    if (section === 'diagram') return [{ kind: 'drawing', title, scene }];
+    const title = locale.t(reportSectionNames[section]);
+    if (section === 'diagram') return [{ kind: 'drawing', title, scene: sceneOf(project, design, locale) }];
     const blocks = chapters[section](job);
     return blocks.length > 0 ? [{ kind: 'chapter', title }, ...blocks] : [];
   };

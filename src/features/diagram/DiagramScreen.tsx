@@ -32,10 +32,6 @@ import type { Size } from './lens';
 import { NodeDetail, PANEL_WIDTH } from './NodeDetail';
 import { Hint, Summary } from './Summary';
 
-// The documents take these from here, since code that two lazy chunks share would load with every screen.
-export { sceneOf } from '@/documents/diagram/scene';
-export { writeSvg } from '@/documents/svg/writeSvg';
-
 export function DiagramScreen({ fullScreen }: { fullScreen: boolean }): ReactElement {
   const { project, design, edit, undo, canUndo } = useProject();
   const locale = useLocale();
