@@ -1,14 +1,4 @@
-import {
-  add,
-  calculator,
-  compare,
-  dinero,
-  halfUp,
-  subtract,
-  toDecimal,
-  type Dinero,
-  type DineroCurrency,
-} from 'dinero.js/bigint';
+import { add, compare, dinero, subtract, toDecimal, type Dinero, type DineroCurrency } from 'dinero.js/bigint';
 
 import type { Currency } from '@/core/settings';
 
@@ -89,11 +79,13 @@ export function inverse({ over, under }: Ratio): Ratio {
   return { over: under, under: over };
 }
 
-/** The one place where money is rounded: once, half up. With `into`, the ratio is an exchange rate. */
+/**
+ * The one place where money is rounded: once, half up. The amount is not negative. With `into`, the ratio is an
+ * exchange rate. dinero's `halfUp` gives the same, but builds a dozen closures for each amount.
+ */
 export function scaled(amount: Money, { over, under }: Ratio, into?: Currency): Money {
   const { amount: minorUnits, currency: own } = amount.toJSON();
-  const product = minorUnits * over;
-  return money(product % under === 0n ? product / under : halfUp(product, under, calculator), into ?? own.code);
+  return money((2n * minorUnits * over + under) / (2n * under), into ?? own.code);
 }
 
 /** From plain decimal text, with no floating point on the way. Null where it has parts of a minor unit. */
