@@ -1,5 +1,4 @@
-import { MAX_USUAL_BOILERS } from '@/core/design/boilers';
-import { reservePct, RESERVE_FACTOR } from '@/core/formulas/cascade';
+import { fewestBoilers, MAX_USUAL_BOILERS, RESERVE_FACTOR, reservePct } from '@/core/formulas/cascade';
 import { sizeUnits } from '@/core/formulas/unitSizing';
 import { BASIS_RULES } from '@/core/project/basis';
 import { HOT_WATER_MODES, PROJECT_RULES } from '@/core/project/project';
@@ -51,7 +50,7 @@ export const cascade = calculator({
     const boilers = { count: n.value, size: P.value };
     const reserve = sheet.work('reservePct', '({Pt} / {Q} − 1) × 100', { Pt: total, Q }, reservePct(boilers, Q.value));
 
-    const fewer = sizeUnits(Q.value, sizesKw, { size: values.unitKw });
+    const fewer = fewestBoilers(Q.value, Pmax.value);
     const suggested = { cure: { input: 'count', value: null } } as const;
     if (exceeds(Q.value, total.value))
       sheet.warn('boilersShort', { total, need: Q, short: q(Q.value - total.value, 'kW') }, suggested);

@@ -31,16 +31,20 @@ export const COVERING_INPUTS = {
   },
 } as const;
 
+/** A room kept at 24 °C is taken for a bathroom, which is allowed 33 °C: the same 9 K. */
+export function assumedSurfaceC(roomC: number): number {
+  return roomC >= 24 ? MAX_SURFACE_C.bathroom : MAX_SURFACE_C.occupied;
+}
+
 export const BUILD_UP_INPUTS = {
   pipeOuterMm: { ...usualFor(FLOOR_METHOD_RULES.pipeOuterMm), min: 6, max: 40, assumed: 16 },
   pipeWallMm: { ...usualFor(FLOOR_METHOD_RULES.pipeWallMm), min: 0.1, max: 10, assumed: 2 },
   pipeWmK: { unit: 'WmK', min: 0.05, max: 400, assumed: PEX_WMK, usual: [0.15, 0.5] },
   screedMm: { ...usualFor(FLOOR_METHOD_RULES.screedMm), min: 1, max: 500, assumed: EMITTER_RULES.screedMm.assumed },
   screedWmK: { ...usualFor(FLOOR_METHOD_RULES.screedWmK), min: 0.1, max: 5, assumed: EMITTER_RULES.screedWmK.assumed },
-  // A bathroom is kept at 24 °C and allowed 33 °C: the same 9 K.
   maxSurfaceC: {
     ...WARM_C,
-    assumed: ({ roomC }: Known): number => (Number(roomC) >= 24 ? MAX_SURFACE_C.bathroom : MAX_SURFACE_C.occupied),
+    assumed: ({ roomC }: Known): number => assumedSurfaceC(Number(roomC)),
     usual: [26, MAX_SURFACE_C.edgeZone],
   },
 } as const;

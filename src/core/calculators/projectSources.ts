@@ -1,5 +1,6 @@
 import { envelopePreset } from '@/core/data/envelopePresets';
 import type { Design } from '@/core/design/design';
+import { maxSurfaceC } from '@/core/design/emitters/floor';
 import type { RoomEmitters } from '@/core/design/emitters/types';
 import type { FlatLoad, RoomLoad } from '@/core/design/loads';
 import { CIRCUIT_KEYS, type CircuitKey } from '@/core/design/network/types';
@@ -13,6 +14,8 @@ import { networkValue } from '@/core/project/network';
 import { plantValue } from '@/core/project/plant';
 import type { Project } from '@/core/project/project';
 import { KPA_PER_MWC } from '@/core/units';
+
+import { assumedSurfaceC } from './floorInputs';
 
 export type SourcePart = 'building' | CircuitKey | 'outerWall' | 'underAttic' | 'overBasement';
 
@@ -95,11 +98,13 @@ const hasLoops = ({ loops }: RoomEmitters): boolean => loops.length > 0;
 
 function floorFacts({ floor, load }: RoomEmitters, { emitters }: Design): Facts {
   const basis = emitters.basis.floor!;
+  const surfaceC = maxSurfaceC(load.room);
   return {
     areaM2: floor!.heatedM2,
     spacingCm: floor!.spacingCm,
     supplyC: emitters.ufh?.supplyC,
     roomC: load.tempC,
+    maxSurfaceC: surfaceC === assumedSurfaceC(load.tempC) ? null : surfaceC,
     covering: load.room.covering,
     coveringM2KW: basis.coveringsM2KW[load.room.covering],
     pipeOuterMm: basis.pipe.outerMm,

@@ -1,5 +1,13 @@
-import { cascadeSteps, RESERVE_FACTOR, reservePct, sizeCascade, type CascadeStepCode } from '@/core/formulas/cascade';
-import { sizeUnits, type UnitSet } from '@/core/formulas/unitSizing';
+import {
+  cascadeSteps,
+  fewestBoilers,
+  MAX_USUAL_BOILERS,
+  RESERVE_FACTOR,
+  reservePct,
+  sizeCascade,
+  type CascadeStepCode,
+} from '@/core/formulas/cascade';
+import type { UnitSet } from '@/core/formulas/unitSizing';
 import { LARGE_BOILER_SIZES_KW, withSizes } from '@/core/project/basis';
 import { PROJECT_RULES, setting, type Project } from '@/core/project/project';
 import { atLeast, ceilTolerant, exceeds, smallestCovering, tenths } from '@/core/tolerance';
@@ -8,7 +16,6 @@ import { step, type Step } from '@/core/working';
 
 import { cure, note, overridable, warning, type Finding, type Overridable } from './results';
 
-export const MAX_USUAL_BOILERS = 16;
 const OFFER_LARGER_SIZES_ABOVE = 4;
 const OVERSIZED_RATIO = 2;
 /** A single boiler beyond the list is rounded up to this. */
@@ -52,6 +59,7 @@ function chooseBoilers(project: Project, needKw: number): Pick<BoilerDesign, 'co
   };
 }
 
+const AT_SIZES = { screen: 'basis', field: 'boilerSizesKw' } as const;
 const resetBoilers = cure('resetBoilers', {}, setting({ boilerCountOverride: null, boilerKwOverride: null }));
 
 function checkCapacity(project: Project, needKw: number, boilers: UnitSet): BoilerFinding[] {
@@ -69,10 +77,10 @@ function checkCapacity(project: Project, needKw: number, boilers: UnitSet): Boil
     project.boilerKwOverride !== null || (project.cascadeEnabled && project.boilerCountOverride !== null);
   if (exceeds(totalKw, needKw * OVERSIZED_RATIO)) {
     const params = { total, ratio: tenths(totalKw / needKw) };
-    const at = { screen: 'basis', field: 'boilerSizesKw' } as const;
-    return [overridden ? note('oversized', params, [resetBoilers]) : note('oversized', params, [], at)];
+
+    return [overridden ? note('oversized', params, [resetBoilers]) : note('oversized', params, [], AT_SIZES)];
   }
-  const fewer = sizeUnits(needKw, project.basis.boilerSizesKw);
+  const fewer = fewestBoilers(needKw, Math.max(...project.basis.boilerSizesKw));
   if (overridden || fewer.count >= boilers.count || fewer.count > PROJECT_RULES.boilerCountOverride.max) return [];
   const choice = { count: fewer.count, size: q(fewer.size, 'kW') };
   const useFewer = cure(
@@ -84,13 +92,12 @@ function checkCapacity(project: Project, needKw: number, boilers: UnitSet): Boil
 }
 
 function checkCount(project: Project, needKw: number, boilers: UnitSet): BoilerFinding[] {
-  const at = { screen: 'basis', field: 'boilerSizesKw' } as const;
   const largestKw = Math.max(...project.basis.boilerSizesKw);
   if (!project.cascadeEnabled) {
     if (project.boilerKwOverride !== null || !exceeds(boilers.size, largestKw)) return [];
     const params = { size: q(boilers.size, 'kW'), largest: q(largestKw, 'kW') };
     return [
-      warning('singleBoilerUnlisted', params, [cure('enableCascade', {}, setting({ cascadeEnabled: true }))], at),
+      warning('singleBoilerUnlisted', params, [cure('enableCascade', {}, setting({ cascadeEnabled: true }))], AT_SIZES),
     ];
   }
   if (boilers.count <= OFFER_LARGER_SIZES_ABOVE) return [];
@@ -103,7 +110,7 @@ function checkCount(project: Project, needKw: number, boilers: UnitSet): BoilerF
       : [];
   if (boilers.count > MAX_USUAL_BOILERS) {
     const params = { count: boilers.count, limit: MAX_USUAL_BOILERS };
-    return [warning('manyBoilers', params, overridden ? [resetBoilers] : addSizes, at)];
+    return [warning('manyBoilers', params, overridden ? [resetBoilers] : addSizes, AT_SIZES)];
   }
   const params = { count: larger.count, size: q(larger.size, 'kW') };
   return addSizes.length > 0 ? [note('largerBoilersHelp', params, addSizes)] : [];

@@ -4,6 +4,7 @@ import { step, type Step } from '@/core/working';
 import { sizeUnits, type UnitSet } from './unitSizing';
 
 export const RESERVE_FACTOR = 1.1;
+export const MAX_USUAL_BOILERS = 16;
 
 /** Equal boilers that cover the load with 10 % in reserve. */
 export function sizeCascade(
@@ -17,6 +18,11 @@ export function sizeCascade(
 /** Capacity beyond the load; negative when the boilers fall short. */
 export function reservePct({ count, size }: UnitSet, loadKw: number): number {
   return ((count * size) / loadKw - 1) * 100;
+}
+
+/** The fewest boilers that cover the bare load. They have less than the reserve, so each is of the largest size. */
+export function fewestBoilers(loadKw: number, largestKw: number): UnitSet {
+  return sizeUnits(loadKw, [largestKw]);
 }
 
 export type CascadeStepCode = 'needWithReserve' | 'boilerCount' | 'needPerBoiler' | 'boilerSize' | 'boilerReserve';

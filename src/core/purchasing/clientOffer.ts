@@ -89,7 +89,8 @@ export function priceForClient(
   const materials = totalOf([...costs.values(), ...shippingCosts], currency);
   const cost = plus(materials, labourCost ?? zero);
   const markedUp = scaled(cost, markup);
-  const used = new Set([...purchases.map(({ quote }) => quote.currency), currencyOf(typedLabour)]);
+  const quotes = [...purchases.map(({ quote }) => quote), ...plan.orders.map(({ shippingQuote }) => shippingQuote)];
+  const used = new Set([...quotes.map((quote) => quote.currency), currencyOf(typedLabour)]);
   const rates = [...used].flatMap((other) => rateBetween(pricing.rates, other, currency) ?? []);
   const vat = minus(total, subtotal);
   return {

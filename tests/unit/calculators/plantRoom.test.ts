@@ -140,6 +140,13 @@ describe('cascade', () => {
     expect(calc('cascade', { loadKw: 115 }).flags).toMatchObject([{ code: 'fewerBoilersCover', cure: { value: 2 } }]);
     expect(codesOf(calc('cascade', { loadKw: 70, count: 1, unitKw: 35 }))).toEqual(['boilersShort']);
   });
+
+  test('the smaller count is announced at the size that it then gets', () => {
+    const given = { loadKw: 110, sizesKw: [35, 55, 60] };
+    const [{ params, cure }] = calc('cascade', given).flags;
+    expect(params).toMatchObject({ count: 2, size: { value: 60 }, reserve: { value: expect.closeTo(9.09, 2) } });
+    expectOutputs(calc('cascade', { ...given, count: cure.value }), { count: 2, unitKw: 60 }, 0);
+  });
 });
 
 describe('separator', () => {

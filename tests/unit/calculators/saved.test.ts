@@ -4,6 +4,8 @@ import { designOf } from '@/core/design/design';
 import { findEquipment } from '@/core/design/plant/equipment';
 import { DEFAULT_BASIS } from '@/core/project/basis';
 import { CALCULATOR_IDS, calcRecordSchema, deletingCalculation, savingCalculation } from '@/core/project/calculations';
+import { editLayout, replaceRooms } from '@/core/project/layoutEdits';
+import { newRoom } from '@/core/project/newRoom';
 import { editPlant } from '@/core/project/plant';
 import { CalculatorWords, describeCalculation } from '@/i18n/calculation';
 import { createLocale } from '@/i18n/locale';
@@ -47,6 +49,19 @@ describe('fill from project', () => {
     const [lmtdK, areaM2] = ['lmtd', 'area'].map((code) => figure('heatExchanger', code, designOf(retrofit)));
     expectOutputs(filled('plateHx', retrofit), { lmtdK });
     expect(filled('plateHx', retrofit).outputs.areaM2).toBeLessThanOrEqual(areaM2);
+  });
+
+  // A floor at 29 °C, or 33 °C in a bathroom, gives at most 8.92 × (surface − room)^1.1 W/m², and less between wide pipes.
+  test.each([
+    ['a living room at 24 °C', 'living', 24, 52.4],
+    ['a bathroom at 22 °C', 'bathroom', 22, 124.7],
+  ])('%s keeps its own surface limit', (_name, kind, tempC, evenFloorWm2) => {
+    const project = editLayout('u1', 'likeFlats', replaceRooms([{ ...newRoom('r1', kind, 10), tempC }]))(block());
+    for (const id of ['ufh', 'floorOutput']) {
+      const share = filled(id, project, 'room/u1/r1').outputs.limitWm2 / evenFloorWm2;
+      expect(share).toBeGreaterThan(0.9);
+      expect(share).toBeLessThan(1.005);
+    }
   });
 
   test.each([

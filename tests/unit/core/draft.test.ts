@@ -107,6 +107,11 @@ describe('boilers', () => {
     expect(finding(fewer, 'lowReserve').params.reserve.value).toBeCloseTo(4.348, 3);
   });
 
+  test('offers that count at the size with the most reserve', () => {
+    const project = block({ loadOverrideKw: 110, basis: { ...DEFAULT_BASIS, boilerSizesKw: [35, 55, 60] } });
+    expect(boilersOf(finding(project, 'fewerBoilersCover').cures[0].apply(project))).toEqual([2, 60]);
+  });
+
   test('offers larger sizes above four boilers, and warns above sixteen', () => {
     expect(finding(block({ loadOverrideKw: 200 }), 'largerBoilersHelp')).toBeUndefined();
     const project = block({ loadOverrideKw: 250 });

@@ -210,3 +210,16 @@ describe('the client’s price', () => {
     );
   });
 });
+
+test('the client’s offer names a rate that only its shipping rests on', () => {
+  const lines = [line('a'), line('b')];
+  const quotes = [
+    ...offer('A', 0, { a: 100 }),
+    ...offer('A', 1, { b: 100 }, { currency: 'EUR' }),
+    ...offer('B', 0, { b: 100 }),
+  ];
+  const rates = [euroAt(50)];
+  const { split } = compare(lines, quotes, rates);
+  const { shipping, rates: named } = priceForClient(lines, split, { ...NEW_PRICING, rates, marginPct: 0 }).offer;
+  expect([bought(split), lira(shipping), named]).toEqual([{ A: 'a', B: 'b' }, 50, rates]);
+});
