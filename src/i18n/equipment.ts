@@ -3,7 +3,7 @@ import type { Equipment, EquipmentType, FigureCode } from '@/core/design/plant/e
 import type { Quantity } from '@/core/units';
 
 import type { Locale } from './locale';
-import { regimeText } from './names';
+import { regimeText, timesText } from './names';
 import type { Phrase } from './phrase';
 import { draftStepTitles } from './text/draftDesign';
 import { equipmentNames, equipmentReasons, figureNames, plantStepTitles, regimeNames } from './text/equipment';
@@ -75,7 +75,7 @@ export function equipmentLabel(equipment: Equipment, locale: Locale): string[] {
 /** "4 × 60 kW · 80/60 °C" */
 export function equipmentSummary(equipment: Equipment, locale: Locale): string {
   const label = equipmentLabel(equipment, locale).join(' · ');
-  return label && equipment.count > 1 ? `${locale.number(equipment.count)}\u00a0×\u00a0${label}` : label;
+  return label && equipment.count > 1 ? timesText(equipment.count, label, locale) : label;
 }
 
 /** Every figure, as the rows of a data sheet. */

@@ -32,9 +32,13 @@ export function buildingSummary(apartments: readonly Apartment[], { t, quantity 
     .join(' · ');
 }
 
+export function timesText(count: number, text: string, locale: Locale): string {
+  return `${locale.number(count)}\u00a0×\u00a0${text}`;
+}
+
 /** "2 × 45 kW" */
 export function countTimes(count: number, size: Quantity, locale: Locale): string {
-  return `${locale.number(count)}\u00a0×\u00a0${locale.quantity(size)}`;
+  return timesText(count, locale.quantity(size), locale);
 }
 
 /** "70/50 °C" */

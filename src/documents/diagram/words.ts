@@ -12,6 +12,7 @@ import type { Project } from '@/core/project/project';
 import { q, type Quantity } from '@/core/units';
 import { equipmentLabel, equipmentName } from '@/i18n/equipment';
 import type { Locale } from '@/i18n/locale';
+import { timesText } from '@/i18n/names';
 import { sectionText, statusText } from '@/i18n/text/common';
 import { drawingText } from '@/i18n/text/drawing';
 
@@ -30,6 +31,17 @@ const AT_PIPES: Partial<Record<EquipmentType, Figures>> = {
   radiators: { dn: undefined },
 };
 
+/** How many units one symbol stands for. What belongs to a boiler or a tank is drawn, or counted, with each of those. */
+function unitsPerSymbol({ kind, count }: Equipment, { equipment }: Design): number {
+  if (kind === 'boiler' || kind.endsWith(':boiler')) return count / findEquipment(equipment, 'boiler:1')!.count;
+  if (kind === 'tank' || kind === 'safetyValve:tank') return count / findEquipment(equipment, 'tank:1')!.count;
+  return count;
+}
+
+function counted(units: number, lines: string[], locale: Locale): string[] {
+  return lines.map((line, index) => (index === 0 && units > 1 ? timesText(units, line, locale) : line));
+}
+
 function figuresOf(item: Equipment, locale: Locale): string[] {
   const lines = equipmentLabel({ ...item, figures: { ...item.figures, ...AT_PIPES[item.type] } }, locale);
   // A bare pressure on a vessel would be read as its rating.
@@ -37,17 +49,18 @@ function figuresOf(item: Equipment, locale: Locale): string[] {
   return lines.map((line) => (line === precharge ? `p0\u00a0${line}` : line));
 }
 
-function captionOf(item: Equipment, locale: Locale): Caption {
+function captionOf(item: Equipment, design: Design, locale: Locale): Caption {
   const { status, type, count } = item;
   const tag = count > MAX_DRAWN[type === 'tank' ? 'tanks' : 'boilers'] ? tagRange(item) : item.tag;
   const [name, state] = [equipmentName(item, locale), locale.t(statusText[status])];
   const off = status === 'disabled';
+  const units = unitsPerSymbol(item, design);
   return {
     status,
     tag,
     name: off || NAMED.includes(type) ? name : null,
-    figures: off ? [state] : figuresOf(item, locale),
-    spoken: [`${tag} ${name}`, ...equipmentLabel(item, locale), state].join(', '),
+    figures: off ? [state] : counted(units, figuresOf(item, locale), locale),
+    spoken: [`${tag} ${name}`, ...counted(units, equipmentLabel(item, locale), locale), state].join(', '),
   };
 }
 
@@ -91,7 +104,7 @@ export function wordsOf(project: Project, design: Design, locale: Locale): Words
     'size:radiators': radiators.size,
     'bypass:radiators': radiators.bypass,
   };
-  const captions = new Map(equipment.map((item) => [item.key, captionOf(item, locale)]));
+  const captions = new Map(equipment.map((item) => [item.key, captionOf(item, design, locale)]));
   return { captionOf: (key) => captions.get(key)!, noteOf: (name) => notes[name] };
 }
 

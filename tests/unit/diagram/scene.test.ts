@@ -39,6 +39,23 @@ test('a long cascade and many tanks are drawn once, with their count', () => {
   expect(words).not.toContain('K2');
 });
 
+test('one symbol that stands for several vessels or valves says how many', () => {
+  const tower = block({ floors: 20, flats: 40, tankEnabled: true, exchangerEnabled: true });
+  const { equipment } = designOf(tower);
+  const words = wordsOn(tower);
+  for (const [key, figure, unit] of [
+    ['expansion:main', 'volume', 'L'],
+    ['expansion:potable', 'volume', 'L'],
+    ['safetyValve:secondary', 'setting', 'bar'],
+  ]) {
+    const { count, figures } = equipment.find((item) => item.key === key);
+    expect(count).toBeGreaterThan(1);
+    expect(words).toContain(`${count} × ${figures[figure].value.toLocaleString('en')} ${unit}`);
+  }
+  // What each boiler or tank has one of is counted by their typical box.
+  expect(words.filter((word) => /^\d+ × /.test(word))).toHaveLength(3);
+});
+
 test('the exchanger has its four temperatures', () => {
   const words = wordsOn(block({ ufhEnabled: false, radiatorsEnabled: true, exchangerEnabled: true }));
   expect(words).toEqual(expect.arrayContaining(['80 °C', '60 °C', '70 °C', '50 °C']));
