@@ -3,17 +3,14 @@ import type { Terminal } from '@/core/design/emitters/types';
 import type { Solution } from '@/core/design/network/circuit';
 import type { Segment } from '@/core/design/network/detail';
 import type { ManifoldPipes } from '@/core/design/network/flatPipes';
-import { riserCountOf } from '@/core/design/network/placement';
 import { gradientPaM, velocityMs } from '@/core/formulas/friction';
 import type { Run } from '@/core/design/network/runs';
-import { NETWORK_RULES, networkValue, SERIES_SETTINGS, type NetworkAssumption } from '@/core/project/network';
-import type { Project } from '@/core/project/project';
 import { q } from '@/core/units';
 
 import type { Locale } from './locale';
 import { floorName } from './names';
 import { manifoldName, terminalRoomName } from './roomNames';
-import { networkAssumptionNames, networkChoiceNames, networkText, plantRoomNames, segmentText } from './text/network';
+import { networkText, segmentText } from './text/network';
 import { pipeSeriesNames } from './text/pipes';
 import { roomNameText } from './text/roomNames';
 
@@ -57,31 +54,4 @@ export function runLoadText({ flowM3h, sizer, size: own }: Run, { quantity, unco
 
 export function kvText(kv: number, { t }: Locale): string {
   return t(networkText.kv, { kv: Number(kv.toPrecision(3)) });
-}
-
-/** Every fact that the network is generated from, for a report. */
-export function networkAssumptions(
-  { network, apartments }: Project,
-  { t, quantity, number }: Locale,
-): { label: string; value: string; typed: boolean }[] {
-  const series = SERIES_SETTINGS.map((name) => ({
-    label: t(networkChoiceNames[name]),
-    value: t(pipeSeriesNames[network[name]]),
-    typed: false,
-  }));
-  const numbers = (Object.keys(NETWORK_RULES) as NetworkAssumption[]).map((name) => ({
-    label: t(networkAssumptionNames[name]),
-    value: quantity(q(networkValue(network, name), NETWORK_RULES[name].unit)),
-    typed: network[name] !== null,
-  }));
-  return [
-    { label: t(networkChoiceNames.plantRoom), value: t(plantRoomNames[network.plantRoom]), typed: false },
-    {
-      label: t(networkChoiceNames.risers),
-      value: number(riserCountOf(apartments, network).value),
-      typed: network.risers !== null,
-    },
-    ...series,
-    ...numbers,
-  ];
 }

@@ -1,5 +1,6 @@
 import { typedSizesIn, type Solution } from '@/core/design/network/circuit';
 import { flatBalance, flatSegments, trunkSegments } from '@/core/design/network/detail';
+import { mainCountOf, riserCountOf } from '@/core/design/network/placement';
 import { numbersInUse, calculatedValue } from '@/core/design/plant/assumptions';
 import { installedEquipment } from '@/core/design/plant/equipment';
 import type { Overridable } from '@/core/design/results';
@@ -7,13 +8,13 @@ import { lossSourceOf } from '@/core/design/roomLoads';
 import { sumOf } from '@/core/lists';
 import type { NumberRule } from '@/core/numberRule';
 import { DEFAULT_BASIS, factorWm2 } from '@/core/project/basis';
+import { NETWORK_RULES, SERIES_SETTINGS, type NetworkAssumption } from '@/core/project/network';
 import { PLANT_RULES } from '@/core/project/plant';
 import { PROJECT_RULES } from '@/core/project/project';
 import { EMITTER_RULES, type EmitterNumber, type Room } from '@/core/project/rooms';
 import { q, type Unit } from '@/core/units';
 import type { Job } from '@/documents/job';
 import { equipmentName, figureText } from '@/i18n/equipment';
-import { networkAssumptions } from '@/i18n/network';
 import type { Phrase } from '@/i18n/phrase';
 import { floorPipeName } from '@/i18n/roomNames';
 import { buildingText, insulationText } from '@/i18n/text/building';
@@ -22,8 +23,9 @@ import { commonText, sectionText } from '@/i18n/text/common';
 import { draftText } from '@/i18n/text/draft';
 import { emitterNumberNames, emitterSettingsText } from '@/i18n/text/emitterSettings';
 import { figureNames } from '@/i18n/text/equipment';
+import { networkAssumptionNames, networkChoiceNames, plantRoomNames } from '@/i18n/text/network';
 import { columnText, reportText } from '@/i18n/text/papers';
-import { fluidNames } from '@/i18n/text/pipes';
+import { fluidNames, pipeSeriesNames } from '@/i18n/text/pipes';
 import { plantNumberNames, plantText } from '@/i18n/text/plantSettings';
 import { coveringNames } from '@/i18n/text/roomNames';
 
@@ -152,6 +154,22 @@ function emitterGroups(job: Job): [Phrase, Assumption[]][] {
   );
 }
 
+function networkLines(job: Job): Assumption[] {
+  const { network, apartments } = job.project;
+  const { t } = job.locale;
+  const { figure, choice, typedOr } = linesFor(job);
+  const risers = riserCountOf(apartments, network).value;
+  const inUse = { ...network, mains: network.mains && mainCountOf(network, risers) };
+  return [
+    choice(networkChoiceNames.plantRoom, t(plantRoomNames[network.plantRoom])),
+    figure(networkChoiceNames.risers, risers, 'none', network.risers === null ? 'calculated' : 'typed'),
+    ...SERIES_SETTINGS.map((name) => choice(networkChoiceNames[name], t(pipeSeriesNames[network[name]]))),
+    ...(Object.keys(NETWORK_RULES) as NetworkAssumption[]).map((name) =>
+      typedOr(networkAssumptionNames[name], inUse[name], NETWORK_RULES[name]),
+    ),
+  ];
+}
+
 function plantLines(job: Job): Assumption[] {
   const { project, design, locale } = job;
   const { figure, choice } = linesFor(job);
@@ -165,17 +183,12 @@ function plantLines(job: Job): Assumption[] {
 }
 
 function assumptionRows(job: Job): Row[] {
-  const { project, locale } = job;
-  const pipes = networkAssumptions(project, locale).map(({ label, value, typed }): Assumption => ({
-    label,
-    value,
-    origin: typed ? 'typed' : 'assumed',
-  }));
+  const { locale } = job;
   const groups = present<[Phrase, Assumption[]]>(
     [editorText.climate, climateLines(job)],
     [reportText.boilersAndTanks, boilerLines(job)],
     ...emitterGroups(job),
-    circuitsOf(job).length > 0 && [sectionText.network, pipes],
+    circuitsOf(job).length > 0 && [sectionText.network, networkLines(job)],
     [reportText.plantRoom, plantLines(job)],
   );
   return groups.flatMap(([title, lines]): Row[] => [

@@ -118,7 +118,12 @@ describe('the design report', () => {
       apartments: updateById(start.apartments, 'u2', { occupants: null }),
       loadOverrideKw: 50,
       indoorTempC: 21,
-      network: { ...start.network, sizes: { [riserRunKey('ufh', 0, PLACES.main)]: 'steel-80', gone: 'steel-80' } },
+      network: {
+        ...start.network,
+        plantRoom: 'roof',
+        mains: 3,
+        sizes: { [riserRunKey('ufh', 0, PLACES.main)]: 'steel-80', gone: 'steel-80' },
+      },
     });
     const { pages, lines, text } = await paper('report', edited);
     expect(pages[0].text).toMatch(/Typed; calculated 46.2 kW.*Missing data.*[Oo]ccupants.*warning/);
@@ -127,6 +132,9 @@ describe('the design report', () => {
         'Heat load 46.2 kW 50 kW',
         'Indoor temperature 21 °C Typed',
         'Reheat time 120 min Assumed',
+        'Plant room On the roof Chosen',
+        'Number of risers 1 Calculated',
+        'Number of mains 1 Typed',
         'Pipe sizes 1 section',
         'Out of date',
       ]),
