@@ -12,6 +12,7 @@ import { calculationAsText, CalculatorWords, describeCalculation } from '@/i18n/
 import { createLocale } from '@/i18n/locale';
 import { entryProblem, readEntry, type Entry } from '@/i18n/numberEntry';
 import { LANGUAGES, type Language } from '@/i18n/phrase';
+import { withPlainSpaces } from '@/i18n/strings';
 
 import { english, InputError } from './input';
 
@@ -74,20 +75,19 @@ interface Result {
   notices?: { code: string; severity: string; text: string }[];
 }
 
-const plain = (text: string): string => text.replaceAll('\u00a0', ' ');
 const unusedText = (name: string): string => `${name} has no effect beside the other inputs.`;
 
 function resultOf(id: CalculatorId, calculation: Calculation): Result {
   const { status, refusal, missing, flags, unused, outputs } = calculation;
   const words = new CalculatorWords(id, english);
-  if (refusal) return { status, outputs: {}, code: refusal.code, error: plain(words.refusal(refusal)) };
+  if (refusal) return { status, outputs: {}, code: refusal.code, error: withPlainSpaces(words.refusal(refusal)) };
   const result: Result = { status, outputs: numericOutputs(calculation) };
   for (const [name, value] of Object.entries(outputs))
     if (typeof value === 'string') (result.names ??= {})[name] = value;
   if (missing.length > 0) result.missing = missing;
   if (flags.length + unused.length > 0) {
     result.notices = [
-      ...flags.map((flag) => ({ code: flag.code, severity: flag.severity, text: plain(words.flag(flag)) })),
+      ...flags.map((flag) => ({ code: flag.code, severity: flag.severity, text: withPlainSpaces(words.flag(flag)) })),
       ...unused.map((name) => ({ code: 'unused', severity: 'note', text: unusedText(name) })),
     ];
   }
@@ -100,7 +100,7 @@ function orInvalid(work: () => Result): Result {
     return work();
   } catch (error) {
     if (!(error instanceof InputError)) throw error;
-    return { status: 'invalid', outputs: {}, code: 'badInput', error: plain(error.message) };
+    return { status: 'invalid', outputs: {}, code: 'badInput', error: withPlainSpaces(error.message) };
   }
 }
 

@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 
 import { designOf } from '@/core/design/design';
+import { withPlainSpaces } from '@/i18n/strings';
 
 import { designJson } from './designJson';
 import { designText } from './designText';
@@ -19,6 +20,6 @@ export function designCommand(): Command {
       const text = options.json
         ? JSON.stringify(designJson(project, design, working))
         : designText(project, design, working);
-      console.log(text.replaceAll('\u00a0', ' '));
+      console.log(withPlainSpaces(text));
     });
 }

@@ -1,5 +1,7 @@
 import { Command } from 'commander';
 
+import { oneLine } from '@/i18n/strings';
+
 import { calcCommand } from './calc';
 import { designCommand } from './design';
 import { exportCommand } from './export';
@@ -17,5 +19,5 @@ process.stdout.on('error', (error: NodeJS.ErrnoException) => {
 
 program.parseAsync().catch((error: unknown) => {
   if (!(error instanceof InputError)) throw error;
-  program.error(`error: ${error.message.replace(/\s+/g, ' ')}`);
+  program.error(`error: ${oneLine(error.message)}`);
 });

@@ -1,6 +1,6 @@
 import { placeName } from '@/core/data/places';
 import { missingText } from '@/i18n/findings';
-import { dotted } from '@/i18n/parts';
+import { dotted, oneLine } from '@/i18n/strings';
 import { columnText, requestText } from '@/i18n/text/papers';
 
 import type { Job } from './job';
@@ -9,8 +9,6 @@ import { issueText } from './report/paper';
 import { listedParts } from './report/parts';
 import { columnsIn } from './report/table';
 import type { Sheet, SheetColumn } from './xlsx/sheet';
-
-const oneLine = (text: string): string => text.replace(/\s+/g, ' ').trim();
 
 /** A supplier learns the project and its town, and neither the client nor anyone's prices. */
 function opening(job: Job): string[] {

@@ -22,6 +22,7 @@ import { q, shownUnit } from '@/core/units';
 
 import { decimalsFor, type Locale } from './locale';
 import type { Phrase } from './phrase';
+import { withPlainSpaces } from './strings';
 import { calculationText, CALCULATOR_TEXTS } from './text/calculators/catalogue';
 import { flagText, refusalText } from './text/calculators/notices';
 import { commonText } from './text/common';
@@ -286,7 +287,7 @@ export function calculationAsText(report: CalculationReport, { t }: Locale, with
   const section = (title: Phrase, lines: string[]) => (lines.length > 0 ? [[t(title), ...lines].join('\n')] : []);
   const listed = (lines: Line[]) => lines.map(({ label, value }) => `• ${label}: ${value}`);
   const worked = report.steps.map((step, index) => `${index + 1}. ${stepLine(step)}`);
-  return [
+  const paragraphs = [
     report.headline ? `${report.title}: ${report.headline}` : report.title,
     ...section(calculationText.results, listed(report.results)),
     ...report.notices.map((notice) => `! ${notice}`),
@@ -294,7 +295,6 @@ export function calculationAsText(report: CalculationReport, { t }: Locale, with
     ...section(commonText.assumptions, listed(report.assumptions)),
     ...section(commonText.howCalculated, withSteps ? [...worked, report.method, report.limits] : []),
     t(commonText.disclaimer),
-  ]
-    .join('\n\n')
-    .replaceAll('\u00a0', ' ');
+  ];
+  return withPlainSpaces(paragraphs.join('\n\n'));
 }

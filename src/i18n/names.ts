@@ -4,6 +4,7 @@ import { buildingTotals, floorCount, type Apartment } from '@/core/project/build
 import { q, type Quantity } from '@/core/units';
 
 import type { Locale } from './locale';
+import { dotted } from './strings';
 import { buildingText } from './text/building';
 import { statusText } from './text/common';
 
@@ -21,15 +22,13 @@ export function floorName(floor: number, { t }: Locale): string {
 export function buildingSummary(apartments: readonly Apartment[], { t, quantity }: Locale): string {
   const { dwellings, shops, areaM2 } = buildingTotals(apartments);
   const house = apartments[0]?.kind === 'house';
-  return [
+  return dotted(
     house && t(buildingText.house),
     t(buildingText.floors, { count: floorCount(apartments) }),
     !house && dwellings > 0 && t(buildingText.flats, { count: dwellings }),
     shops > 0 && t(buildingText.shops, { count: shops }),
     quantity({ value: areaM2, unit: 'm2' }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }
 
 export function timesText(count: number, text: string, locale: Locale): string {

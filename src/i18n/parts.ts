@@ -3,6 +3,7 @@ import { capacityOf, type Product } from '@/core/purchasing/product';
 import { q } from '@/core/units';
 
 import type { Locale } from './locale';
+import { dotted } from './strings';
 import { partNames, partUnitNames, specLabels } from './text/partNames';
 import { pipeSeriesNames } from './text/pipes';
 
@@ -19,11 +20,6 @@ export interface PartText {
   unit: string;
   /** "4 pcs", "1,250.5 m" */
   quantity: string;
-}
-
-/** Joins the texts that are there. */
-export function dotted(...texts: (string | false | null | undefined)[]): string {
-  return texts.filter(Boolean).join(' · ');
 }
 
 function specText(spec: Spec, locale: Locale): string {

@@ -4,7 +4,7 @@ import { q } from '@/core/units';
 
 import type { Locale } from './locale';
 import { discountChainText, moneyText } from './money';
-import { dotted } from './parts';
+import { dotted, oneLine } from './strings';
 import { quoteText } from './text/quotes';
 
 /** "Discount 40+5 % · VAT 20 % on top"; empty for a plain quote. */
@@ -35,7 +35,7 @@ const SHOWN_NOTE_LENGTH = 80;
 
 /** The start of a note, which often holds what the price does not: payment terms, or who to call. */
 export function noteText({ notes }: Quote): string {
-  const flat = [...notes.trim().replace(/\s+/g, ' ')];
+  const flat = [...oneLine(notes)];
   return flat.length > SHOWN_NOTE_LENGTH ? `${flat.slice(0, SHOWN_NOTE_LENGTH).join('')}…` : flat.join('');
 }
 

@@ -1,7 +1,7 @@
 import type { EquipmentKey } from '@/core/design/plant/equipment';
 
 import { sideTowards, STEPS, type Box, type Side } from './geometry';
-import type { Medium, Point, Text } from './primitives';
+import type { Anchor, Medium, Point } from './primitives';
 import type { Port, Shape } from './symbols/shape';
 import { placedShape, type SymbolName } from './symbols/symbols';
 
@@ -56,7 +56,7 @@ export type CircuitName = 'ufh' | 'radiators';
 export interface Slot {
   /** The baseline of the first line, or of the last where the lines stack upwards; the middle for `around`. */
   at: Point;
-  anchor: Text['anchor'];
+  anchor: Anchor;
   width: number;
   stack: 'down' | 'up' | 'around';
 }
@@ -177,6 +177,6 @@ export class PlanBuilder {
   }
 }
 
-export function slot(x: number, y: number, anchor: Slot['anchor'], width: number, stack: Slot['stack'] = 'down'): Slot {
+export function slot(x: number, y: number, anchor: Anchor, width: number, stack: Slot['stack'] = 'down'): Slot {
   return { at: { x, y }, anchor, width, stack };
 }

@@ -1,3 +1,5 @@
+import { oneLine } from '@/i18n/strings';
+
 import { HALF_CAPITAL, type Box } from './geometry';
 import type { Point, Text } from './primitives';
 
@@ -53,7 +55,7 @@ export function shrunkTo(width: number, line: Text): Text {
 
 /** For users' words, which have any length: on one line, a little smaller, and then cut. */
 export function clippedTo(width: number, line: Text): Text {
-  const flat = { ...line, text: line.text.replace(/\s+/g, ' ').trim() };
+  const flat = { ...line, text: oneLine(line.text) };
   const smallest = { ...flat, size: flat.size * 0.75 };
   if (textWidth(smallest) <= width) return shrunkTo(width, flat);
   let kept = '';

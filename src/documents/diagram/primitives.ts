@@ -41,6 +41,8 @@ export interface Circle {
   fill?: Ink;
 }
 
+export type Anchor = 'start' | 'middle' | 'end';
+
 /** One horizontal line of text, laid out for Roboto. It may hold users' words, so a writer must escape it. */
 export interface Text {
   kind: 'text';
@@ -49,7 +51,7 @@ export interface Text {
   text: string;
   /** The font size. Capitals are 0.71 of it. */
   size: number;
-  anchor: 'start' | 'middle' | 'end';
+  anchor: Anchor;
   bold: boolean;
   ink: Ink;
 }

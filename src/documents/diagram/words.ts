@@ -1,3 +1,4 @@
+import { placeName } from '@/core/data/places';
 import type { Design } from '@/core/design/design';
 import {
   findEquipment,
@@ -6,13 +7,13 @@ import {
   type EquipmentType,
   type Figures,
 } from '@/core/design/plant/equipment';
-import { placeName, placeOf } from '@/core/data/places';
 import { buildingTotals } from '@/core/project/building';
 import type { Project } from '@/core/project/project';
 import { q, type Quantity } from '@/core/units';
 import { equipmentLabel, equipmentName } from '@/i18n/equipment';
 import type { Locale } from '@/i18n/locale';
 import { timesText } from '@/i18n/names';
+import { dotted } from '@/i18n/strings';
 import { sectionText, statusText } from '@/i18n/text/common';
 import { drawingText } from '@/i18n/text/drawing';
 
@@ -111,7 +112,7 @@ export function wordsOf(project: Project, design: Design, locale: Locale): Words
 export function titleBlockOf(project: Project, design: Design, { t, quantity, date }: Locale): TitleBlock {
   return {
     project: project.name,
-    about: [placeName(placeOf(project)), project.client.trim()].filter(Boolean).join(' · '),
+    about: dotted(placeName(design.climate.place), project.client.trim()),
     title: t(sectionText.diagram),
     subtitle: t(project.exchangerEnabled ? drawingText.withExchanger : drawingText.withSeparator),
     load: quantity(q(design.loads.loadKw.value, 'kW')),

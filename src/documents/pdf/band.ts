@@ -1,4 +1,6 @@
-import type { Anchor, Canvas } from './canvas';
+import type { Anchor } from '@/documents/diagram/primitives';
+
+import type { Canvas } from './canvas';
 import { lineHeight, type TextStyle } from './style';
 
 /** A strip across the page that is never split. Every block becomes some of these. */

@@ -1,13 +1,13 @@
 import type { jsPDF } from 'jspdf';
 
-import type { Point } from '@/documents/diagram/primitives';
+import { ANCHOR_SHARES } from '@/documents/diagram/lettering';
+import type { Anchor, Point } from '@/documents/diagram/primitives';
+import { oneLine, withPlainSpaces } from '@/i18n/strings';
 
 import fonts from './fonts.json';
 import { loadJsPdf } from './jsPdf';
 import { COLOURS, lineHeight, type Colour, type Face, type TextStyle } from './style';
 import { Typeface, type FontMetrics } from './typeface';
-
-export type Anchor = 'start' | 'middle' | 'end';
 
 export interface Pen {
   ink: Colour;
@@ -21,7 +21,6 @@ export interface Paint {
 }
 
 const FONT_NAMES: Record<Face, string> = { regular: 'Roboto', bold: 'Roboto-SemiBold', slab: 'RobotoSlab-SemiBold' };
-const ANCHOR_SHARE = { start: 0, middle: 0.5, end: 1 };
 /** Text that was measured to fit must not wrap on a rounding error. */
 const SLACK = 0.01;
 
@@ -60,7 +59,7 @@ export class Canvas {
 
   /** On one line, for a name that is given in full elsewhere. */
   clip(text: string, style: TextStyle, width: number): string {
-    const flat = text.replace(/\s+/g, ' ').trim();
+    const flat = oneLine(text);
     return this.width(flat, style) <= width ? flat : `${this.wrap(flat, style, width - style.size)[0]}…`;
   }
 
@@ -69,9 +68,8 @@ export class Canvas {
     const face = this.faceFor(text, style);
     if (face !== this.face) this.pdf.setFont(FONT_NAMES[(this.face = face)]);
     if (style.colour !== this.colour) this.pdf.setTextColor(COLOURS[(this.colour = style.colour)]);
-    const left = anchor === 'start' ? x : x - this.width(text, style) * ANCHOR_SHARE[anchor];
-    // With plain spaces, a search for "60 kW" finds it.
-    const printed = this.faces[face].printable(text).replaceAll('\u00a0', ' ');
+    const left = anchor === 'start' ? x : x - this.width(text, style) * ANCHOR_SHARES[anchor];
+    const printed = withPlainSpaces(this.faces[face].printable(text));
     this.pdf.setFontSize(style.size).text(printed, left, baseline);
   }
 

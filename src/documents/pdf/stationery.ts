@@ -1,6 +1,6 @@
 import type { Paper } from '@/documents/report/blocks';
 import type { Locale } from '@/i18n/locale';
-import { dotted } from '@/i18n/parts';
+import { dotted, oneLine } from '@/i18n/strings';
 import { paperText } from '@/i18n/text/papers';
 
 import { drawStack, heightOf, rowBands, spaced, wrapped, type Band, type Stack } from './band';
@@ -17,11 +17,11 @@ function letterhead(canvas: Canvas, { firm }: Paper): Band[] {
   const { logo } = firm;
   const scale = logo ? Math.min(LOGO.width / logo.width, LOGO.height / logo.height) : 0;
   const width = TEXT_WIDTH - (logo ? logo.width * scale + 24 : 0);
-  const oneLine = (text: string): string => text.replace(/\s*\n\s*/g, ', ').trim();
+  const runOn = (text: string): string => text.replace(/\s*\n\s*/g, ', ').trim();
   const lines = [
-    ...wrapped(canvas, oneLine(firm.name), FIRM_NAME, width),
-    ...wrapped(canvas, oneLine(firm.address), TYPE.label, width),
-    ...wrapped(canvas, oneLine(dotted(firm.phone, firm.email)), TYPE.label, width),
+    ...wrapped(canvas, runOn(firm.name), FIRM_NAME, width),
+    ...wrapped(canvas, runOn(firm.address), TYPE.label, width),
+    ...wrapped(canvas, runOn(dotted(firm.phone, firm.email)), TYPE.label, width),
   ];
   const stack: Stack = logo ? { x: PAGE.right, anchor: 'end', lines } : { x: PAGE.left, lines };
   const height = Math.max(heightOf(lines), logo ? logo.height * scale : 0);
@@ -51,7 +51,7 @@ function letterhead(canvas: Canvas, { firm }: Paper): Band[] {
 
 /** The firm, what the paper is, and the project that it is for. */
 export function openingBands(canvas: Canvas, paper: Paper): Band[] {
-  const name = paper.project.replace(/\s+/g, ' ');
+  const name = oneLine(paper.project);
   const nameStyle = name.length > LONG_TITLE_LENGTH ? TYPE.chapter : TYPE.title;
   const kind: Stack[] = [
     { x: PAGE.left, lines: [{ text: paper.title, style: { face: 'bold', size: 11, colour: 'accent' } }] },

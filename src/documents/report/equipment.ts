@@ -10,7 +10,7 @@ import {
   figureText,
 } from '@/i18n/equipment';
 import type { Locale } from '@/i18n/locale';
-import { dotted } from '@/i18n/parts';
+import { dotted } from '@/i18n/strings';
 import { commonText, statusText } from '@/i18n/text/common';
 import { columnText, paperText, reportText } from '@/i18n/text/papers';
 import { equipmentText } from '@/i18n/text/plantSettings';

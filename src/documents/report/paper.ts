@@ -3,8 +3,8 @@ import type { DesignFinding } from '@/core/design/design';
 import type { Job } from '@/documents/job';
 import { findingText, missingText } from '@/i18n/findings';
 import { buildingSummary } from '@/i18n/names';
-import { dotted } from '@/i18n/parts';
 import type { Phrase } from '@/i18n/phrase';
+import { dotted, oneLine } from '@/i18n/strings';
 import { buildingText } from '@/i18n/text/building';
 import { commonText, statusText } from '@/i18n/text/common';
 import { paperText } from '@/i18n/text/papers';
@@ -13,7 +13,7 @@ import { present, type Block, type Fact, type Paper } from './blocks';
 
 /** "06.01.2027 · Rev. B" */
 export function issueText({ project, locale, issuedAt }: Job): string {
-  const revision = project.revision.replace(/\s+/g, ' ').trim();
+  const revision = oneLine(project.revision);
   return dotted(locale.date(issuedAt), revision && locale.t(paperText.revision, { revision }));
 }
 

@@ -3,6 +3,7 @@ import { strToU8 } from 'fflate';
 import type { Progress } from '@/documents/progress';
 import { escapedForXml } from '@/documents/xml';
 import type { Locale } from '@/i18n/locale';
+import { withPlainSpaces } from '@/i18n/strings';
 
 import type { Sheet } from './sheet';
 import { sheetXml } from './sheetXml';
@@ -34,7 +35,7 @@ const MAX_CELL_LENGTH = 32_000;
 /** Excel reads `_x0041_` as a letter's code unless its first sign is itself written that way. */
 function sharedText(text: string): string {
   const fitting = text.length > MAX_CELL_LENGTH ? `${text.slice(0, MAX_CELL_LENGTH)}…` : text;
-  const literal = fitting.replaceAll('\u00a0', ' ').replace(/_(?=x[0-9a-f]{4}_)/gi, '_x005F_');
+  const literal = withPlainSpaces(fitting).replace(/_(?=x[0-9a-f]{4}_)/gi, '_x005F_');
   return `<si><t xml:space="preserve">${escapedForXml(literal)}</t></si>`;
 }
 

@@ -8,7 +8,7 @@ import { MoneyPlate } from '@/features/purchasing/MoneyPlate';
 import type { Terms } from '@/features/quotes/termsDraft';
 import { useLocale } from '@/features/shared/contexts';
 import { moneyText } from '@/i18n/money';
-import { dotted } from '@/i18n/parts';
+import { dotted } from '@/i18n/strings';
 import { offerText } from '@/i18n/text/offers';
 
 import type { OfferRow } from './offerDraft';

@@ -17,7 +17,7 @@ import { MoneyPlate } from '@/features/purchasing/MoneyPlate';
 import { BookGate, usePriceBook } from '@/features/purchasing/useBook';
 import { useLocale } from '@/features/shared/contexts';
 import { rateText } from '@/i18n/money';
-import { dotted } from '@/i18n/parts';
+import { dotted } from '@/i18n/strings';
 import { sectionText } from '@/i18n/text/common';
 import { offersText } from '@/i18n/text/offers';
 import { compareText } from '@/i18n/text/quotes';

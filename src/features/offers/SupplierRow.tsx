@@ -10,8 +10,9 @@ import { useToday } from '@/features/purchasing/useBook';
 import { useLocale } from '@/features/shared/contexts';
 import type { Locale } from '@/i18n/locale';
 import { moneyText } from '@/i18n/money';
-import { dotted, partText } from '@/i18n/parts';
+import { partText } from '@/i18n/parts';
 import { shippingText } from '@/i18n/quotes';
+import { dotted } from '@/i18n/strings';
 import { offersText } from '@/i18n/text/offers';
 import { Badge } from '@/ui/Notice';
 

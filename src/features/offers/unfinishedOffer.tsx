@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import type { Product } from '@/core/purchasing/product';
 import { useProject } from '@/features/project/ProjectContext';
 import { useApp, useLocale } from '@/features/shared/contexts';
-import { dotted } from '@/i18n/parts';
+import { dotted } from '@/i18n/strings';
 import { commonText } from '@/i18n/text/common';
 import { offerText } from '@/i18n/text/offers';
 import type { Preference } from '@/state/preferences';

@@ -6,7 +6,7 @@ import { CURRENCIES, type Currency } from '@/core/settings';
 import { useLocale } from '@/features/shared/contexts';
 import { NumberInput, type NumberInputProps } from '@/features/shared/NumberInput';
 import { amountProblem, CURRENCY_SYMBOLS, moneyText, readAmount } from '@/i18n/money';
-import { dotted } from '@/i18n/parts';
+import { dotted } from '@/i18n/strings';
 import { quoteText } from '@/i18n/text/quotes';
 import { SegmentedField } from '@/ui/choices';
 
