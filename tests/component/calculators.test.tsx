@@ -1,25 +1,23 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { startApp } from '../support/app';
 import { renderApp } from './support/renderApp';
-
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+import { choose, onPlate, press, type } from './support/user';
 
 test('a calculator answers as it is typed in, draws its curve and hands its text to the share sheet', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   await renderApp({ url: '/calculator/pump' });
   await type('Heat load', '100');
-  expect(within(screen.getByTestId('plate')).getByText(/^4\.3/)).toBeOnTheScreen();
+  expect(onPlate(/^4\.3/)).toBeOnTheScreen();
 
-  await press('radio', 'Pro mode');
+  await choose('Pro mode');
   fireEvent(screen.getByTestId('chart', { includeHiddenElements: true }), 'layout', {
     nativeEvent: { layout: { width: 300 } },
   });
   expect(screen.getByText(/^Duty point: 4\.3/)).toBeOnTheScreen();
 
-  await press('button', 'Share');
+  await press('Share');
   fireEvent.press(screen.getAllByRole('button', { name: 'Share' }).at(-1));
   expect(share).toHaveBeenCalledWith({ message: expect.stringMatching(/^Circulation pump: 4\.3 m³\/h/) });
 });

@@ -13,12 +13,8 @@ import { groupTransform } from '@/platform/canvas';
 import { block } from '../support/projects';
 import { renderApp } from './support/renderApp';
 
-beforeAll(() => {
-  // The router's test library swaps Reanimated for a mock that has no working shared values.
-  jest.dontMock('react-native-reanimated');
-  // Compiling it for the first time takes longer than a test may.
-  require('@/features/diagram/DiagramScreen');
-}, 300_000);
+// Compiling it for the first time can take longer than a test may.
+beforeAll(() => void require('@/features/diagram/DiagramScreen'), 300_000);
 
 const VIEWPORT = { width: 360, height: 500 };
 

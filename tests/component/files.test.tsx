@@ -1,5 +1,4 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { TextDecoder as ExpoTextDecoder } from 'expo/src/winter/TextDecoder';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { writeProjectFile } from '@/core/project/file';
@@ -7,50 +6,19 @@ import { writeProjectFile } from '@/core/project/file';
 import { startApp } from '../support/app';
 import { block } from '../support/projects';
 import { fillDisk, filledApp, freshApp, onScreen, userData } from '../support/store';
+import { native } from './support/nativeFiles';
 import { renderApp } from './support/renderApp';
-
-// What the native modules would do, after their own types.
-const mockFiles = new Map();
-const mockShare = jest.fn();
-const mockPick = jest.fn();
-jest.mock('expo-sharing', () => ({ shareAsync: (...args) => mockShare(...args) }));
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: () => mockPick() }));
-jest.mock('expo-file-system', () => {
-  class File {
-    constructor(...parts) {
-      this.uri = parts.join('/');
-    }
-    get size() {
-      return mockFiles.get(this.uri).length;
-    }
-    bytes = async () => mockFiles.get(this.uri);
-    create() {}
-    write(content) {
-      mockFiles.set(this.uri, content);
-    }
-  }
-  return { File, Paths: { cache: 'cache', document: 'documents' } };
-});
-
-beforeAll(() => {
-  globalThis.TextDecoder = ExpoTextDecoder;
-});
-beforeEach(() => mockShare.mockReset());
-
-const PATIENT = { timeout: 30_000 };
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }, PATIENT));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENT), text);
-const shown = (text) => screen.findByText(text, {}, PATIENT);
+import { onPlate, press, type } from './support/user';
 
 async function sharedBy(button) {
   await press(button);
-  await waitFor(() => expect(mockShare).toHaveBeenCalled(), PATIENT);
-  return mockShare.mock.lastCall;
+  await waitFor(() => expect(native.share).toHaveBeenCalled());
+  return native.share.mock.lastCall;
 }
 
-function willPick(uri, content = mockFiles.get(uri)) {
-  mockFiles.set(uri, content);
-  mockPick.mockResolvedValueOnce({ canceled: false, assets: [{ uri, name: 'picked' }] });
+function willPick(uri, content = native.files.get(uri)) {
+  native.files.set(uri, content);
+  native.pickFile.mockResolvedValueOnce({ canceled: false, assets: [{ uri, name: 'picked' }] });
 }
 
 test('a project goes out through the share sheet, and comes back through the picker as a copy', async () => {
@@ -61,13 +29,13 @@ test('a project goes out through the share sheet, and comes back through the pic
   expect([uri, mimeType]).toEqual(['cache/Işık Sitesi.json', 'application/json']);
   await waitFor(() => expect(screen.queryByText('Include purchase prices')).toBeNull());
 
-  willPick('cut', mockFiles.get(uri).slice(0, 900));
+  willPick('cut', native.files.get(uri).slice(0, 900));
   await press('Import a project');
-  expect(await shown(/cut off/)).toBeOnTheScreen();
-  willPick(uri, new Uint8Array([0xef, 0xbb, 0xbf, ...mockFiles.get(uri)]));
+  expect(await screen.findByText(/cut off/)).toBeOnTheScreen();
+  willPick(uri, new Uint8Array([0xef, 0xbb, 0xbf, ...native.files.get(uri)]));
   await press('Choose another file');
   await press('Import');
-  await shown('I understand');
+  await screen.findByText('I understand');
   expect((await startApp(driver)).projects.list.map(({ name }) => name).sort()).toEqual([
     'Işık Sitesi',
     'Işık Sitesi (2)',
@@ -76,17 +44,17 @@ test('a project goes out through the share sheet, and comes back through the pic
 
 test('an import that cannot be written says so, adds nothing, and works on the next try', async () => {
   const { driver } = await renderApp();
-  mockPick.mockResolvedValueOnce({ canceled: true, assets: null });
+  native.pickFile.mockResolvedValueOnce({ canceled: true, assets: null });
   await press('Import a project');
   willPick('file', new TextEncoder().encode(writeProjectFile(block())));
   await press('Import a project');
   const freeDisk = fillDisk(driver);
   await press('Import');
-  expect(await shown(/could not be saved, and nothing was changed/)).toBeOnTheScreen();
+  expect(await screen.findByText(/could not be saved, and nothing was changed/)).toBeOnTheScreen();
   expect(screen.getByText('No projects yet', { includeHiddenElements: true })).toBeTruthy();
   freeDisk();
   await press('Import');
-  await shown('I understand');
+  await screen.findByText('I understand');
   expect((await startApp(driver)).projects.list).toHaveLength(1);
 });
 
@@ -101,7 +69,7 @@ test('a backup that is shared from one phone restores on another', async () => {
   willPick(uri);
   await press(/^Restore from a backup/);
   await press('Restore');
-  await shown('Çınar Apartmanı');
+  await screen.findByText('Çınar Apartmanı');
   expect(screen.queryByText('Benimki')).toBeNull();
   expect(userData(driver)).toEqual(userData(source.driver));
 });
@@ -115,7 +83,7 @@ test('an edit that could not be saved is written when the app goes to the backgr
   const { driver } = await renderApp({ url: '/project/p1/draft', projects: [block()] });
   const freeDisk = fillDisk(driver);
   await type('Heat load', '70');
-  await shown('Your last changes are not saved');
+  await screen.findByText('Your last changes are not saved');
   freeDisk();
   await act(async () => listeners.forEach((listener) => listener('background')));
   await waitFor(() => expect(screen.queryByText('Your last changes are not saved')).toBeNull());
@@ -126,11 +94,11 @@ test('a project that breaks its screen leaves the others usable and the data as 
   const quiet = jest.spyOn(console, 'error').mockImplementation(() => undefined);
   const projects = [block({ id: 'broken', name: 'Bozuk', plant: null }), block()];
   const { driver } = await renderApp({ url: '/project/broken/draft', projects });
-  await shown('This screen ran into a problem');
+  await screen.findByText('This screen ran into a problem');
   await press('Projects');
   await press(/^Işık Sitesi/);
-  await shown('I understand');
-  expect(within(screen.getByTestId('plate')).getByText(/^44\.8/)).toBeOnTheScreen();
+  await screen.findByText('I understand');
+  expect(onPlate(/^44\.8/)).toBeOnTheScreen();
   expect((await onScreen(await startApp(driver))).projects).toEqual(projects);
   quiet.mockRestore();
 });
@@ -138,9 +106,9 @@ test('a project that breaks its screen leaves the others usable and the data as 
 test('a newer database is not opened, and its file can be shared', async () => {
   const { driver } = await freshApp();
   await driver.exec('pragma user_version = 99');
-  mockFiles.set('documents/SQLite/plumbcalc.db', driver.database.export());
+  native.files.set('documents/SQLite/plumbcalc.db', driver.database.export());
   await renderApp({ driver });
-  await shown('Update the app to open your data');
+  await screen.findByText('Update the app to open your data');
   const [uri] = await sharedBy('Save the data file');
-  expect(mockFiles.get(uri)).toBe(mockFiles.get('documents/SQLite/plumbcalc.db'));
+  expect(native.files.get(uri)).toBe(native.files.get('documents/SQLite/plumbcalc.db'));
 });

@@ -1,18 +1,18 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { block } from '../support/projects';
 import { HEATING, house } from '../unit/network/support';
 import { renderApp } from './support/renderApp';
+import { choose, press } from './support/user';
 
 const open = (project, query = '') => renderApp({ url: `/project/p1/network${query}`, projects: [project] });
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 
 test('one flat’s branch size can be given to every flat', async () => {
   await open(block({ floors: 1, flats: 2 }));
-  await press('button', /^Flat 2, Ø32/);
-  await press('button', /^Branch/);
-  await press('radio', /^Ø40/);
-  await press('button', 'Use Ø40 in every flat');
+  await press(/^Flat 2, Ø32/);
+  await press(/^Branch/);
+  await choose(/^Ø40/);
+  await press('Use Ø40 in every flat');
   expect(within(screen.getByTestId('segment-plate')).getByText('Ø40')).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Flat 1, Ø40/, { includeHiddenElements: true })).toBeOnTheScreen();
 });
@@ -21,12 +21,12 @@ test('a pump’s link lands on its critical path, and a house shows its radiator
   await open(house(1, 60, HEATING.radiator), '?field=radiators');
   expect(await screen.findByText('Where the pressure goes')).toBeOnTheScreen();
   expect(screen.queryByText('Heat meter')).toBeNull();
-  await press('radio', 'Balancing');
+  await choose('Balancing');
   expect(screen.getAllByText(/^Kv 0\.2/)).toHaveLength(3);
 });
 
 test('without loops or radiators it says where to go', async () => {
   await open(block({ ufhEnabled: false }));
-  await press('button', 'Rooms & circuits');
+  await press('Rooms & circuits');
   expect(screen).toHavePathname('/project/p1/rooms');
 });

@@ -6,22 +6,17 @@ import { PriceBook } from '@/state/priceBook';
 import { startApp } from '../support/app';
 import { product, quote } from '../support/book';
 import { block } from '../support/projects';
-import { memoryDriver } from '../support/sqlite';
+import { fillDisk, freshApp } from '../support/store';
 import { willPickOnAndroid } from './support/datePicker';
 import { renderApp } from './support/renderApp';
+import { press, type } from './support/user';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const storedBook = async (driver) => (await startApp(driver)).part(PriceBook).load();
 
 test('a quote that cannot be written stays in its form, and is saved with its date on the next try', async () => {
-  const driver = await memoryDriver();
+  const { driver, app } = await freshApp();
   const boiler = product();
-  await (
-    await startApp(driver)
-  )
-    .part(PriceBook)
-    .change({ products: [boiler], quotes: [quote({ productId: boiler.id })] });
+  await app.part(PriceBook).change({ products: [boiler], quotes: [quote({ productId: boiler.id })] });
   await renderApp({ url: `/compare/${boiler.id}`, driver });
   await press('Add a quote');
   await type('Supplier', 'Öz Işık');
@@ -37,14 +32,12 @@ test('a quote that cannot be written stays in its form, and is saved with its da
     fireEvent.press(picker);
   });
 
-  driver.beforeStatement = (sql) => {
-    if (/^insert/i.test(sql)) throw new Error('disk full');
-  };
+  const freeDisk = fillDisk(driver);
   await press('Save');
   expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
   expect(screen.getAllByTestId('ranked-quote', { includeHiddenElements: true })).toHaveLength(1);
 
-  driver.beforeStatement = () => {};
+  freeDisk();
   await press('Save');
   await waitFor(() => expect(screen.getAllByTestId('ranked-quote')).toHaveLength(2));
   const saved = (await storedBook(driver)).quotes.find(({ supplier }) => supplier === 'Öz Işık');

@@ -1,27 +1,26 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { block } from '../support/projects';
 import { renderApp } from './support/renderApp';
-
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+import { choose, onPlate, press, type } from './support/user';
 
 test('a room is added after the question about like flats, and appears on the manifold', async () => {
   await renderApp({ url: '/project/p1/rooms/flat?apartmentId=u1', projects: [block()] });
   await press('Add a room');
   await press('All 6 like it');
-  fireEvent.changeText(await screen.findByLabelText('Area'), '30');
-  await press('10', 'radio');
+  await type('Area', '30');
+  await choose('10');
   await press('Save');
   expect(await screen.findByText(/4 circuits of 85/)).toBeOnTheScreen();
 
-  await press('Manifolds', 'radio');
+  await choose('Manifolds');
   expect(within(screen.getByTestId('manifold')).getAllByText(/Living room/)).toHaveLength(4);
 });
 
 test('a link to the radiators’ output lands on its field, and the lengths follow it', async () => {
   const project = block({ ufhEnabled: false, radiatorsEnabled: true });
   await renderApp({ url: '/project/p1/rooms?field=radiatorRatedWm', projects: [project] });
-  fireEvent.changeText(await screen.findByLabelText('Output per metre'), '1100');
+  await type('Output per metre', '1100');
   // Each flat takes 7,467 W / (1,100 / 1.374 W/m) = 9.33 m: five radiators of 1.9 m.
-  expect(within(screen.getByTestId('plate')).getByText(/^57.m$/)).toBeOnTheScreen();
+  expect(onPlate(/^57.m$/)).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 // A phone has this global, which jsPDF reads as it loads; the preset leaves it out.
 import 'react-native/Libraries/Core/setUpNavigator';
 
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { screen, waitFor } from '@testing-library/react-native';
 import { TextDecoder as ExpoTextDecoder } from 'expo/src/winter/TextDecoder';
 import { strFromU8, unzipSync } from 'fflate';
 import { Share } from 'react-native';
@@ -10,34 +10,11 @@ import { documentOf } from '../support/papers';
 import { block } from '../support/projects';
 import { readPdf } from '../support/readers';
 import { OFFICE } from '../support/threeJobs';
+import { native } from './support/nativeFiles';
 import { renderApp } from './support/renderApp';
+import { press } from './support/user';
 
-// What the native modules would do, after their own types and error codes.
-const mockFiles = new Map();
-const mockShare = jest.fn();
-const mockPickFolder = jest.fn();
-jest.mock('expo-sharing', () => ({ shareAsync: (...args) => mockShare(...args) }));
-jest.mock('expo-file-system', () => {
-  class File {
-    constructor(folder, name) {
-      Object.assign(this, { name, uri: `${folder}/${name}` });
-    }
-    create() {}
-    write(content) {
-      mockFiles.set(this.uri, content);
-    }
-  }
-  return { File, Paths: { cache: 'cache' }, Directory: { pickDirectoryAsync: () => mockPickFolder(File) } };
-});
-
-beforeEach(() => {
-  mockFiles.clear();
-  mockShare.mockReset();
-});
-
-const PATIENT = { timeout: 15_000 };
 const openShare = () => renderApp({ url: '/project/p1/share', projects: [block({ revision: 'B' })] });
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }, PATIENT));
 
 test('every writer runs under Expo’s own TextDecoder', async () => {
   expect(() => new TextDecoder('latin1')).toThrow(RangeError);
@@ -61,15 +38,15 @@ test('every writer runs under Expo’s own TextDecoder', async () => {
 });
 
 test('a document goes to the share sheet, and a failure offers another try', async () => {
-  mockShare.mockRejectedValueOnce(new Error('No space left'));
+  native.share.mockRejectedValueOnce(new Error('No space left'));
   await openShare();
   await press(/^Fitter’s sheet/);
-  await screen.findByText(/^Fitter’s sheet could not be made/, {}, PATIENT);
+  await screen.findByText(/^Fitter’s sheet could not be made/);
   await press('Try again');
-  await waitFor(() => expect(mockShare).toHaveBeenCalledTimes(2), PATIENT);
-  const [uri, { mimeType }] = mockShare.mock.lastCall;
+  await waitFor(() => expect(native.share).toHaveBeenCalledTimes(2));
+  const [uri, { mimeType }] = native.share.mock.lastCall;
   expect([uri, mimeType]).toEqual(['cache/Işık Sitesi - Fitter’s sheet - Rev B.pdf', 'application/pdf']);
-  expect(strFromU8(mockFiles.get(uri).subarray(0, 5))).toBe('%PDF-');
+  expect(strFromU8(native.files.get(uri).subarray(0, 5))).toBe('%PDF-');
 
   const message = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   await waitFor(() => expect(screen.queryByText(/^Preparing/)).toBeNull());
@@ -79,7 +56,7 @@ test('a document goes to the share sheet, and a failure offers another try', asy
 
 test('saving to a folder overwrites nothing, and closing the picker is no failure', async () => {
   const name = 'Işık Sitesi - Workbook - Rev B';
-  mockPickFolder
+  native.pickFolder
     .mockRejectedValueOnce(Object.assign(new Error('Cancelled'), { code: 'ERR_PICKER_CANCELLED' }))
     .mockImplementationOnce(async (File) => ({
       list: () => [{ name: `${name}.xlsx` }],
@@ -87,11 +64,11 @@ test('saving to a folder overwrites nothing, and closing the picker is no failur
     }));
   await openShare();
   await press('Save to a folder: Workbook');
-  await waitFor(() => expect(mockPickFolder).toHaveBeenCalled(), PATIENT);
+  await waitFor(() => expect(native.pickFolder).toHaveBeenCalled());
   await waitFor(() => expect(screen.queryByText(/^Preparing/)).toBeNull());
   expect(screen.queryByText(/could not be made|^Saved/)).toBeNull();
 
   await press('Save to a folder: Workbook');
-  await screen.findByText(/^Saved: /, {}, PATIENT);
-  expect([...mockFiles.keys()]).toEqual([`folder/${name} (2).xlsx`]);
+  await screen.findByText(/^Saved: /);
+  expect([...native.files.keys()]).toEqual([`folder/${name} (2).xlsx`]);
 });

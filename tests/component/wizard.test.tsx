@@ -1,11 +1,9 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { startApp } from '../support/app';
 import { block } from '../support/projects';
 import { renderApp } from './support/renderApp';
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+import { onPlate, press, type } from './support/user';
 
 test('the wizard makes a project, and a restart finds it', async () => {
   const { driver } = await renderApp();
@@ -28,7 +26,7 @@ test('the wizard makes a project, and a restart finds it', async () => {
 test('the draft follows an override, warns, and undoes it', async () => {
   await renderApp({ url: '/project/p1/draft', projects: [block()] });
   await type('Heat load', '70');
-  expect(within(screen.getByTestId('plate')).getByText(/^2 × 45/)).toBeOnTheScreen();
+  expect(onPlate(/^2 × 45/)).toBeOnTheScreen();
   await type('Number of boilers', '1');
   expect(screen.getByText(/10.kW short/)).toBeOnTheScreen();
   await press('Undo');

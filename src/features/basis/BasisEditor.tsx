@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { ZONES } from '@/core/data/places';
+import { ZONES, type Zone } from '@/core/data/places';
 import {
   BASIS_RULES,
   basisKey,
@@ -9,6 +9,7 @@ import {
   INSULATION_LEVELS,
   withFactor,
   type Basis,
+  type Insulation,
 } from '@/core/project/basis';
 import { q } from '@/core/units';
 import { useLocale } from '@/features/shared/contexts';
@@ -27,6 +28,30 @@ export interface BasisEditorProps {
   onChange: (basis: Basis, options?: EditOptions) => void;
 }
 
+function FactorField({
+  level,
+  zone,
+  basis,
+  onChange,
+}: BasisEditorProps & { level: Insulation; zone: Zone }): ReactElement {
+  const assumed = factorWm2(DEFAULT_BASIS, level, zone);
+  const factor = factorWm2(basis, level, zone);
+  // The table stores a typed 70 like an assumed one, but the field must keep it: it may be on its way to 70.5.
+  const [typedAssumed, setTypedAssumed] = useState(false);
+  return (
+    <NumberField
+      label={useLocale().t(buildingText.zone, { zone })}
+      rule={BASIS_RULES.factorWm2}
+      fallback={{ kind: 'assumed', value: assumed }}
+      value={factor === assumed && !typedAssumed ? null : factor}
+      onChange={(value, options) => {
+        setTypedAssumed(value === assumed);
+        onChange(withFactor(basis, level, zone, value ?? assumed), options);
+      }}
+    />
+  );
+}
+
 /** The capacity lists and the factor table, of Settings or of one project. */
 export function BasisEditor({ basis, onChange }: BasisEditorProps): ReactElement {
   const { t, parts } = useLocale();
@@ -41,20 +66,9 @@ export function BasisEditor({ basis, onChange }: BasisEditorProps): ReactElement
             title={t(insulationText[level])}
             subtitle={basis.factorsWm2[level].map((factor) => parts(q(factor, 'Wm2')).number).join(' / ')}
           >
-            {ZONES.map((zone) => {
-              const assumed = factorWm2(DEFAULT_BASIS, level, zone);
-              const factor = factorWm2(basis, level, zone);
-              return (
-                <NumberField
-                  key={zone}
-                  label={t(buildingText.zone, { zone })}
-                  rule={BASIS_RULES.factorWm2}
-                  fallback={{ kind: 'assumed', value: assumed }}
-                  value={factor === assumed ? null : factor}
-                  onChange={(value, options) => onChange(withFactor(basis, level, zone, value ?? assumed), options)}
-                />
-              );
-            })}
+            {ZONES.map((zone) => (
+              <FactorField key={zone} level={level} zone={zone} basis={basis} onChange={onChange} />
+            ))}
           </Disclosure>
         ))}
       </Section>

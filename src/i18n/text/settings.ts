@@ -33,6 +33,7 @@ export const settingsText = {
   alreadyListed: phrase('This size is already in the list.', 'Bu değer listede zaten var.'),
   listFull: phrase('A list holds at most {max} sizes.', 'Listede en çok {max} değer olabilir.'),
   restoreDefaults: phrase('Restore the app’s lists and factors', 'Uygulamanın liste ve katsayılarına dön'),
+  defaultsRestored: phrase('The app’s lists and factors are back', 'Uygulamanın liste ve katsayılarına dönüldü'),
   projectsDiffer: phrase(
     '{count} projects keep other lists or factors. Updating them can change their loads and plant.',
     '{count} proje farklı liste ya da katsayı kullanıyor. Güncellerseniz yükleri ve cihaz seçimleri değişebilir.',
