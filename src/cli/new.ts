@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { Command, Option } from 'commander';
 
 import { placeName } from '@/core/data/places';
+import { writeProjectFile } from '@/core/files/projectFile';
 import { DEFAULT_BASIS, INSULATION_LEVELS, type Insulation } from '@/core/project/basis';
 import { BUILDING_RULES, evenBlock, reshape } from '@/core/project/building';
-import { writeProjectFile } from '@/core/project/file';
 import { newProject, outdoorRule, type Project } from '@/core/project/project';
 import { FLAT_TYPES, giveTypicalRooms, type FlatType } from '@/core/project/typicalRooms';
 import { MAX_NAME_LENGTH, nameSchema } from '@/core/schemas';

@@ -2,8 +2,8 @@ import { readFileSync, statSync } from 'node:fs';
 
 import { checkFileSize } from '@/core/files/envelope';
 import { RefusedFile } from '@/core/files/problems';
+import { checkProjectFile, type ProjectFile } from '@/core/files/projectFile';
 import { finish } from '@/core/files/steps';
-import { checkProjectFile, type ProjectFile } from '@/core/project/file';
 import type { Project } from '@/core/project/project';
 import { fileProblemText } from '@/i18n/text/fileProblems';
 

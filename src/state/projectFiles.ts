@@ -1,4 +1,4 @@
-import { forSharing, tiedOnlyTo, writeProjectFile, type ProjectFile } from '@/core/project/file';
+import { forSharing, tiedOnlyTo, writeProjectFile, type ProjectFile } from '@/core/files/projectFile';
 import { copyProject, type Project } from '@/core/project/project';
 import type { Book } from '@/core/purchasing/book';
 import { MAX_NAME_LENGTH } from '@/core/schemas';

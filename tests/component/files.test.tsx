@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { writeProjectFile } from '@/core/project/file';
+import { writeProjectFile } from '@/core/files/projectFile';
 
 import { startApp } from '../support/app';
 import { block } from '../support/projects';

@@ -1,5 +1,5 @@
 import { AIR_KG_M3, AIR_KJ_KG_K, airFlowM3h } from '@/core/formulas/fanCoil';
-import { flowStep } from '@/core/formulas/pump';
+import { flowStep } from '@/core/formulas/flow';
 import { sizeUnits } from '@/core/formulas/unitSizing';
 import { positive } from '@/core/numberRule';
 import { q } from '@/core/units';

@@ -1,6 +1,6 @@
+import { flowStep } from '@/core/formulas/flow';
 import { fluidProperties, glycolFlowFactor } from '@/core/formulas/fluid';
 import { mixerFlows, mixingSteps } from '@/core/formulas/mixing';
-import { flowStep } from '@/core/formulas/pump';
 import { PLANT_RULES } from '@/core/project/plant';
 import { q } from '@/core/units';
 

@@ -1,8 +1,8 @@
 import { PIPE_SERIES_IDS } from '@/core/data/pipes';
-import { USUAL_DELTA_TK } from '@/core/formulas/flow';
+import { flowStep, USUAL_DELTA_TK } from '@/core/formulas/flow';
 import { fluidProperties, glycolFlowFactor, type FluidProperties } from '@/core/formulas/fluid';
 import { gradientPaM, litresPerMetre, pipeDropStep, velocityMs } from '@/core/formulas/friction';
-import { flowStep, USUAL_GRADIENT_PA_M } from '@/core/formulas/pump';
+import { USUAL_GRADIENT_PA_M } from '@/core/formulas/pump';
 import { positive } from '@/core/numberRule';
 import { atLeast } from '@/core/tolerance';
 import { q } from '@/core/units';

@@ -1,6 +1,6 @@
 import { exchangerAreaStep, exchangerFault, lmtdK, lmtdSteps } from '@/core/formulas/exchanger';
+import { flowStep } from '@/core/formulas/flow';
 import { WATER } from '@/core/formulas/fluid';
-import { flowStep } from '@/core/formulas/pump';
 import { positive } from '@/core/numberRule';
 import { PLANT_RULES } from '@/core/project/plant';
 import { q } from '@/core/units';

@@ -1,10 +1,9 @@
 import { PIPE_SERIES_IDS } from '@/core/data/pipes';
-import { USUAL_DELTA_TK } from '@/core/formulas/flow';
+import { flowStep, USUAL_DELTA_TK } from '@/core/formulas/flow';
 import { fluidProperties } from '@/core/formulas/fluid';
 import {
   COMPONENTS_KPA,
   FITTINGS_FACTOR,
-  flowStep,
   pumpHeadM,
   pumpHeadSteps,
   UNDERFLOOR_COMPONENTS_KPA,

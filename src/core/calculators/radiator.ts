@@ -1,6 +1,6 @@
 import { logExcessStep, logMeanExcessK, type EmitterTemperatures } from '@/core/formulas/excessTemperature';
 
-import { litreFlowStep } from '@/core/formulas/pump';
+import { litreFlowStep } from '@/core/formulas/flow';
 import {
   RADIATOR_EXPONENT,
   radiatorSteps,

@@ -1,7 +1,6 @@
-import { FLOW_CONSTANT, USUAL_DELTA_TK } from '@/core/formulas/flow';
+import { FLOW_CONSTANT, flowStep, USUAL_DELTA_TK } from '@/core/formulas/flow';
 import { velocityMs } from '@/core/formulas/friction';
 import { steelWithBore } from '@/core/formulas/pipeSizing';
-import { flowStep } from '@/core/formulas/pump';
 import { boreForVelocityMm, SEPARATOR_BODY_MS, SEPARATOR_NOZZLE_MS, separatorSteps } from '@/core/formulas/separator';
 import { positive } from '@/core/numberRule';
 import { exceeds } from '@/core/tolerance';

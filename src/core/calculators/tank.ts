@@ -1,10 +1,11 @@
+import { flowStep } from '@/core/formulas/flow';
 import {
   equivalentVolumeL,
   HOT_FIXTURES_LH,
   hotWaterSimultaneity,
   STORAGE_FACTOR,
 } from '@/core/formulas/hotWaterDemand';
-import { flowStep, RECIRCULATION, recirculationLossStep } from '@/core/formulas/pump';
+import { RECIRCULATION, recirculationLossStep } from '@/core/formulas/pump';
 import {
   COLD_WATER_C,
   reheatMinutesStep,

@@ -1,4 +1,5 @@
 import { floorOutput, floorOutputSteps, supplyForOutputC } from '@/core/formulas/floorOutput';
+import { litreFlowStep } from '@/core/formulas/flow';
 import { fluidProblem, fluidProperties } from '@/core/formulas/fluid';
 import { frictionSteps, litresPerMetre, pipeDropStep, velocityMs } from '@/core/formulas/friction';
 import { ROUGHNESS_MM } from '@/core/data/pipes';
@@ -12,7 +13,6 @@ import {
   portsFor,
   splitLoops,
 } from '@/core/formulas/loops';
-import { litreFlowStep } from '@/core/formulas/pump';
 import { groupsOf } from '@/core/lists';
 import { positive, wholeNumber } from '@/core/numberRule';
 import { BUILDING_RULES } from '@/core/project/building';

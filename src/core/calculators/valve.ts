@@ -2,13 +2,13 @@ import { fluidProperties } from '@/core/formulas/fluid';
 import {
   authorityStep,
   CV_PER_KV,
+  KVS_SERIES,
   kvStep,
   MIN_AUTHORITY,
   valveAuthority,
   valveDropKpa,
   valveDropStep,
 } from '@/core/formulas/valve';
-import { KVS_SERIES } from '@/core/formulas/mixing';
 import { positive } from '@/core/numberRule';
 import { exceeds, smallestCovering } from '@/core/tolerance';
 import { q, type Quantity } from '@/core/units';

@@ -4,7 +4,6 @@ import { array, object } from 'yup';
 import { firmSchema } from '@/core/firm';
 import { wholeNumber } from '@/core/numberRule';
 import { basisSchema } from '@/core/project/basis';
-import { checkProjectFile, writeProjectFile } from '@/core/project/file';
 import type { Project } from '@/core/project/project';
 import { FORMAT_VERSION } from '@/core/project/version';
 import type { Book } from '@/core/purchasing/book';
@@ -17,6 +16,7 @@ import { ZipArchive } from '@/core/zipArchive';
 import { conform } from './conform';
 import { checkFileSize, openEnvelope } from './envelope';
 import { RefusedFile } from './problems';
+import { checkProjectFile, writeProjectFile } from './projectFile';
 import { bookIn, checkIdsDiffer, migrated } from './records';
 import { between, type Steps } from './steps';
 

@@ -2,9 +2,6 @@ import { atLeast } from '@/core/tolerance';
 import { q } from '@/core/units';
 import { step, type Step } from '@/core/working';
 
-/** The Kvs values that control valves are made in. */
-export const KVS_SERIES = [0.4, 0.63, 1, 1.6, 2.5, 4, 6.3, 10, 16, 25, 40, 63, 100, 160, 250, 400, 630, 1000];
-
 /** A circuit behind a three-way valve, which blends header water with the circuit's own return. */
 export interface MixedCircuit {
   /** Through the circuit: port AB. */

@@ -1,8 +1,6 @@
 import { KPA_PER_MWC, q } from '@/core/units';
 import { step, type Step } from '@/core/working';
 
-import { FLOW_CONSTANT, flowForLoad } from './flow';
-
 export const USUAL_GRADIENT_PA_M = 150;
 /** Covers bends and tees only: valves, boiler and coils come on top. */
 export const FITTINGS_FACTOR = 1.3;
@@ -45,20 +43,6 @@ export type PumpStepCode = 'waterFlow' | 'pipeHead' | 'pumpHead' | 'recirculatio
 export function recirculationLossStep(heaterKw: number, sharePct = RECIRCULATION.sharePct): Step<'recirculationLoss'> {
   const terms = { Qw: q(heaterKw, 'kW'), s: q(sharePct, 'pct') };
   return step('recirculationLoss', '{Qw} × {s} / 100', terms, q(recirculationLossKw(heaterKw, sharePct), 'kW'));
-}
-
-export function flowStep(loadKw: number, deltaTK: number, glycolFactor = 1): Step<'waterFlow'> {
-  const terms = { Q: q(loadKw, 'kW'), ΔT: q(deltaTK, 'K') };
-  const flow = q(flowForLoad(loadKw, deltaTK, glycolFactor), 'm3h');
-  return glycolFactor === 1
-    ? step('waterFlow', `{Q} × ${FLOW_CONSTANT} / {ΔT}`, terms, flow)
-    : step('waterFlow', `{Q} × ${FLOW_CONSTANT} × {g} / {ΔT}`, { ...terms, g: q(glycolFactor) }, flow);
-}
-
-/** The same for a room: with the load in W it gives L/h. */
-export function litreFlowStep(loadW: number, deltaTK: number, glycolFactor = 1): Step<'waterFlow'> {
-  const worked = flowStep(loadW, deltaTK, glycolFactor);
-  return { ...worked, terms: { ...worked.terms, Q: q(loadW, 'W') }, result: q(worked.result.value, 'Lh') };
 }
 
 export function pumpHeadSteps(run: PumpRun, componentsKpa: number): Step<'pipeHead' | 'pumpHead'>[] {

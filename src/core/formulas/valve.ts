@@ -4,6 +4,8 @@ import { step, type Step } from '@/core/working';
 /** Below this share of its circuit's drop, a control valve does little until it is nearly shut. */
 export const MIN_AUTHORITY = 0.3;
 export const CV_PER_KV = 1.156;
+/** The Kvs values that control valves are made in. */
+export const KVS_SERIES = [0.4, 0.63, 1, 1.6, 2.5, 4, 6.3, 10, 16, 25, 40, 63, 100, 160, 250, 400, 630, 1000];
 
 /** Kv = V × √((ρ / 1000) / Δp in bar), for a turbulent liquid without cavitation. Δp is above 0. */
 export function kvFor(flowM3h: number, dropKpa: number, densityKgM3: number): number {

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { looksLikeBackup, readBackup, type Backup } from '@/core/files/backup';
 import { checkFileSize } from '@/core/files/envelope';
-import { checkProjectFile, type ProjectFile } from '@/core/project/file';
+import { checkProjectFile, type ProjectFile } from '@/core/files/projectFile';
 import { useLocale } from '@/features/shared/contexts';
 import { backupText, fileText } from '@/i18n/text/files';
 import { dataText } from '@/i18n/text/shell';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 
 import { placeName, placeOf } from '@/core/data/places';
-import type { ProjectFile } from '@/core/project/file';
+import type { ProjectFile } from '@/core/files/projectFile';
 import { q } from '@/core/units';
 import { useApp, useLocale } from '@/features/shared/contexts';
 import { useTask } from '@/features/shared/useTask';

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { writeProjectFile } from '@/core/project/file';
+import { writeProjectFile } from '@/core/files/projectFile';
 import { fileText } from '@/i18n/text/files';
 import { dataText } from '@/i18n/text/shell';
 

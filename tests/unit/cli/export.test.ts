@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { DOMParser } from '@xmldom/xmldom';
 import DxfParser from 'dxf-parser';
 
-import { writeProjectFile } from '@/core/project/file';
+import { writeProjectFile } from '@/core/files/projectFile';
 
 import { plumbcalc } from '../../support/cli';
 import { block } from '../../support/projects';

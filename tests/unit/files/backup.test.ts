@@ -4,7 +4,6 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { readBackup } from '@/core/files/backup';
 import { RefusedFile } from '@/core/files/problems';
 import { finish } from '@/core/files/steps';
-import { readProjectFile } from '@/core/project/file';
 import { setting } from '@/core/project/project';
 import { goBackTo, keptCopies, makeBackup, restoreBackup } from '@/state/backups';
 import { backupIsDue, noteBackup, putOffBackup } from '@/state/backupStatus';
@@ -12,6 +11,7 @@ import { PriceBook } from '@/state/priceBook';
 
 import { product, quote } from '../../support/book';
 import { block } from '../../support/projects';
+import { readProject } from '../../support/readProject';
 import { fillDisk, filledApp, freshApp, onDisk, onScreen, userData } from '../../support/store';
 import { anyJob, anyText } from './anyJob';
 import { damaged, mutated, withValue } from './mutations';
@@ -116,7 +116,7 @@ describe('a bad backup', () => {
   const changed = (path, value) => withIndex(JSON.stringify(withValue(index, path.split('.'), value)));
 
   test('still gives up each project as an ordinary project file', () => {
-    expect(readProjectFile(strFromU8(entries['projects/2.json'])).project.name).toBe('Çınar Apartmanı');
+    expect(readProject(strFromU8(entries['projects/2.json'])).name).toBe('Çınar Apartmanı');
   });
 
   test('is refused with its cause', () => {

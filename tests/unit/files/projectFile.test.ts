@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { designOf } from '@/core/design/design';
 import { conform } from '@/core/files/conform';
 import { RefusedFile } from '@/core/files/problems';
+import { checkProjectFile, writeProjectFile } from '@/core/files/projectFile';
 import { finish } from '@/core/files/steps';
-import { checkProjectFile, writeProjectFile } from '@/core/project/file';
 import { projectSchema } from '@/core/project/projectSchema';
 import { partsOf } from '@/core/purchasing/parts';
 

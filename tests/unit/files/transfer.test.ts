@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { designOf } from '@/core/design/design';
+import { checkProjectFile } from '@/core/files/projectFile';
 import { finish } from '@/core/files/steps';
-import { checkProjectFile } from '@/core/project/file';
 import { editLine } from '@/core/purchasing/edits';
 import { partsOf } from '@/core/purchasing/parts';
 import { PriceBook } from '@/state/priceBook';

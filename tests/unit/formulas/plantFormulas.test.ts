@@ -9,10 +9,11 @@ import {
   sizeVessel,
   vesselSteps,
 } from '@/core/formulas/expansionVessel';
+import { flowStep } from '@/core/formulas/flow';
 import { expansionRatio, WATER } from '@/core/formulas/fluid';
 import { gasFlowM3h, gasFlowStep } from '@/core/formulas/gas';
 import { mixerFlows, mixingSteps } from '@/core/formulas/mixing';
-import { flowStep, pipeHeadM, pumpHeadM, pumpHeadSteps } from '@/core/formulas/pump';
+import { pipeHeadM, pumpHeadM, pumpHeadSteps } from '@/core/formulas/pump';
 import { chooseSettingBar, endPressureBar, leastSettingStep, reliefValves } from '@/core/formulas/safetyValve';
 import { boreForVelocityMm, separatorSteps } from '@/core/formulas/separator';
 

@@ -4,13 +4,14 @@ import { designOf } from '@/core/design/design';
 import { flatPipesOf } from '@/core/design/network/circuit';
 import { criticalPath } from '@/core/design/network/criticalPath';
 import { flatBalance, flatSegments, riserSegments, segmentAgain, trunkSegments } from '@/core/design/network/detail';
+import { writeProjectFile } from '@/core/files/projectFile';
 import { updateById } from '@/core/lists';
-import { readProjectFile, writeProjectFile } from '@/core/project/file';
 import { editNetwork, NETWORK_RULES, networkSettingsSchema, setPipeSizes } from '@/core/project/network';
 import { cureText, findingText } from '@/i18n/findings';
 import { createLocale } from '@/i18n/locale';
 
 import { block } from '../../support/projects';
+import { readProject } from '../../support/readProject';
 import { anyBuilding, circuitsOf, expectWithin, HEATING, house, withRooms } from './support';
 
 const networkOf = (project) => designOf(project).network;
@@ -106,7 +107,7 @@ describe('typed sizes', () => {
 
   test('they survive a project file', () => {
     const project = setPipeSizes(['ufh/riser/0/main'], 'steel-100')(editNetwork({ plantRoom: 'roof' })(block()));
-    expect(readProjectFile(writeProjectFile(project)).project.network).toEqual(project.network);
+    expect(readProject(writeProjectFile(project)).network).toEqual(project.network);
   });
 });
 

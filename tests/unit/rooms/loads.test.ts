@@ -2,13 +2,14 @@ import fc from 'fast-check';
 
 import { lossSteps } from '@/core/design/emitters/working';
 import { loadSteps } from '@/core/design/loads';
-import { readProjectFile, writeProjectFile } from '@/core/project/file';
+import { writeProjectFile } from '@/core/files/projectFile';
 import { assignLayout, editLayout, withRoom } from '@/core/project/layoutEdits';
 import { layoutRepeatsAnId } from '@/core/project/rooms';
 import { calculateEstimatedRooms, FLAT_TYPES, giveTypicalRooms, likeliestType } from '@/core/project/typicalRooms';
 
 import { plumbcalc } from '../../support/cli';
 import { block } from '../../support/projects';
+import { readProject } from '../../support/readProject';
 import { expectStepsToHold } from '../../support/steps';
 import { codesOf, editAll, expectNear, findingOf, house, solve, sum, withRooms, withSettings } from './support';
 
@@ -34,7 +35,7 @@ describe('a flat’s load', () => {
           const furnished = giveTypicalRooms(type)(plain);
           expect(solve(furnished).loads.flatsW).toEqual([areaM2 * ((70 * 32) / 30)]);
           expect(solve(furnished).flat.load.rooms.some(({ isRest }) => isRest)).toBe(false);
-          expect(readProjectFile(writeProjectFile(furnished))).toHaveProperty('project');
+          expect(readProject(writeProjectFile(furnished))).toEqual(furnished);
         },
       ),
       { numRuns: 60 },
@@ -199,7 +200,7 @@ describe('layouts', () => {
 
 describe('plumbcalc new', () => {
   const ANKARA = 'new --province 06 --floors 8 --flats 3 --area 100 --insulation current'.split(' ');
-  const made = (...more) => solve(readProjectFile(plumbcalc([...ANKARA, ...more]).stdout).project);
+  const made = (...more) => solve(readProject(plumbcalc([...ANKARA, ...more]).stdout));
 
   test('--rooms keeps the load', () => {
     const { loads, flat } = made('--rooms', '3+1');

@@ -10,9 +10,9 @@ import {
   removeManifold,
 } from '@/core/design/emitters/manifoldEdits';
 import { floorDuty, floorSteps, lossSteps, roomRadiatorSteps } from '@/core/design/emitters/working';
+import { writeProjectFile } from '@/core/files/projectFile';
 import { updateById } from '@/core/lists';
 import { evenBlock, reshape } from '@/core/project/building';
-import { readProjectFile, writeProjectFile } from '@/core/project/file';
 import { addRoom, assignLayout, editLayout, nextRoomId, removeRoom, withRoom } from '@/core/project/layoutEdits';
 import { newRoom } from '@/core/project/newRoom';
 import { COVERINGS, EMITTER_RULES, HEATINGS, layoutRepeatsAnId, ROOM_KINDS, SPACINGS_CM } from '@/core/project/rooms';
@@ -21,6 +21,7 @@ import { cureText, findingText } from '@/i18n/findings';
 import { createLocale } from '@/i18n/locale';
 
 import { block } from '../../support/projects';
+import { readProject } from '../../support/readProject';
 import { expectStepsToHold } from '../../support/steps';
 import { expectNear, house, solve, sum, withSettings } from './support';
 
@@ -195,7 +196,7 @@ test('a room without a warning really gets its heat at the building’s supply t
 test('cached results equal those of a fresh start, and the project survives its file', () => {
   const plain = ({ loads, emitters }) => JSON.parse(JSON.stringify([loads, emitters]));
   forEditedProjects((project) => {
-    const { project: reread } = readProjectFile(writeProjectFile(project));
+    const reread = readProject(writeProjectFile(project));
     expect(reread.layouts.some(layoutRepeatsAnId)).toBe(false);
     jest.isolateModules(() =>
       expect(plain(solve(project))).toEqual(plain(jest.requireActual('./support').solve(reread))),

@@ -1,14 +1,15 @@
 import fc from 'fast-check';
 
 import { designOf } from '@/core/design/design';
+import { writeProjectFile } from '@/core/files/projectFile';
 import { updateById } from '@/core/lists';
-import { readProjectFile, writeProjectFile } from '@/core/project/file';
 import { newRoom } from '@/core/project/newRoom';
 import { setting } from '@/core/project/project';
 
 import { startApp } from '../../support/app';
 import { fullJob } from '../../support/fullJob';
 import { block } from '../../support/projects';
+import { readProject } from '../../support/readProject';
 import { fillDisk, freshApp, onDisk } from '../../support/store';
 
 async function opened(project = block()) {
@@ -181,7 +182,7 @@ describe('a project never outgrows its file', () => {
     app.projects.dismissRefusal();
     open.edit(setting({ layouts: layoutsOf(fitting, rooms) }));
     expect(app.projects.refusedAnEdit).toBe(false);
-    expect(readProjectFile(writeProjectFile(open.project)).project.layouts.length).toBe(fitting);
+    expect(readProject(writeProjectFile(open.project)).layouts.length).toBe(fitting);
     open.undo();
     await saves.flush();
   });

@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { readBackup } from '@/core/files/backup';
+import { checkProjectFile } from '@/core/files/projectFile';
 import { finish } from '@/core/files/steps';
-import { checkProjectFile } from '@/core/project/file';
 import { FORMAT_VERSION, migrate, MIGRATIONS } from '@/core/project/version';
 import { makeBackup, restoreBackup } from '@/state/backups';
 import { listBin } from '@/state/bin';

@@ -9,9 +9,9 @@ import {
   surfaceStep,
   type FloorStepCode,
 } from '@/core/formulas/floorOutput';
+import { litreFlowStep } from '@/core/formulas/flow';
 import { frictionSteps, pipeDropStep, type FrictionStepCode } from '@/core/formulas/friction';
 import { loopSteps, type LoopStepCode } from '@/core/formulas/loops';
-import { litreFlowStep } from '@/core/formulas/pump';
 import { radiatorSteps, ratedFrom9070Step, type RadiatorStepCode } from '@/core/formulas/radiator';
 import { AIR_WH_M3K, LEAK_SHARE } from '@/core/formulas/roomLoss';
 import { sumOf } from '@/core/lists';

@@ -1,9 +1,8 @@
 import { boilerSteps, type BoilerDesign } from '@/core/design/boilers';
 import type { DesignFinding, DesignMissing } from '@/core/design/design';
 import { checkLoad } from '@/core/design/loadChecks';
-import { flowForLoad } from '@/core/formulas/flow';
+import { flowForLoad, flowStep } from '@/core/formulas/flow';
 import { gasFlowM3h, gasFlowStep } from '@/core/formulas/gas';
-import { flowStep } from '@/core/formulas/pump';
 import { plantValue } from '@/core/project/plant';
 import { PROJECT_RULES, setting } from '@/core/project/project';
 import { smallestCovering } from '@/core/tolerance';

@@ -1,8 +1,8 @@
 import type { DesignFinding } from '@/core/design/design';
 import { cure, note } from '@/core/design/results';
 import { tankSteps, type TankDesign, type TankSize } from '@/core/design/tank';
-import { flowForLoad } from '@/core/formulas/flow';
-import { flowStep, recirculationLossKw, recirculationLossStep } from '@/core/formulas/pump';
+import { flowForLoad, flowStep } from '@/core/formulas/flow';
+import { recirculationLossKw, recirculationLossStep } from '@/core/formulas/pump';
 import { editPlant, plantValue } from '@/core/project/plant';
 import { PROJECT_RULES, setting, type Project, type ProjectEdit } from '@/core/project/project';
 import { exceeds } from '@/core/tolerance';

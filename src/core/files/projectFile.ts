@@ -1,12 +1,11 @@
-import { openEnvelope } from '@/core/files/envelope';
-import { RefusedFile, type FileProblem } from '@/core/files/problems';
-import { bookIn, projectIn } from '@/core/files/records';
-import { between, finish, type Steps } from '@/core/files/steps';
+import type { Project } from '@/core/project/project';
+import { NEW_PRICING } from '@/core/project/purchasing';
+import { FORMAT_VERSION } from '@/core/project/version';
 import { EMPTY_BOOK, type Book } from '@/core/purchasing/book';
 
-import type { Project } from './project';
-import { NEW_PRICING } from './purchasing';
-import { FORMAT_VERSION } from './version';
+import { openEnvelope } from './envelope';
+import { bookIn, projectIn } from './records';
+import { between, type Steps } from './steps';
 
 const PROJECT_FORMAT = 'plumbcalc-project';
 
@@ -25,16 +24,6 @@ export function* checkProjectFile(bytes: Uint8Array): Steps<ProjectFile> {
   const file = openEnvelope(bytes, PROJECT_FORMAT);
   const project = yield* between(0.2, 0.95, projectIn(file));
   return { project, book: yield* between(0.95, 1, bookIn(file)) };
-}
-
-/** `checkProjectFile` in one go, for a caller that has text and wants only the project. */
-export function readProjectFile(text: string): { project: Project } | { problem: FileProblem } {
-  try {
-    return { project: finish(checkProjectFile(new TextEncoder().encode(text))).project };
-  } catch (error) {
-    if (error instanceof RefusedFile) return { problem: error.problem };
-    throw error;
-  }
 }
 
 function tiedProductIds({ purchasing }: Project): Set<string> {
