@@ -1,4 +1,4 @@
-// Cuts the heading font down to the letters that the app shows. Run it after changing the list; the result is committed.
+// Cuts the app's and the documents' fonts down to their letters. Run it after changing a list; the results are committed.
 import { copyFile, mkdir, readFile, writeFile } from 'node:fs/promises';
 
 import subsetFont from 'subset-font';

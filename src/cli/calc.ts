@@ -2,67 +2,17 @@ import { once } from 'node:events';
 
 import { Command } from 'commander';
 
-import { isChoice, isSizes, type InputSpec } from '@/core/calculators/declaration';
+import { isChoice, isSizes } from '@/core/calculators/declaration';
 import { evaluate, numericOutputs, type Calculation } from '@/core/calculators/evaluate';
-import { CALCULATORS, isCalculatorId } from '@/core/calculators/registry';
-import { ruleBreach, type NumberRule } from '@/core/numberRule';
-import { BASIS_RULES } from '@/core/project/basis';
-import { CALCULATOR_IDS, type CalculatorId, type GivenInputs, type InputValue } from '@/core/project/calculations';
+import { CALCULATORS } from '@/core/calculators/registry';
+import { CALCULATOR_IDS, type CalculatorId } from '@/core/project/calculations';
 import { calculationAsText, CalculatorWords, describeCalculation } from '@/i18n/calculation';
 import { createLocale } from '@/i18n/locale';
-import { entryProblem, readEntry, type Entry } from '@/i18n/numberEntry';
 import { LANGUAGES, type Language } from '@/i18n/phrase';
 import { withPlainSpaces } from '@/i18n/strings';
 
-import { english, InputError } from './input';
-
-/** Of a name or value that is quoted back in an error. */
-const MAX_QUOTED = 60;
-
-const quoted = (value: unknown): string =>
-  (typeof value === 'number' ? String(value) : (JSON.stringify(value) ?? 'nothing')).slice(0, MAX_QUOTED);
-
-function calculatorId(id: unknown): CalculatorId {
-  if (isCalculatorId(id)) return id;
-  throw new InputError(`Unknown calculator ${quoted(id)}. Choose from: ${CALCULATOR_IDS.join(', ')}.`);
-}
-
-/** A JSON number is taken as it is; text is read as a field in the app reads it. */
-function readNumber(name: string, value: unknown, rule: NumberRule): number {
-  let entry: Entry = { kind: 'notANumber' };
-  if (typeof value === 'string') entry = readEntry(value, rule);
-  if (typeof value === 'number') {
-    const breach = ruleBreach(value, rule);
-    entry = breach ? { kind: breach } : { kind: 'value', value };
-  }
-  if (entry.kind !== 'value') throw new InputError(`${name} ${quoted(value)}: ${entryProblem(entry, rule, english)}`);
-  return entry.value;
-}
-
-function readValue(name: string, value: unknown, spec: InputSpec): InputValue {
-  if (isChoice(spec)) {
-    if (typeof value === 'string' && spec.options.includes(value)) return value;
-    throw new InputError(`${name} ${quoted(value)}: Choose from: ${spec.options.join(', ')}.`);
-  }
-  if (!isSizes(spec)) return readNumber(name, value, spec);
-  const sizes: unknown[] = typeof value === 'string' ? value.split('/') : [value].flat();
-  return [...new Set(sizes.map((size) => readNumber(name, size, BASIS_RULES[spec.list])))].sort((a, b) => a - b);
-}
-
-/** Null and empty text stand for an input that is left out. */
-function readInputs(id: CalculatorId, entries: [string, unknown][]): GivenInputs {
-  const specs = CALCULATORS[id].inputs;
-  const given: GivenInputs = {};
-  for (const [name, value] of entries) {
-    if (!Object.hasOwn(specs, name)) {
-      throw new InputError(`${id} has no input ${quoted(name)}. Its inputs are: ${Object.keys(specs).join(', ')}.`);
-    }
-    if (name in given) throw new InputError(`${name} is given twice.`);
-    if (value !== null && !(typeof value === 'string' && value.trim() === ''))
-      given[name] = readValue(name, value, specs[name]!);
-  }
-  return given;
-}
+import { calculatorId, readInputs } from './calcInputs';
+import { choiceOption, english, InputError, quoted } from './input';
 
 interface Result {
   status: Calculation['status'];
@@ -186,15 +136,14 @@ function describeInputs(id: CalculatorId): string[] {
 }
 
 export function calcCommand(): Command {
-  const command = new Command('calc');
-  return command
+  return new Command('calc')
     .description('run a calculator; without an id, list them')
     .argument('[id]', CALCULATOR_IDS.join(', '))
     .argument('[name=value...]', 'inputs; those left out take their assumption')
     .option('--json', 'print JSON, unrounded')
     .option('--steps', 'print the working too')
     .option('--inputs', 'list the calculator’s inputs')
-    .addOption(command.createOption('--lang <language>', 'language of the text').choices(LANGUAGES).default('en'))
+    .addOption(choiceOption('--lang <language>', 'language of the text', LANGUAGES, 'en'))
     .option('--batch', 'read a line of {"id", "inputs"} at a time, and answer each with a line of JSON')
     .action(async (id: string | undefined, assignments: string[], options: CalcOptions) => {
       if (options.batch && id !== undefined) throw new InputError('--batch reads standard input and takes no id.');

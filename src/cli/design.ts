@@ -5,7 +5,7 @@ import { withPlainSpaces } from '@/i18n/strings';
 
 import { designJson } from './designJson';
 import { designText } from './designText';
-import { loadProject } from './projectFile';
+import { loadProjectFile } from './projectFile';
 
 export function designCommand(): Command {
   return new Command('design')
@@ -14,7 +14,7 @@ export function designCommand(): Command {
     .option('--json', 'print JSON, unrounded')
     .option('--working', 'show how each piece of equipment was calculated')
     .action((path: string, options: { json?: boolean; working?: boolean }) => {
-      const project = loadProject(path);
+      const { project } = loadProjectFile(path);
       const design = designOf(project);
       const working = options.working ?? false;
       const text = options.json

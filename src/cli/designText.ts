@@ -7,8 +7,9 @@ import type { Project } from '@/core/project/project';
 import { q } from '@/core/units';
 import { equipmentName, equipmentSteps, equipmentSummary } from '@/i18n/equipment';
 import { cureText, findingText, missingText } from '@/i18n/findings';
-import { buildingSummary, countTimes } from '@/i18n/names';
+import { boilersText, buildingSummary, tanksText } from '@/i18n/names';
 import { statusText } from '@/i18n/text/common';
+import { networkCircuitNames } from '@/i18n/text/network';
 import { regulationHeading, regulationText } from '@/i18n/text/regulations';
 import { stepLine } from '@/i18n/working';
 
@@ -32,16 +33,14 @@ function section(title: string, lines: string[]): string[] {
 
 function summary(project: Project, { climate, loads, boilers, tank }: Design): string[] {
   const oneOut = withOneBoilerOut(boilers);
-  const installed = countTimes(boilers.count.value, q(boilers.unitKw.value, 'kW'), english);
-  const tanks = tank?.size && countTimes(tank.size.count.value, q(tank.size.litres.value, 'L'), english);
   return [
     project.name,
     `${placeName(climate.place)} · ${quantity(q(climate.outdoorC, 'C'))} · ${buildingSummary(project.apartments, english)}`,
     ...table([
       ['Heat load', quantity(q(loads.loadKw.value, 'kW'))],
-      ['Boilers', `${installed}, reserve ${quantity(q(boilers.reservePct, 'pct'))}`],
+      ['Boilers', `${boilersText(boilers, english)}, reserve ${quantity(q(boilers.reservePct, 'pct'))}`],
       ['One out', `${quantity(q(oneOut.kw, 'kW'))}, ${quantity(q(oneOut.sharePct, 'pct'))} of the heat load`],
-      ...(tanks ? [['Tanks', tanks]] : []),
+      ...(tank?.size ? [['Tanks', tanksText(tank, english)]] : []),
     ]),
   ];
 }
@@ -52,7 +51,7 @@ function pipes({ network }: Design): string[] {
     if (!circuit) return [];
     const path = `critical path ${quantity(q(circuit.dropKpa, 'kPa'))}`;
     const line = `${quantity(q(circuit.flowM3h, 'm3h'))} · main ${circuit.mainSize.label} · ${path}`;
-    return [[key === 'ufh' ? 'Underfloor' : 'Radiators', line]];
+    return [[t(networkCircuitNames[key]), line]];
   });
   const lengths = network
     .totals()

@@ -1,13 +1,12 @@
-import { Command, Option } from 'commander';
+import { Command } from 'commander';
 
 import { REPORT_SECTIONS } from '@/core/documentKinds';
 import { CURRENCIES } from '@/core/settings';
 import { DEFAULT_UNITS, FLOW_UNITS, POWER_UNITS, PRESSURE_UNITS } from '@/core/units';
+import { LANGUAGES } from '@/i18n/phrase';
 
 import type { ExportOptions } from './exportFiles';
-
-const choice = (flags: string, description: string, choices: readonly string[], usual: string): Option =>
-  new Option(flags, description).choices(choices).default(usual);
+import { choiceOption } from './input';
 
 export function exportCommand(): Command {
   return new Command('export')
@@ -22,11 +21,11 @@ export function exportCommand(): Command {
     .option('--svg <out>', 'the principle diagram')
     .option('--dxf <out>', 'the principle diagram, for CAD')
     .option('--inp <out>', 'the pipe network, for EPANET')
-    .addOption(choice('--lang <language>', 'language of the documents', ['tr', 'en'], 'en'))
-    .addOption(choice('--power <unit>', 'unit of heat', POWER_UNITS, DEFAULT_UNITS.power))
-    .addOption(choice('--pressure <unit>', 'unit of head', PRESSURE_UNITS, DEFAULT_UNITS.pressure))
-    .addOption(choice('--flow <unit>', 'unit of flow', FLOW_UNITS, DEFAULT_UNITS.flow))
-    .addOption(choice('--currency <code>', 'of the offer, unless the project has its own', CURRENCIES, 'TRY'))
+    .addOption(choiceOption('--lang <language>', 'language of the documents', LANGUAGES, 'en'))
+    .addOption(choiceOption('--power <unit>', 'unit of heat', POWER_UNITS, DEFAULT_UNITS.power))
+    .addOption(choiceOption('--pressure <unit>', 'unit of head', PRESSURE_UNITS, DEFAULT_UNITS.pressure))
+    .addOption(choiceOption('--flow <unit>', 'unit of flow', FLOW_UNITS, DEFAULT_UNITS.flow))
+    .addOption(choiceOption('--currency <code>', 'of the offer, unless the project has its own', CURRENCIES, 'TRY'))
     .option('--without <sections>', `leave out of the report, with commas between: ${REPORT_SECTIONS.join(', ')}`)
     .option('--firm <name>', 'for the letterhead')
     .option('--engineer <name>', 'who prepared the design')

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { Command, Option } from 'commander';
+import { Command } from 'commander';
 
 import { placeName } from '@/core/data/places';
 import { writeProjectFile } from '@/core/files/projectFile';
@@ -10,7 +10,7 @@ import { newProject, outdoorRule, type Project } from '@/core/project/project';
 import { FLAT_TYPES, giveTypicalRooms, type FlatType } from '@/core/project/typicalRooms';
 import { MAX_NAME_LENGTH, nameSchema } from '@/core/schemas';
 
-import { InputError, numberArgument } from './input';
+import { choiceOption, InputError, numberArgument } from './input';
 import { placeArgument } from './place';
 
 interface NewOptions {
@@ -70,18 +70,18 @@ export function newCommand(): Command {
     .requiredOption('--floors <count>', 'number of floors')
     .requiredOption('--flats <count>', 'flats on each floor')
     .requiredOption('--area <m²>', 'net area of each flat')
-    .addOption(new Option('--insulation <level>', 'insulation level').choices(INSULATION_LEVELS).makeOptionMandatory())
+    .addOption(choiceOption('--insulation <level>', 'insulation level', INSULATION_LEVELS).makeOptionMandatory())
     .option('--name <text>', 'project name')
     .option('--tank', 'add a hot-water tank')
     .addOption(
-      new Option(
+      choiceOption(
         '--emitter <kind>',
         'what heats the rooms; both puts radiators in bathrooms and where the floor falls short',
-      )
-        .choices(['ufh', 'radiator', 'both'])
-        .default('ufh'),
+        ['ufh', 'radiator', 'both'],
+        'ufh',
+      ),
     )
-    .addOption(new Option('--rooms <type>', 'give every flat typical rooms, scaled to its area').choices(FLAT_TYPES))
+    .addOption(choiceOption('--rooms <type>', 'give every flat typical rooms, scaled to its area', FLAT_TYPES))
     .option('--exchanger', 'a plate exchanger instead of the separator')
     .action((options: NewOptions) => console.log(writeProjectFile(projectFrom(options))));
 }

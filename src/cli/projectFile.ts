@@ -4,7 +4,6 @@ import { checkFileSize } from '@/core/files/envelope';
 import { RefusedFile } from '@/core/files/problems';
 import { checkProjectFile, type ProjectFile } from '@/core/files/projectFile';
 import { finish } from '@/core/files/steps';
-import type { Project } from '@/core/project/project';
 import { fileProblemText } from '@/i18n/text/fileProblems';
 
 import { english, InputError } from './input';
@@ -26,8 +25,4 @@ export function loadProjectFile(path: string): ProjectFile {
     }
     throw new InputError(`cannot read ${path}: ${(error as Error).message}`);
   }
-}
-
-export function loadProject(path: string): Project {
-  return loadProjectFile(path).project;
 }

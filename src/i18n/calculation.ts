@@ -21,6 +21,7 @@ import type { Project } from '@/core/project/project';
 import { q, shownUnit } from '@/core/units';
 
 import { decimalsFor, type Locale } from './locale';
+import { sizeListText } from './names';
 import type { Phrase } from './phrase';
 import { withPlainSpaces } from './strings';
 import { calculationText, CALCULATOR_TEXTS } from './text/calculators/catalogue';
@@ -87,9 +88,7 @@ export class CalculatorWords {
       const converted = shownUnit(spec.unit, locale.units) !== spec.unit;
       return converted ? locale.quantity(given) : locale.unconverted(given, decimalsFor(value, INPUT_DIGITS));
     }
-    if (!isSizes(spec) || !Array.isArray(value)) return '–';
-    const sizes = value.map((size) => locale.parts(q(size, BASIS_RULES[spec.list].unit)));
-    return `${sizes.map(({ number }) => number).join(' / ')} ${sizes[0]?.unit ?? ''}`;
+    return isSizes(spec) && Array.isArray(value) ? sizeListText(value, BASIS_RULES[spec.list].unit, locale) : '–';
   }
 
   inputLine({ name, value, typed, fallback }: ResolvedInput): Line {

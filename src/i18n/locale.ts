@@ -12,6 +12,7 @@ export type Translate = <Name extends string = never>(
 export interface Locale {
   language: Language;
   units: UnitPreferences;
+  decimalMark: ',' | '.';
   t: Translate;
   /** Grouped, without trailing zeros; to about four digits unless `maxDecimals` says otherwise. */
   number: (value: number, maxDecimals?: number) => string;
@@ -93,6 +94,7 @@ export function createLocale(language: Language, units: UnitPreferences = DEFAUL
   return {
     language,
     units,
+    decimalMark: language === 'tr' ? ',' : '.',
     t: t as Translate,
     number,
     symbol,

@@ -10,13 +10,11 @@ import { amountText } from './text/money';
 
 export const CURRENCY_SYMBOLS: Record<Currency, string> = { TRY: 'TL', EUR: '€', USD: '$', GBP: '£' };
 
-const MARKS = { tr: { group: '.', decimal: ',' }, en: { group: ',', decimal: '.' } };
-
 /** "1.234,50". Built from the digits, because Hermes's `Intl` takes no bigint and a float would lose kuruş. */
-export function amountDigits(amount: Money, { language }: Locale): string {
+export function amountDigits(amount: Money, { decimalMark }: Locale): string {
   const [whole = '', fraction] = decimalOf(amount).split('.');
-  const { group, decimal } = MARKS[language];
-  return `${whole.replace(/\B(?=(\d{3})+$)/g, group).replace('-', '−')}${decimal}${fraction}`;
+  const group = decimalMark === ',' ? '.' : ',';
+  return `${whole.replace(/\B(?=(\d{3})+$)/g, group).replace('-', '−')}${decimalMark}${fraction}`;
 }
 
 /** "1.234,50 TL" */

@@ -1,7 +1,7 @@
 import type { BoilerDesign } from '@/core/design/boilers';
 import type { TankDesign } from '@/core/design/tank';
 import { buildingTotals, floorCount, type Apartment } from '@/core/project/building';
-import { q, type Quantity } from '@/core/units';
+import { q, type Quantity, type Unit } from '@/core/units';
 
 import type { Locale } from './locale';
 import { dotted } from './strings';
@@ -38,6 +38,11 @@ export function timesText(count: number, text: string, locale: Locale): string {
 /** "2 × 45 kW" */
 export function countTimes(count: number, size: Quantity, locale: Locale): string {
   return timesText(count, locale.quantity(size), locale);
+}
+
+/** "35 / 45 / 60 kW" */
+export function sizeListText(sizes: readonly number[], unit: Unit, { parts }: Locale): string {
+  return `${sizes.map((size) => parts(q(size, unit)).number).join(' / ')} ${parts(q(1, unit)).unit}`;
 }
 
 /** "70/50 °C" */

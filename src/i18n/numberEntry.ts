@@ -81,7 +81,7 @@ export function fieldText(value: number, unit: Unit, locale: Locale, rounded = f
     .toFixed(decimals)
     .replace(/(\.\d*?)0+$/, '$1')
     .replace(/\.$/, '');
-  return unambiguous(digits).replace('.', locale.language === 'tr' ? ',' : '.');
+  return unambiguous(digits).replace('.', locale.decimalMark);
 }
 
 /** Says what a rule allows, in the user's units. */

@@ -18,10 +18,9 @@ export interface WorkedStep {
 const TERM_DIGITS = 6;
 
 function printFormula(formula: string, locale: Locale, termText: (name: string) => string): string {
-  return formula.replace(/\{([^}]+)\}|\d+\.\d+/g, (match, name?: string) => {
-    if (name) return termText(name);
-    return locale.language === 'tr' ? match.replace('.', ',') : match;
-  });
+  return formula.replace(/\{([^}]+)\}|\d+\.\d+/g, (match, name?: string) =>
+    name ? termText(name) : match.replace('.', locale.decimalMark),
+  );
 }
 
 /** The formula with its numbers put in, in the formula's own units. */

@@ -1,6 +1,6 @@
 import type { Status } from '@/core/design/results';
 
-import { boxAround, grown, scaled, shifted, type Box } from './geometry';
+import { grown, scaled, shifted, type Box } from './geometry';
 import type { Point, Primitive, Stroke } from './primitives';
 import { arcPoints, line, pointsOf, rounded } from './shapes';
 
@@ -44,10 +44,6 @@ export function badge(status: Status, at: Point, scale = 1): Primitive[] {
 /** On the top right corner, where no symbol has a port. */
 export function badgePoint({ right, top }: Box): Point {
   return { x: right, y: top - 1 };
-}
-
-export function badgeBox(box: Box): Box {
-  return boxAround(badgePoint(box), BADGE_RADIUS);
 }
 
 /** Behind what needs attention or is off. What is in order needs none. */

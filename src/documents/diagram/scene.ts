@@ -4,6 +4,7 @@ import type { Status } from '@/core/design/results';
 import { memoLast } from '@/core/memo';
 import type { Project } from '@/core/project/project';
 import type { Locale } from '@/i18n/locale';
+import { sectionText } from '@/i18n/text/common';
 
 import { defaultArrangement, rearranged, type Arrangement } from './arrangement';
 import { drawPlant, EVERYTHING, extentOf, type Selection, type Words } from './drawing';
@@ -66,7 +67,7 @@ export function sceneOf(project: Project, design: Design, locale: Locale): Scene
   const { left, top, right, bottom } = sheet.box;
   const layers: Layer[] = [...plant, { name: 'sheet', primitives: sheet.primitives }];
   return {
-    title: `${project.name} – ${titleBlockOf(project, design, locale).title}`,
+    title: `${project.name} – ${locale.t(sectionText.diagram)}`,
     width: Math.ceil(right - left),
     height: Math.ceil(bottom - top),
     layers: layers.map(({ name, primitives }) => ({ name, primitives: shifted(primitives, { x: -left, y: -top }) })),

@@ -9,12 +9,13 @@ import {
   type CommonEntityOptions,
 } from '@tarikjabiri/dxf';
 
+import { HALF_CAPITAL } from '@/documents/diagram/geometry';
 import type { Circle, Ink, LayerName, Point, Polygon, Primitive, Scene, Stroke } from '@/documents/diagram/primitives';
 
 /** Makes the sheet about A3 and its labels 2.5 mm high. */
 const MM_PER_UNIT = 0.27;
 /** CAD measures text by its capitals. */
-const CAPITAL_HEIGHT = 0.71;
+const CAPITAL_HEIGHT = 2 * HALF_CAPITAL;
 /** Thinner strokes are left to the plotter's pen. */
 const MIN_DRAWN_WIDTH = 1.5;
 const CIRCLE_CORNERS = 32;

@@ -2,9 +2,10 @@ import type { Design } from '@/core/design/design';
 import { CIRCUIT_KEYS } from '@/core/design/network/types';
 import type { FluidProperties } from '@/core/formulas/fluid';
 import { gradientPaM } from '@/core/formulas/friction';
+import { highestBy } from '@/core/lists';
 import type { Project } from '@/core/project/project';
 
-import { inpCircuit, type InpCircuit, type InpPipe } from './inpModel';
+import { inpCircuit, type InpCircuit, type InpNode, type InpPipe } from './inpModel';
 
 /** EPANET states viscosity as a multiple of 1.1e-5 ft²/s. */
 const EPANET_VISCOSITY_M2S = 1.1e-5 * 0.3048 ** 2;
@@ -48,15 +49,13 @@ function pipeLine(pipe: InpPipe, fluid: FluidProperties, fileFluid: FluidPropert
   return line(id, from, to, Math.max(solvedLengthM, SHORTEST_M), bore.boreMm, bore.roughnessMm, zeta, 'Open', comment);
 }
 
-function highest<Item>(items: readonly Item[], valueOf: (item: Item) => number): number {
-  return items.reduce((most, item) => Math.max(most, valueOf(item)), -Infinity);
+function highest(nodes: readonly InpNode[], measure: 'x' | 'elevationM'): number {
+  return highestBy(nodes, (node) => node[measure])[measure];
 }
 
 function smallestFlowM3h(circuits: readonly InpCircuit[]): number {
-  return -highest(
-    circuits.flatMap(({ pipes }) => pipes),
-    ({ flowM3h }) => -flowM3h,
-  );
+  const pipes = circuits.flatMap((circuit) => circuit.pipes);
+  return highestBy(pipes, ({ flowM3h }) => -flowM3h).flowM3h;
 }
 
 function circuitsOf({ network, emitters, plant }: Design): InpCircuit[] {
@@ -65,7 +64,7 @@ function circuitsOf({ network, emitters, plant }: Design): InpCircuit[] {
     const circuit = network[key];
     const pump = plant.circuits[key]?.pump;
     if (!circuit || !pump) continue;
-    const leftX = circuits[0] ? highest(circuits[0].junctions, ({ x }) => x) + CIRCUIT_GAP : 0;
+    const leftX = circuits[0] ? highest(circuits[0].junctions, 'x') + CIRCUIT_GAP : 0;
     circuits.push(inpCircuit(circuit, pump.headM, emitters.ufh?.pipe ?? null, leftX));
   }
   return circuits;
@@ -85,7 +84,7 @@ export function writeInp(project: Project, design: Design): string | null {
       junctions.map(({ id, elevationM }) => line(id, elevationM)),
     ),
     section('RESERVOIRS', ['ID', 'Head'], ({ vessel, junctions }) => [
-      line(vessel.id, highest(junctions, ({ elevationM }) => elevationM) + VESSEL_MARGIN_M),
+      line(vessel.id, highest(junctions, 'elevationM') + VESSEL_MARGIN_M),
     ]),
     section('PIPES', ['ID', 'From', 'To', 'Length', 'Diameter', 'Roughness', 'MinorLoss', 'Status'], (circuit) =>
       circuit.pipes.map((pipe) => pipeLine(pipe, circuit.network.fluid, fileFluid)),

@@ -1,10 +1,11 @@
+import type { Colour } from '@/documents/colours';
 import type { Bar, Block, Fact, NoticeTone } from '@/documents/report/blocks';
 import type { Locale } from '@/i18n/locale';
 import type { WorkedStep } from '@/i18n/working';
 
 import { keptTogether, keptWithNext, rowBands, spaced, wrapped, type Band, type Line, type Stack } from './band';
 import type { Canvas } from './canvas';
-import { PAGE, TEXT_WIDTH, toned, TYPE, type Colour, type TextStyle } from './style';
+import { PAGE, TEXT_WIDTH, toned, TYPE, type TextStyle } from './style';
 import { tableBands } from './tableBands';
 
 type BlockOf<Kind> = Extract<Block, { kind: Kind }>;

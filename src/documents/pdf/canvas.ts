@@ -1,12 +1,13 @@
 import type { jsPDF } from 'jspdf';
 
+import { COLOURS, type Colour } from '@/documents/colours';
 import { ANCHOR_SHARES } from '@/documents/diagram/lettering';
 import type { Anchor, Point } from '@/documents/diagram/primitives';
 import { oneLine, withPlainSpaces } from '@/i18n/strings';
 
 import fonts from './fonts.json';
 import { loadJsPdf } from './jsPdf';
-import { COLOURS, lineHeight, type Colour, type Face, type TextStyle } from './style';
+import type { Face, TextStyle } from './style';
 import { Typeface, type FontMetrics } from './typeface';
 
 export interface Pen {
@@ -71,13 +72,6 @@ export class Canvas {
     const left = anchor === 'start' ? x : x - this.width(text, style) * ANCHOR_SHARES[anchor];
     const printed = withPlainSpaces(this.faces[face].printable(text));
     this.pdf.setFontSize(style.size).text(printed, left, baseline);
-  }
-
-  /** Returns the top of whatever comes under them. */
-  lines(lines: readonly string[], x: number, top: number, style: TextStyle, anchor?: Anchor): number {
-    const step = lineHeight(style);
-    lines.forEach((line, index) => this.text(line, x, top + index * step + style.size, style, anchor));
-    return top + lines.length * step;
   }
 
   private use({ stroke, fill }: Paint): 'S' | 'F' | 'FD' {

@@ -93,6 +93,7 @@ export function drawMargins(
     canvas.rule(left, right, headY + 5);
   }
   canvas.rule(left, right, footY);
-  canvas.lines(canvas.wrap(paper.disclaimer, style, right - left - 62), left, footY + 3, style);
-  canvas.lines([t(paperText.page, place)], right, footY + 3, { ...style, face: 'bold', colour: 'ink' }, 'end');
+  const number = wrapped(canvas, t(paperText.page, place), { ...style, face: 'bold', colour: 'ink' }, Infinity);
+  drawStack(canvas, { x: left, lines: wrapped(canvas, paper.disclaimer, style, right - left - 62) }, footY + 3);
+  drawStack(canvas, { x: right, anchor: 'end', lines: number }, footY + 3);
 }

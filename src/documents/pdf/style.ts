@@ -1,19 +1,6 @@
-import { PRINT_INKS } from '@/documents/diagram/inks';
+import type { Colour } from '@/documents/colours';
 import type { Tone } from '@/documents/report/table';
 
-/** The app's light palette, on white paper. */
-export const COLOURS = {
-  ...PRINT_INKS,
-  line: '#D3D9E2',
-  accent: '#17479E',
-  accentSoft: '#E4ECFA',
-  enamel: '#12306B',
-  onEnamelMuted: '#C2D0EC',
-  brass: '#E2BE72',
-  okSoft: '#E1F2E8',
-};
-
-export type Colour = keyof typeof COLOURS;
 export type Face = 'regular' | 'bold' | 'slab';
 
 export interface TextStyle {

@@ -15,6 +15,7 @@ import { EMITTER_RULES, type EmitterNumber, type Room } from '@/core/project/roo
 import { q, type Unit } from '@/core/units';
 import type { Job } from '@/documents/job';
 import { equipmentName, figureText } from '@/i18n/equipment';
+import { sizeListText } from '@/i18n/names';
 import type { Phrase } from '@/i18n/phrase';
 import { floorPipeName } from '@/i18n/roomNames';
 import { buildingText, insulationText } from '@/i18n/text/building';
@@ -82,13 +83,11 @@ function climateLines(job: Job): Assumption[] {
 function boilerLines(job: Job): Assumption[] {
   const { project, locale } = job;
   const { figure, choice, typedOr } = linesFor(job);
-  const sizes = (list: readonly number[], unit: Unit): string =>
-    `${list.map((size) => locale.parts(q(size, unit)).number).join(' / ')} ${locale.parts(q(1, unit)).unit}`;
-  const boilers = choice(draftText.editBoilerList, sizes(project.basis.boilerSizesKw, 'kW'));
+  const boilers = choice(draftText.editBoilerList, sizeListText(project.basis.boilerSizesKw, 'kW', locale));
   if (!project.tankEnabled) return [boilers];
   return present(
     boilers,
-    choice(draftText.editTankList, sizes(project.basis.tankSizesL, 'L')),
+    choice(draftText.editTankList, sizeListText(project.basis.tankSizesL, 'L', locale)),
     typedOr(draftText.litresPerPerson, project.litresPerPerson, PROJECT_RULES.litresPerPerson),
     typedOr(draftText.reheatTime, project.reheatMin, PROJECT_RULES.reheatMin),
     project.coilKw !== null && figure(draftText.coil, project.coilKw, 'kW', 'typed'),

@@ -49,14 +49,11 @@ export function openWarnings({ design }: Job): DesignFinding[] {
   return design.findings.filter(({ severity }) => severity === 'warning');
 }
 
+export const SEVERITY_TITLES = { warning: statusText.warning, note: commonText.note };
+
 export function findingNotice(finding: DesignFinding, { locale }: Job): Block {
-  const { t } = locale;
-  return {
-    kind: 'notice',
-    tone: finding.severity,
-    title: t(finding.severity === 'warning' ? statusText.warning : commonText.note),
-    text: findingText(finding, locale),
-  };
+  const tone = finding.severity;
+  return { kind: 'notice', tone, title: locale.t(SEVERITY_TITLES[tone]), text: findingText(finding, locale) };
 }
 
 export function signatures(...facts: Fact[]): Block {

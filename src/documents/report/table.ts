@@ -8,7 +8,6 @@ export interface Column {
   title: string;
   /** Of its numbers, which are shown in the user's units. */
   unit?: Unit;
-
   /** Text that lines up like a number. */
   right?: boolean;
   /** Left empty, to be filled in by hand. */
@@ -71,9 +70,8 @@ export function numberStyle(column: Column, numbers: readonly number[], locale: 
 export function styledNumber(value: number, { factor, decimals }: NumberStyle, locale: Locale): string {
   const digits = locale.number(value * factor, decimals);
   if (decimals === 0) return digits;
-  const mark = locale.language === 'tr' ? ',' : '.';
-  const [whole, fraction = ''] = digits.split(mark);
-  return `${whole}${mark}${fraction.padEnd(decimals, '0')}`;
+  const [whole, fraction = ''] = digits.split(locale.decimalMark);
+  return `${whole}${locale.decimalMark}${fraction.padEnd(decimals, '0')}`;
 }
 
 /** Leaves out the columns that hold nothing in any row, such as radiators in a job without them. */

@@ -1,8 +1,8 @@
 import type { Column, Value } from '@/documents/report/table';
 
 export interface SheetColumn extends Column {
-  /** Its cells are formulas that multiply those of these columns, and are blank while one of those is. */
-  productOf?: readonly SheetColumn[];
+  /** Its cells are formulas that multiply those of these two columns, and are blank while one of those is. */
+  productOf?: readonly [SheetColumn, SheetColumn];
   /** Added up under the last row. */
   summed?: boolean;
   /** Shown with two decimals. */

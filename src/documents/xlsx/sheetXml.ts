@@ -27,10 +27,11 @@ function tracksOf({ columns, rows }: Sheet, locale: Locale): Track[] {
   const valuesOf = (column: SheetColumn): Value[] => {
     const index = given.indexOf(column);
     if (!column.productOf) return rows.map((row) => row[index] ?? null);
-    const [first, ...others] = column.productOf.map(valuesOf);
-    const times = (a: Value, b: Value | undefined): Value =>
-      typeof a === 'number' && typeof b === 'number' ? a * b : null;
-    return others.reduce((product, factors) => product.map((value, row) => times(value, factors[row])), first!);
+    const [each, times] = column.productOf.map(valuesOf);
+    return each!.map((value, row) => {
+      const factor = times![row];
+      return typeof value === 'number' && typeof factor === 'number' ? value * factor : null;
+    });
   };
   return columns.map((column, index) => {
     const raw = valuesOf(column);

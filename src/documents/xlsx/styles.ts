@@ -1,4 +1,4 @@
-import { COLOURS, type Colour } from '@/documents/pdf/style';
+import { COLOURS, type Colour } from '@/documents/colours';
 
 const rgb = (colour: Colour): string => `rgb="FF${COLOURS[colour].slice(1)}"`;
 const font = (size: number, colour: Colour, bold = false): string =>

@@ -8,11 +8,10 @@ import type { Job } from '@/documents/job';
 import { present } from '@/documents/report/blocks';
 import { flatKinds, kindTitle, type FlatKind } from '@/documents/report/flatKinds';
 import { scaledText } from '@/documents/report/loads';
-import { issueText, jobFacts } from '@/documents/report/paper';
+import { issueText, jobFacts, SEVERITY_TITLES } from '@/documents/report/paper';
 import { listedParts } from '@/documents/report/parts';
 import { circuitsOf } from '@/documents/report/pipes';
-import type { Value } from '@/documents/report/table';
-import { columnsIn } from '@/documents/report/table';
+import { columnsIn, type Value } from '@/documents/report/table';
 import { insideOf, loopOf, radiatorOf, type Port } from '@/documents/report/terminals';
 import { equipmentName } from '@/i18n/equipment';
 import { findingText, missingText } from '@/i18n/findings';
@@ -37,7 +36,7 @@ interface Kit extends Job {
   kinds: readonly FlatKind[];
   column: (title: Phrase, unit?: Unit, more?: Partial<SheetColumn>) => SheetColumn;
   /** A column of formulas, with their sum under it. */
-  total: (title: Phrase, each: SheetColumn, ...times: SheetColumn[]) => SheetColumn;
+  total: (title: Phrase, each: SheetColumn, times: SheetColumn) => SheetColumn;
 }
 
 function summary({ project, design, locale, column }: Kit): Contents {
@@ -72,10 +71,7 @@ function summary({ project, design, locale, column }: Kit): Contents {
       ...equipment,
     ),
     below: [
-      ...design.findings.map(
-        (item) =>
-          `${t(item.severity === 'warning' ? statusText.warning : commonText.note)}: ${findingText(item, locale)}`,
-      ),
+      ...design.findings.map((item) => `${t(SEVERITY_TITLES[item.severity])}: ${findingText(item, locale)}`),
       t(commonText.disclaimer),
     ],
   };
@@ -268,8 +264,8 @@ export function workbookSheets(job: Job): Sheet[] {
   const { project, design, locale } = job;
   const { t } = locale;
   const column: Kit['column'] = columnsIn(locale);
-  const total: Kit['total'] = (title, each, ...times) =>
-    column(title, each.unit, { productOf: [each, ...times], summed: true });
+  const total: Kit['total'] = (title, each, times) =>
+    column(title, each.unit, { productOf: [each, times], summed: true });
   const kit: Kit = { ...job, kinds: flatKinds(job), column, total };
   const above = [
     project.name,

@@ -1,6 +1,6 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 
 import { installedEquipment, tagRange, type Equipment } from '@/core/design/plant/equipment';
 import { groupsOf } from '@/core/lists';

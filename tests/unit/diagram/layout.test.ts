@@ -1,8 +1,9 @@
 import { DEFAULT_UNITS } from '@/core/units';
 import { defaultArrangement } from '@/documents/diagram/arrangement';
 import { lettered } from '@/documents/diagram/drawing';
+import { boxAround } from '@/documents/diagram/geometry';
 import { textBox } from '@/documents/diagram/lettering';
-import { badgeBox } from '@/documents/diagram/marks';
+import { BADGE_RADIUS, badgePoint } from '@/documents/diagram/marks';
 import { wordsOf } from '@/documents/diagram/words';
 import { createLocale } from '@/i18n/locale';
 
@@ -34,7 +35,10 @@ function labelFaults({ project, design, plan }, locale) {
   const texts = plan.labels.flatMap((label) =>
     lettered(label, words).map((text) => ({ box: textBox(text), name: `"${text.text}"`, node: label.node, text })),
   );
-  const badges = plan.nodes.map(({ id, box }) => ({ box: badgeBox(box), name: `badge of ${id}` }));
+  const badges = plan.nodes.map(({ id, box }) => ({
+    box: boxAround(badgePoint(box), BADGE_RADIUS),
+    name: `badge of ${id}`,
+  }));
   // Boilers and tanks carry their label on their body.
   const isOnOwnBody = (text, { part }) =>
     /boiler|tank/i.test(part?.symbol) &&
