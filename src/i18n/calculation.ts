@@ -123,7 +123,7 @@ export class CalculatorWords {
     const name = answer.find((candidate) => shown.has(candidate));
     if (name === undefined) {
       const { refusal } = calculation;
-      const check = refusal?.at ? this.locale.t(calculationText.check, { label: this.label(refusal.at) }) : '';
+      const check = refusal?.at ? this.locale.t(commonText.check, { fields: this.label(refusal.at) }) : '';
       const note = refusal ? `${this.locale.t(calculationText.noResult)} ${check}`.trim() : this.toEnter(calculation);
       return {
         label: this.calculator.digits ? this.title : this.label(answer[0]!),

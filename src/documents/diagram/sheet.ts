@@ -1,5 +1,6 @@
 import type { Status } from '@/core/design/results';
 import type { Locale } from '@/i18n/locale';
+import { buildingText } from '@/i18n/text/building';
 import { statusText } from '@/i18n/text/common';
 import { drawingText, mediumText, symbolText } from '@/i18n/text/drawing';
 
@@ -99,7 +100,7 @@ function drawTitleBlock(block: TitleBlock, { left, top, right, bottom }: Box, { 
     wide(block.about, middle + 17, { ink: 'muted' }),
     wide(block.title, titleY + 23, { size: 17, bold: true }),
     wide(block.subtitle, titleY + 40, { ink: 'muted' }),
-    ...cell(0, cellsY, t(drawingText.load), block.load),
+    ...cell(0, cellsY, t(buildingText.heatLoad), block.load),
     ...cell(1, cellsY, t(drawingText.date), block.date),
     ...cell(2, cellsY, t(drawingText.scale), t(drawingText.notToScale)),
     ...cell(0, signY, t(drawingText.checkedBy)),

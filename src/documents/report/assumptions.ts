@@ -188,7 +188,7 @@ function assumptionRows(job: Job): Row[] {
     [reportText.boilersAndTanks, boilerLines(job)],
     ...emitterGroups(job),
     circuitsOf(job).length > 0 && [sectionText.network, networkLines(job)],
-    [reportText.plantRoom, plantLines(job)],
+    [networkChoiceNames.plantRoom, plantLines(job)],
   );
   return groups.flatMap(([title, lines]): Row[] => [
     { group: locale.t(title) },

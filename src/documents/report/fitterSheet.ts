@@ -12,8 +12,9 @@ import { pipeName } from '@/i18n/network';
 import type { Phrase } from '@/i18n/phrase';
 import { floorPipeName } from '@/i18n/roomNames';
 import { dotted } from '@/i18n/strings';
+import { sectionText } from '@/i18n/text/common';
 import { figureNames } from '@/i18n/text/equipment';
-import { networkCircuitNames, networkText } from '@/i18n/text/network';
+import { networkChoiceNames, networkCircuitNames, networkText } from '@/i18n/text/network';
 import { columnText, fitterText, paperText } from '@/i18n/text/papers';
 import { equipmentText } from '@/i18n/text/plantSettings';
 import { coveringNames } from '@/i18n/text/roomNames';
@@ -134,7 +135,7 @@ function flatValves({ solution }: CircuitNetwork, { project, locale }: Job): Blo
 
 function trunk({ key, solution }: CircuitNetwork, { locale }: Job): Block[] {
   return [
-    heading(locale.t(fitterText.risers), locale.t(networkCircuitNames[key])),
+    heading(locale.t(networkChoiceNames.riserSeries), locale.t(networkCircuitNames[key])),
     leadIn(locale.t(fitterText.risersNote)),
     table({ columns: segmentColumns(locale), rows: segmentRows(solution, trunkSegments(solution), locale) }),
   ];
@@ -225,9 +226,9 @@ export function fitterSheet(job: Job): Paper {
   return paperOf(job, fitterText.title, [
     ...missingNotices(job),
     ...openWarnings(job).map((finding) => findingNotice(finding, job)),
-    ...chapter(fitterText.plantRoom, plantRoom(job)),
+    ...chapter(networkChoiceNames.plantRoom, plantRoom(job)),
     ...(circuits.length > 0
-      ? [...chapter(fitterText.flats, flats(job)), ...chapter(fitterText.pipes, pipes)]
+      ? [...chapter(fitterText.flats, flats(job)), ...chapter(sectionText.network, pipes)]
       : [remark(t(paperText.noTerminals))]),
     signatures({ label: t(fitterText.commissionedBy), value: '' }, { label: t(paperText.checkedBy), value: '' }),
   ]);

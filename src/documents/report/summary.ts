@@ -12,6 +12,7 @@ import { buildingText, insulationText } from '@/i18n/text/building';
 import { statusText } from '@/i18n/text/common';
 import { draftText } from '@/i18n/text/draft';
 import { figureNames } from '@/i18n/text/equipment';
+import { firmText } from '@/i18n/text/firm';
 import { paperText, reportText } from '@/i18n/text/papers';
 import { plantText } from '@/i18n/text/plantSettings';
 import { reportSectionNames } from '@/i18n/text/reportSections';
@@ -141,10 +142,7 @@ export function summaryPage(job: Job): Block[] {
     ...standing(job),
     { kind: 'contents', title: t(reportText.contents) },
     sections && remark(t(reportText.leftOut, { sections })),
-    signatures(
-      { label: t(paperText.preparedBy), value: job.firm.engineer },
-      { label: t(paperText.checkedBy), value: '' },
-    ),
+    signatures({ label: t(firmText.engineer), value: job.firm.engineer }, { label: t(paperText.checkedBy), value: '' }),
     { kind: 'endOfSummary' },
   );
 }

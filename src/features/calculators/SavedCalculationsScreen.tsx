@@ -72,7 +72,7 @@ function RecordRow({ record }: { record: CalcRecord }): ReactElement {
     edit(deletingCalculation(record.id));
     // Under a new id, since another record may have taken its own by then.
     const bringBack = (): void => edit(savingCalculation({ ...record, id: undefined }));
-    toast({ message: t(text.deleted, { name }), action: { label: t(commonText.undo), onPress: bringBack } });
+    toast({ message: t(commonText.deleted, { name }), action: { label: t(commonText.undo), onPress: bringBack } });
   };
   return (
     <Column testID="calculation-row">

@@ -46,7 +46,7 @@ export function ProjectActions({ summary, onClose }: { summary: ProjectSummary; 
     task.run(async () => {
       await projects.moveToBin(id);
       onClose();
-      offerUndo(t(projectsText.deleted, { name }));
+      offerUndo(t(commonText.deleted, { name }));
     });
 
   return (

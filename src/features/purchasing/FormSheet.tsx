@@ -4,7 +4,6 @@ import { useLocale } from '@/features/shared/contexts';
 import { GuardedSheet } from '@/features/shared/LeaveGuard';
 import { useTask } from '@/features/shared/useTask';
 import { commonText } from '@/i18n/text/common';
-import { bookText } from '@/i18n/text/products';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
@@ -19,7 +18,7 @@ export function SaveProblem({ fields, failed }: { fields: readonly string[]; fai
   return (
     <Column width="100%">
       {fields.length > 0 ? (
-        <FieldError message={t(bookText.checkFields, { fields: fields.slice(0, 3).join(', ') })} />
+        <FieldError message={t(commonText.check, { fields: fields.slice(0, 3).join(', ') })} />
       ) : (
         <Notice tone="error" message={t(commonText.writeFailed)} />
       )}

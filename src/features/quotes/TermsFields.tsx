@@ -14,7 +14,7 @@ import { useLocale } from '@/features/shared/contexts';
 import { NumberInput } from '@/features/shared/NumberInput';
 import { deliveryTermsText, priceTermsText } from '@/i18n/quotes';
 import { dotted } from '@/i18n/strings';
-import { bookText } from '@/i18n/text/products';
+import { commonText } from '@/i18n/text/common';
 import { quoteText } from '@/i18n/text/quotes';
 import { Chip, SegmentedField } from '@/ui/choices';
 import { Column } from '@/ui/layout';
@@ -87,7 +87,7 @@ export function OptionalTerms({ draft, problems, tried, onChange }: TermsProps):
   const faulty = (['discountsPct', 'vatPct', 'validUntil', 'leadDays'] as const).filter((field) => field in problems);
   const summary =
     faulty.length > 0
-      ? t(bookText.checkFields, { fields: faulty.map((field) => t(TERMS_LABELS[field])).join(', ') })
+      ? t(commonText.check, { fields: faulty.map((field) => t(TERMS_LABELS[field])).join(', ') })
       : dotted(priceTermsText(terms, locale), deliveryTermsText(terms, locale)) || t(quoteText.noTerms);
   const chainUnfinished = !tried && draft.discounts.trim().endsWith('+');
   return (

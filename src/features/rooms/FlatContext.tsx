@@ -77,7 +77,7 @@ export function FlatProvider({ children }: { children: ReactNode }): ReactElemen
     remove: (layoutEdit, name, onDone) =>
       withScope((chosen) => {
         edit(editLayout(unit.id, chosen, layoutEdit));
-        toast({ message: t(roomsText.deleted, { name }), action: { label: t(commonText.undo), onPress: undo } });
+        toast({ message: t(commonText.deleted, { name }), action: { label: t(commonText.undo), onPress: undo } });
         onDone?.();
       }),
   };

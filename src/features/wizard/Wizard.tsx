@@ -76,7 +76,7 @@ export function Wizard({ answers, onAnswers, existing, basis, onFinish, saving, 
         <>
           <Stepper labels={wizardStepText.map((text) => t(text))} current={step} onSelect={goTo} />
           {step > 1 && <LoadPlate draft={result?.draft ?? null} bare={step < LAST_STEP} />}
-          {insist && badEntry && <FieldError message={t(wizardText.fixFirst, { field: badEntry })} />}
+          {insist && badEntry && <FieldError message={t(commonText.check, { fields: badEntry })} />}
           {notice?.step === step && notice.content}
         </>
       }

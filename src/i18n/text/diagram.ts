@@ -12,7 +12,7 @@ export const diagramText = {
   resetLayout: phrase('Reset layout', 'Yerleşimi sıfırla'),
   editHint: phrase(
     'Drag equipment, or tap it and use the arrows. Its pipes follow.',
-    'Ekipmanı sürükleyin veya dokunup okları kullanın. Borular onu izler.',
+    'Ekipmanı sürükleyin veya dokunup okları kullanın. Borular da birlikte taşınır.',
   ),
   allInOrder: phrase('No warnings. Tap equipment for its details.', 'Uyarı yok. Ayrıntı için ekipmana dokunun.'),
   toCheck: phrase('Warnings and missing data', 'Uyarılar ve eksik bilgiler'),

@@ -99,6 +99,6 @@ export const draftStepTitles: Record<BoilerStepCode | TankStepCode, Phrase> = {
   tankNeed: phrase('Hot water needed at 60 °C', '60 °C sıcak su ihtiyacı'),
   tankVolume: phrase('Installed volume', 'Kurulu hacim'),
   storedEnergy: phrase('Energy to heat it', 'Isıtmak için gereken enerji'),
-  reheatPower: phrase('Power to reheat it in time', 'Süresinde ısıtmak için gereken güç'),
+  reheatPower: phrase('Power to reheat it in time', 'İstenen sürede ısıtmak için gereken güç'),
   reheatMinutes: phrase('Reheat time with the coil', 'Serpantinle ısınma süresi'),
 };

@@ -57,7 +57,7 @@ export const emitterNumberNames: Record<EmitterNumber, Phrase> = {
   floorDeltaTK: phrase('Temperature drop (ΔT)', 'Sıcaklık farkı (ΔT)'),
   supplyLenM: phrase('Distance from a room to its manifold', 'Odaların kolektöre uzaklığı'),
   screedMm: phrase('Screed above the pipe', 'Boru üstü şap kalınlığı'),
-  screedWmK: phrase('Conductivity of the screed', 'Şapın ısıl iletkenliği'),
+  screedWmK: phrase('Conductivity of the screed', 'Şapın ısı iletkenliği'),
   tileM2KW: phrase('Resistance of tile', 'Seramiğin ısıl direnci'),
   parquetM2KW: phrase('Resistance of parquet', 'Parkenin ısıl direnci'),
   carpetM2KW: phrase('Resistance of carpet', 'Halının ısıl direnci'),

@@ -6,7 +6,7 @@ export const entryText = {
   notWhole: phrase('This is not a whole number.', 'Bu bir tam sayı değil.'),
   tooSmall: phrase('Too small.', 'Değer çok küçük.'),
   tooLarge: phrase('Too large.', 'Değer çok büyük.'),
-  ambiguous: phrase('Did you mean {thousands} or {decimal}?', 'Hangisi kastedildi: {thousands} ya da {decimal}?'),
+  ambiguous: phrase('Did you mean {thousands} or {decimal}?', 'Hangisini kastettiniz: {thousands} ya da {decimal}?'),
   stillInUse: phrase('Still using {value}', 'Geçerli değer: {value}'),
   between: phrase('Enter {min} to {max}.', '{min} ile {max} arasında bir değer girin.'),
   wholeBetween: phrase('Enter a whole number from {min} to {max}.', '{min} ile {max} arasında bir tam sayı girin.'),

@@ -2,6 +2,8 @@ import type { PlantStepCode } from '@/core/design/plant/codes';
 import type { EquipmentKind, FigureCode } from '@/core/design/plant/equipment';
 import { phrase, type Phrase } from '@/i18n/phrase';
 
+import { plantFormulaTitles } from './plantFormulas';
+
 export const equipmentNames: Record<EquipmentKind, Phrase> = {
   boiler: phrase('Boiler', 'Kazan'),
   'pump:boiler': phrase('Boiler pump', 'Kazan pompası'),
@@ -129,8 +131,8 @@ export const figureNames: Record<FigureCode, Phrase> = {
   primaryOut: phrase('Primary outlet', 'Primer çıkış'),
   secondaryIn: phrase('Secondary inlet', 'Sekonder giriş'),
   secondaryOut: phrase('Secondary outlet', 'Sekonder çıkış'),
-  lmtd: phrase('Logarithmic mean difference', 'Logaritmik sıcaklık farkı'),
-  area: phrase('Heat transfer area', 'Isı transfer alanı'),
+  lmtd: plantFormulaTitles.lmtd,
+  area: plantFormulaTitles.exchangerArea,
   flow: phrase('Flow', 'Debi'),
   head: phrase('Head', 'Basma yüksekliği'),
   primaryFlow: phrase('Primary flow', 'Primer debi'),
@@ -145,15 +147,15 @@ export const figureNames: Record<FigureCode, Phrase> = {
   volume: phrase('Volume', 'Hacim'),
   totalVolume: phrase('Installed volume', 'Kurulu hacim'),
   systemVolume: phrase('Water volume', 'Sistem su hacmi'),
-  precharge: phrase('Pre-charge', 'Ön gaz basıncı'),
+  precharge: plantFormulaTitles.precharge,
   fill: phrase('Cold fill pressure', 'Soğuk dolum basıncı'),
   highestFill: phrase('Highest cold fill', 'En yüksek dolum basıncı'),
-  endPressure: phrase('End pressure', 'Üst işletme basıncı'),
+  endPressure: plantFormulaTitles.endPressure,
   setting: phrase('Valve setting', 'Ventil açma basıncı'),
   rating: phrase('Rating that the parts need', 'Gereken basınç sınıfı'),
   coldWater: phrase('Cold-water pressure', 'Soğuk su basıncı'),
   dn: phrase('Connection', 'Bağlantı'),
-  bodyBore: phrase('Least bore of the body', 'En küçük gövde iç çapı'),
+  bodyBore: plantFormulaTitles.separatorBody,
   manifolds: phrase('Manifolds', 'Kolektör sayısı'),
   loops: phrase('Loops', 'Devre sayısı'),
   radiators: phrase('Radiators', 'Radyatör sayısı'),

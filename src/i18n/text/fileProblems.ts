@@ -35,6 +35,6 @@ export const fileProblemText: PhraseTable<FileProblem['code']> = {
   ),
   impossibleBuilding: phrase(
     'The flats do not make a building: check their floors and order.',
-    'Daireler geçerli bir bina oluşturmuyor: katlarını ve sıralarını denetleyin.',
+    'Daireler geçerli bir bina oluşturmuyor: katlarını ve sıralarını kontrol edin.',
   ),
 };

@@ -51,7 +51,7 @@ export const networkChoiceNames = {
 };
 
 export const networkHints: Partial<Record<NetworkAssumption, Phrase>> = {
-  mains: phrase('They share the risers.', 'Kolonları paylaşırlar.'),
+  mains: phrase('They share the risers.', 'Kolonlar ana hatlara paylaştırılır.'),
   fittingsPct: phrase(
     'As a share of the usual elbows, tees and valves.',
     'Olağan dirsek, te ve vana kayıplarının yüzdesi olarak.',

@@ -7,7 +7,6 @@ export const paperText = {
   revision: phrase('Rev. {revision}', 'Rev. {revision}'),
   location: phrase('Location', 'Konum'),
   building: phrase('Building', 'Bina'),
-  preparedBy: phrase('Prepared by', 'Hazırlayan'),
   checkedBy: phrase('Checked by', 'Kontrol eden'),
   flatNumbers: phrase('Flats {numbers}', 'Daire {numbers}'),
   shopNumbers: phrase('Shops {numbers}', 'Dükkân {numbers}'),
@@ -65,7 +64,7 @@ export const columnText = {
   need: phrase('Need', 'İhtiyaç'),
   choice: phrase('Choice', 'Seçim'),
   status: phrase('Status', 'Durum'),
-  item: phrase('Item', 'Konu'),
+  item: phrase('Item', 'Tanım'),
   value: phrase('Value', 'Değer'),
   used: phrase('Used', 'Kullanılan'),
   category: phrase('Group', 'Grup'),
@@ -112,7 +111,6 @@ export const reportText = {
   chosen: phrase('Chosen', 'Seçim'),
   fromTable: phrase('From the table', 'Tablodan'),
   boilersAndTanks: phrase('Boilers and hot water', 'Kazan ve sıcak su'),
-  plantRoom: phrase('Plant room', 'Kazan dairesi'),
 
   byFlat: phrase('By flat', 'Bağımsız bölümlere göre'),
   byRoom: phrase('By room', 'Mahallere göre'),
@@ -159,7 +157,6 @@ export const reportText = {
 
 export const fitterText = {
   title: phrase('Fitter’s sheet', 'Montaj ve ayar föyü'),
-  plantRoom: phrase('Plant room', 'Kazan dairesi'),
   pumps: phrase('Pump duties', 'Pompa çalışma noktaları'),
   measuredFlow: phrase('Measured flow', 'Ölçülen debi'),
   measuredHead: phrase('Measured head', 'Ölçülen basma'),
@@ -173,7 +170,6 @@ export const fitterText = {
   measuredSupply: phrase('Measured supply', 'Ölçülen gidiş'),
   measuredReturn: phrase('Measured return', 'Ölçülen dönüş'),
   otherEquipment: phrase('Sizes', 'Ekipman boyutları'),
-  risers: phrase('Mains and risers', 'Ana hat ve kolonlar'),
   risersNote: phrase(
     'Supply and return have the same size. The flow is that at the start of each section.',
     'Gidiş ve dönüş aynı çaptadır. Debi, hattın başındaki değerdir.',
@@ -188,7 +184,6 @@ export const fitterText = {
     'Like flats are listed once: copy the page for each.',
     'Aynı daireler bir kez yazılmıştır; sayfayı her daire için çoğaltın.',
   ),
-  pipes: phrase('Pipes and balancing', 'Borular ve balans'),
   loopLength: phrase(
     'A loop’s length includes its pipes to the manifold.',
     'Devre uzunluğuna kolektör bağlantısı dahildir.',

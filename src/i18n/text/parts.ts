@@ -50,7 +50,7 @@ export const partsText = {
     'The product is {product}, but the design uses {design}. Its price is for the product.',
     'Ürün {product}, tasarımda ise {design} kullanılıyor. Fiyat ürüne aittir.',
   ),
-  useProduct: phrase('Use the product’s', 'Ürününkini kullan'),
+  useProduct: phrase('Use the product’s', 'Ürünün değerini kullan'),
   uncheckedNote: phrase(
     'The design needs {design}. The product gives no usable figure for part of that, so that part is not checked.',
     'Tasarım {design} gerektiriyor. Üründe bunun karşılığı eksik ya da farklı birimde; eksik değer kontrol edilmedi.',

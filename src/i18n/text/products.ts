@@ -2,7 +2,6 @@ import { phrase } from '@/i18n/phrase';
 
 export const bookText = {
   loadFailed: phrase('Your products and quotes could not be read.', 'Ürünleriniz ve teklifleriniz okunamadı.'),
-  checkFields: phrase('Check: {fields}', 'Kontrol edin: {fields}'),
   tooLong: phrase('At most {max} characters.', 'En çok {max} karakter.'),
   notAllowed: phrase('This value cannot be used.', 'Bu değer kullanılamaz.'),
   undoFailed: phrase('It could not be brought back', 'Geri getirilemedi'),

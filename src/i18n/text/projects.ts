@@ -21,7 +21,6 @@ export const projectsText = {
     '“{name}” will be deleted with its flats, rooms and saved calculations. You can bring it back from the bin in Settings.',
     '“{name}” projesi; daireleri, odaları ve kayıtlı hesaplarıyla birlikte silinecek. Ayarlar’daki çöp kutusundan geri getirebilirsiniz.',
   ),
-  deleted: phrase('Deleted: {name}', 'Silindi: {name}'),
   understood: phrase('I understand', 'Anladım'),
   details: phrase('Job details', 'İş bilgileri'),
   stack: phrase('The building, coloured by load: {summary}', 'Isı yüküne göre renklendirilmiş bina: {summary}'),

@@ -68,7 +68,6 @@ export const roomsText = {
   enterArea: phrase('Enter the room’s area.', 'Odanın alanını girin.'),
   roomLimit: phrase('A flat holds {count} rooms at most.', 'Bir dairede en çok {count} oda olabilir.'),
   deleteRoom: phrase('Delete the room', 'Odayı sil'),
-  deleted: phrase('Deleted: {name}', 'Silindi: {name}'),
   gone: phrase('This is no longer in the project.', 'Bu kayıt artık projede yok.'),
   kind: phrase('Kind of room', 'Oda türü'),
   area: phrase('Area', 'Alan'),

@@ -1,8 +1,9 @@
 import type { DocumentKind } from '@/core/documentKinds';
 import { phrase, type Phrase } from '@/i18n/phrase';
 
+import { sectionText } from './common';
+
 const priceRequest = phrase('Price request', 'Fiyat talebi');
-const diagram = phrase('Principle diagram', 'Prensip şeması');
 
 /** `file` follows the project's name in the file's name. */
 export const documentText: Record<DocumentKind, { title: Phrase; about: Phrase; file?: Phrase }> = {
@@ -38,12 +39,12 @@ export const documentText: Record<DocumentKind, { title: Phrase; about: Phrase; 
   dxf: {
     title: phrase('Diagram for CAD', 'CAD için şema'),
     about: phrase('In layers', 'Katmanlı'),
-    file: diagram,
+    file: sectionText.diagram,
   },
   svg: {
     title: phrase('Diagram as a picture', 'Resim olarak şema'),
     about: phrase('Sharp at any size', 'Her boyutta net'),
-    file: diagram,
+    file: sectionText.diagram,
   },
   inp: {
     title: phrase('Pipe network', 'Boru şebekesi'),

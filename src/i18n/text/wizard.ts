@@ -39,7 +39,6 @@ export const wizardText = {
   houseArea: phrase('Net area of the house', 'Evin net alanı'),
   houseAreaHint: phrase('All floors together', 'Tüm katların toplamı'),
   usualArea: phrase('For those left empty below', 'Aşağıda boş bırakılanlar için'),
-  fixFirst: phrase('Check: {field}', 'Kontrol edin: {field}'),
   loads: phrase('Load of each unit', 'Daire başına ısı yükü'),
   removeTitle: phrase('Remove units with their own data?', 'Kendi bilgileri olan bölümler silinsin mi?'),
   removeMessage: phrase(

@@ -71,7 +71,6 @@ export const groupNames: Record<InputGroup, Phrase> = {
 export const calculationText = {
   inputs: groupNames.main,
   noResult: phrase('No result.', 'Sonuç yok.'),
-  check: phrase('Check: {label}', 'Kontrol edin: {label}'),
   change: phrase('{label}: was {from}, now {to}.', '{label}: {from} idi, şimdi {to}.'),
   ownValues: phrase(
     'The project has changed since this was saved with figures of your own. {changes}',

@@ -1,5 +1,7 @@
 import { phrase } from '@/i18n/phrase';
-import { fluidNames } from '@/i18n/text/pipes';
+import { buildingText } from '@/i18n/text/building';
+import { networkCircuitNames } from '@/i18n/text/network';
+import { fluidNames, pipeStepTitles } from '@/i18n/text/pipes';
 
 export const fluidLabels = {
   fluid: phrase('Fluid', 'Akışkan'),
@@ -8,7 +10,7 @@ export const fluidLabels = {
 };
 
 export const label = {
-  loadKw: phrase('Heat load', 'Isı yükü'),
+  loadKw: buildingText.heatLoad,
   deltaTK: phrase('Temperature difference (ΔT)', 'Sıcaklık farkı (ΔT)'),
   flow: phrase('Flow', 'Debi'),
   tempC: phrase('Mean water temperature', 'Ortalama su sıcaklığı'),
@@ -16,13 +18,13 @@ export const label = {
   returnC: phrase('Return temperature', 'Dönüş sıcaklığı'),
   roomC: phrase('Room temperature', 'Oda sıcaklığı'),
   excessK: phrase('Water above the room', 'Su ile oda arası fark'),
-  velocityMs: phrase('Velocity', 'Su hızı'),
+  velocityMs: pipeStepTitles.pipeVelocity,
   contentL: phrase('Water content', 'Su hacmi'),
   staticHeightM: phrase('Static height', 'Statik yükseklik'),
   flats: phrase('Flats', 'Daire sayısı'),
   personsPerFlat: phrase('Persons in each flat', 'Daire başına kişi'),
   dailyUseL: phrase('Daily use per person', 'Kişi başı günlük tüketim'),
-  underfloor: phrase('Underfloor', 'Yerden ısıtma'),
+  underfloor: networkCircuitNames.ufh,
 };
 
 export const fixtureLabels = {

@@ -3,7 +3,7 @@ import type { pipe } from '@/core/calculators/pipe';
 import type { pump } from '@/core/calculators/pump';
 import type { valve } from '@/core/calculators/valve';
 import { phrase } from '@/i18n/phrase';
-import { pipeSeriesNames } from '@/i18n/text/pipes';
+import { pipeSeriesNames, pipeStepTitles } from '@/i18n/text/pipes';
 
 import { fluidLabels, label } from './commonLabels';
 import type { TextOf } from './types';
@@ -21,7 +21,7 @@ const pipeLabels = {
   innerDiameterMm: phrase('Bore', 'İç çap'),
   roughnessMm: phrase('Roughness', 'Pürüzlülük'),
   maxVelocityMs: phrase('Highest velocity', 'En yüksek su hızı'),
-  reynolds: phrase('Reynolds number', 'Reynolds sayısı'),
+  reynolds: pipeStepTitles.reynolds,
   frictionFactor: phrase('Friction factor', 'Sürtünme katsayısı'),
   gradientPaM: phrase('Friction rate', 'Birim kayıp'),
 };

@@ -57,7 +57,7 @@ export const refusalText: PhraseTable<RefusalCode> = {
   roughnessFillsPipe: phrase('This roughness would fill the bore.', 'Bu pürüzlülük boru kesitini kapatıyor.'),
   floorBeyondMethod: phrase(
     'This floor lies too far outside the method. Check the pipe and the screed.',
-    'Bu zemin, yöntemin çok dışında kalıyor. Boru ve şap değerlerini kontrol edin.',
+    'Bu zemin, yöntemin geçerlilik sınırlarının çok dışında kalıyor. Boru ve şap değerlerini kontrol edin.',
   ),
   storeNotAboveCold: phrase(
     'The cold water must be cooler than the store, and than 60 °C.',
@@ -143,7 +143,7 @@ export const flagText: PhraseTable<FlagCode> = {
   ),
   floorShort: phrase(
     'With water at {supply} / {back} the floor falls {short} short. Warmer water, closer pipes or a lighter covering would cure it.',
-    '{supply} / {back} suyla zemin yükü karşılamıyor; eksik {short}. Suyu ısıtın, boru aralığını daraltın ya da daha iletken kaplama seçin.',
+    '{supply} / {back} suyla zemin yükü karşılamıyor; eksik {short}. Gidiş sıcaklığını yükseltin, boru aralığını daraltın ya da daha iletken kaplama seçin.',
   ),
   floorBeyondLimit: phrase(
     'The room needs {need}, but the floor may give only {limit} within its surface limit. Add a radiator for the missing {short}, or insulate.',

@@ -4,6 +4,10 @@ import type { gas } from '@/core/calculators/gas';
 import type { plateHx } from '@/core/calculators/plateHx';
 import type { separator } from '@/core/calculators/separator';
 import { phrase } from '@/i18n/phrase';
+import { draftText } from '@/i18n/text/draft';
+import { draftStepTitles } from '@/i18n/text/draftDesign';
+import { equipmentNames } from '@/i18n/text/equipment';
+import { plantFormulaTitles } from '@/i18n/text/plantFormulas';
 
 import { fluidLabels, label } from './commonLabels';
 import type { TextOf } from './types';
@@ -27,13 +31,13 @@ export const cascadeText: TextOf<typeof cascade> = {
     hotWater: phrase('Hot water', 'Kullanım sıcak suyu'),
     priority: phrase('Has priority', 'Öncelikli'),
     parallel: phrase('In parallel', 'Paralel'),
-    count: phrase('Number of boilers', 'Kazan adedi'),
+    count: draftText.boilerCount,
     unitKw: phrase('Boiler size', 'Kazan kapasitesi'),
     sizesKw: phrase('Sizes to choose from', 'Kapasite listesi'),
     needKw: phrase('Need with hot water', 'Boyler dahil ihtiyaç'),
     withMarginKw: phrase('Need with its margin', 'Emniyet paylı ihtiyaç'),
-    totalKw: phrase('Installed', 'Kurulu güç'),
-    reservePct: phrase('Real reserve', 'Gerçek emniyet payı'),
+    totalKw: draftText.installed,
+    reservePct: draftStepTitles.boilerReserve,
   },
 };
 
@@ -70,10 +74,10 @@ export const expansionText: TextOf<typeof expansion> = {
     nextSizeL: phrase('Next standard size', 'Bir üst standart hacim'),
     vessels: phrase('Tanks that make it up', 'Tank adedi'),
     expansionL: phrase('Expansion', 'Genleşen su'),
-    reserveL: phrase('Water reserve', 'Ön su hacmi'),
+    reserveL: plantFormulaTitles.waterReserve,
     prechargeBar: phrase('Pre-charge by the formula', 'Formüle göre ön gaz basıncı'),
-    setPrechargeBar: phrase('Pre-charge', 'Ön gaz basıncı'),
-    endBar: phrase('End pressure', 'Üst işletme basıncı'),
+    setPrechargeBar: plantFormulaTitles.precharge,
+    endBar: plantFormulaTitles.endPressure,
     nominalL: phrase('Least nominal volume', 'Gereken nominal hacim'),
     nominalAt1BarL: phrase('Least volume at a 1 bar pre-charge', '1 bar ön gaz basıncıyla gereken hacim'),
     fillMinBar: phrase('Lowest cold fill', 'En düşük soğuk dolum'),
@@ -88,7 +92,7 @@ export const expansionText: TextOf<typeof expansion> = {
 };
 
 export const plateHxText: TextOf<typeof plateHx> = {
-  title: phrase('Plate heat exchanger', 'Plakalı eşanjör'),
+  title: equipmentNames.heatExchanger,
   summary: phrase('Both flows, LMTD and area', 'İki tarafın debisi, LMTD ve yüzey'),
   keywords: 'ısı değiştirici primer sekonder primary secondary counterflow ters akış logaritmik',
   method: phrase(
@@ -120,7 +124,7 @@ export const plateHxText: TextOf<typeof plateHx> = {
 };
 
 export const separatorText: TextOf<typeof separator> = {
-  title: phrase('Hydraulic separator', 'Denge kabı'),
+  title: equipmentNames.separator,
   summary: phrase('Body and nozzle sizes', 'Gövde ve bağlantı çapları'),
   keywords: 'low loss header denge tankı hidrolik ayırıcı',
   method: phrase(
@@ -140,8 +144,8 @@ export const separatorText: TextOf<typeof separator> = {
     bodyMs: phrase('Velocity in the body', 'Gövdedeki su hızı'),
     nozzleMs: phrase('Velocity in the nozzles', 'Bağlantılardaki su hızı'),
     flowM3h: phrase('Design flow', 'Hesap debisi'),
-    bodyMm: phrase('Least bore of the body', 'En küçük gövde iç çapı'),
-    nozzleMm: phrase('Least bore of the nozzles', 'En küçük bağlantı iç çapı'),
+    bodyMm: plantFormulaTitles.separatorBody,
+    nozzleMm: plantFormulaTitles.separatorNozzle,
     bodySize: phrase('Body', 'Gövde'),
     nozzleSize: phrase('Nozzles', 'Bağlantılar'),
     bodyVelocityMs: phrase('Velocity in the chosen body', 'Seçilen gövdedeki su hızı'),
@@ -164,13 +168,13 @@ export const gasText: TextOf<typeof gas> = {
   ),
   labels: {
     outputKw: phrase('Output of each boiler', 'Bir kazanın gücü'),
-    count: phrase('Number of boilers', 'Kazan adedi'),
+    count: draftText.boilerCount,
     efficiencyPct: phrase('Efficiency', 'Verim'),
     heatingKwhM3: phrase('Net heating value', 'Alt ısıl değer'),
     fullLoadH: phrase('Hours at full load', 'Tam yük çalışma saati'),
     billedKwhM3: phrase('Gross heating value', 'Üst ısıl değer'),
     eachM3h: phrase('Each boiler', 'Kazan başına'),
-    gasM3h: phrase('Gas flow at full output', 'Tam yükte gaz debisi'),
+    gasM3h: plantFormulaTitles.gasFlow,
     inputKw: phrase('Heat input', 'Yakıt gücü'),
     seasonM3: phrase('In a season', 'Sezonluk'),
     billedKwh: phrase('Energy on the bill', 'Faturadaki enerji'),

@@ -4,6 +4,8 @@ import type { radiator } from '@/core/calculators/radiator';
 import type { ufh } from '@/core/calculators/ufh';
 import { LAYERS, type Layer, type uValue } from '@/core/calculators/uValue';
 import { phrase, type Phrase } from '@/i18n/phrase';
+import { emitterNumberNames, emitterSettingsText } from '@/i18n/text/emitterSettings';
+import { coveringNames } from '@/i18n/text/roomNames';
 
 import { fluidLabels, label } from './commonLabels';
 import type { TextOf } from './types';
@@ -14,15 +16,13 @@ const floorLabels = {
   supplyC: label.supplyC,
   roomC: label.roomC,
   covering: phrase('Floor covering', 'Zemin kaplaması'),
-  tile: phrase('Tile', 'Seramik'),
-  parquet: phrase('Parquet', 'Parke'),
-  carpet: phrase('Carpet', 'Halı'),
+  ...coveringNames,
   coveringM2KW: phrase('Covering’s resistance', 'Kaplamanın ısıl direnci'),
   pipeOuterMm: phrase('Pipe’s outer diameter', 'Boru dış çapı'),
   pipeWallMm: phrase('Pipe wall', 'Boru et kalınlığı'),
   pipeWmK: phrase('Pipe’s conductivity', 'Borunun ısı iletkenliği'),
-  screedMm: phrase('Screed above the pipe', 'Boru üstü şap kalınlığı'),
-  screedWmK: phrase('Screed’s conductivity', 'Şapın ısı iletkenliği'),
+  screedMm: emitterNumberNames.screedMm,
+  screedWmK: emitterNumberNames.screedWmK,
   maxSurfaceC: phrase('Highest surface temperature', 'En yüksek yüzey sıcaklığı'),
   outputWm2: phrase('Floor output', 'Zeminin ısıl gücü'),
   limitWm2: phrase('Output limit', 'Sınır güç'),
@@ -105,14 +105,14 @@ export const radiatorText: TextOf<typeof radiator> = {
     supplyC: label.supplyC,
     returnC: label.returnC,
     roomC: label.roomC,
-    rating: phrase('The catalogue states it for', 'Katalog değerinin rejimi'),
+    rating: emitterSettingsText.rating,
     '75/65': phrase('75/65/20 °C', '75/65/20 °C'),
     '90/70': phrase('90/70/20 °C', '90/70/20 °C'),
     exponent: phrase('Exponent (n)', 'Üs değeri (n)'),
     mean: phrase('Mean water temperature', 'Ortalama su sıcaklığı'),
     usualMean: phrase('Usual rule', 'Olağan kural'),
     logMean: phrase('Always logarithmic', 'Hep logaritmik'),
-    maxLengthMm: phrase('Longest radiator', 'En uzun radyatör'),
+    maxLengthMm: emitterNumberNames.radiatorMaxLengthMm,
     ratedAt50Wm: phrase('Rating at 75/65/20 °C', '75/65/20 °C karşılığı'),
     excessK: label.excessK,
     outputWm: phrase('Real output', 'Gerçek güç'),
@@ -169,7 +169,7 @@ const layerLabels = Object.fromEntries(
 
 export const uValueText: TextOf<typeof uValue> = {
   title: phrase('U-value', 'U değeri'),
-  summary: phrase('A wall, roof or floor from its layers', 'Katmanlarından duvar, çatı veya döşeme'),
+  summary: phrase('A wall, roof or floor from its layers', 'Duvar, çatı veya döşeme için katman hesabı'),
   keywords: 'TS 825 ısıl geçirgenlik katsayısı insulation yalıtım mantolama transmittance lambda',
   method: phrase(
     'Resistances in series, by the method of TS 825: each layer’s thickness over its conductivity, plus the two surfaces.',

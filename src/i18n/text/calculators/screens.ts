@@ -57,7 +57,6 @@ export const calculatorScreenText = {
   update: phrase('Recalculate', 'Yeniden hesapla'),
   keep: phrase('Keep my figures', 'Değerlerimi koru'),
   deleteOne: phrase('Delete: {name}', 'Sil: {name}'),
-  deleted: phrase('Deleted: {name}', 'Silindi: {name}'),
 };
 
 export const sourcePartNames: Record<SourcePart, Phrase> = {

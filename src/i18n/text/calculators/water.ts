@@ -2,6 +2,9 @@ import type { booster } from '@/core/calculators/booster';
 import type { coldWater } from '@/core/calculators/coldWater';
 import type { tank } from '@/core/calculators/tank';
 import { phrase } from '@/i18n/phrase';
+import { buildingText } from '@/i18n/text/building';
+import { draftText } from '@/i18n/text/draft';
+import { equipmentNames } from '@/i18n/text/equipment';
 
 import { fixtureLabels, label } from './commonLabels';
 import type { TextOf } from './types';
@@ -9,7 +12,7 @@ import type { TextOf } from './types';
 const method = phrase('Method', 'Yöntem');
 
 export const tankText: TextOf<typeof tank> = {
-  title: phrase('Hot-water tank', 'Boyler'),
+  title: equipmentNames.tank,
   summary: phrase('Volume, energy and reheat time', 'Hacim, enerji ve ısınma süresi'),
   keywords: 'storage cylinder calorifier DHW kullanım sıcak suyu serpantin coil resirkülasyon recirculation',
   method: phrase(
@@ -24,10 +27,10 @@ export const tankText: TextOf<typeof tank> = {
   labels: {
     ...fixtureLabels,
     method,
-    byOccupants: phrase('Occupants', 'Kişi sayısı'),
+    byOccupants: buildingText.occupants,
     byFixtures: phrase('Fixtures', 'Armatürler'),
     byMixedWater: phrase('Mixed water', 'Karışım suyu'),
-    occupants: phrase('Occupants', 'Kişi sayısı'),
+    occupants: buildingText.occupants,
     flats: label.flats,
     mixedNeedL: phrase('Water wanted at the tap’s temperature', 'Kullanım sıcaklığında istenen su'),
     volumeL: phrase('Installed volume', 'Kurulu hacim'),
@@ -45,11 +48,11 @@ export const tankText: TextOf<typeof tank> = {
     sizesL: phrase('Sizes to choose from', 'Hacim listesi'),
     demandLh: phrase('Hourly demand, at 60 °C', 'Saatlik ihtiyaç (60 °C)'),
     ratedNeedL: phrase('Need at 60 °C', '60 °C için ihtiyaç'),
-    needL: phrase('Need, as stored', 'Depoda ihtiyaç'),
-    tanks: phrase('Number of tanks', 'Boyler adedi'),
+    needL: phrase('Need, as stored', 'Gereken depolama hacmi'),
+    tanks: draftText.tankCount,
     tankL: phrase('Tank size', 'Boyler hacmi'),
     energyKwh: phrase('Energy', 'Enerji'),
-    reheatMin: phrase('Reheat time', 'Isınma süresi'),
+    reheatMin: draftText.reheatTime,
     needEnergyKwh: phrase('Energy for the need alone', 'Yalnız ihtiyaç için enerji'),
     demandKw: phrase('Power for the hourly demand', 'Saatlik ihtiyaç için güç'),
     coilNeedKw: phrase('Coil duty needed', 'Gereken serpantin gücü'),
