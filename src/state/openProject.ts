@@ -1,15 +1,15 @@
-import { observable, runInAction, type IObservableValue } from 'mobx';
+import { observable, reaction, runInAction, untracked, type IObservableValue } from 'mobx';
 
 import { outgrowsFile } from '@/core/project/limits';
 import type { Project, ProjectEdit } from '@/core/project/project';
 
 const MAX_UNDO_STEPS = 100;
 
-interface History {
+export interface History {
   past: Project[];
   present: Project;
   future: Project[];
-  /** The run of edits that `present` came from. */
+  /** The run of edits that `present` came from: set only by typing. */
   run: unknown;
 }
 
@@ -41,12 +41,13 @@ export class OpenProject {
     return this.history.get().present;
   }
 
+  /** The history as it stands, for those who follow it with `watch`. */
+  peek = (): History => untracked(() => this.history.get());
+
+  watch = (onChange: () => void): (() => void) => reaction(() => this.history.get(), onChange);
+
   get canUndo(): boolean {
     return this.history.get().past.length > 0;
-  }
-
-  get canRedo(): boolean {
-    return this.history.get().future.length > 0;
   }
 
   edit = (change: ProjectEdit, { run, abandon }: EditOptions = {}): void => {

@@ -1,4 +1,4 @@
-import { observable, runInAction } from 'mobx';
+import { computed, observable, runInAction } from 'mobx';
 
 export type SaveStatus = 'saved' | 'saving' | 'failed';
 
@@ -6,12 +6,18 @@ export type SaveStatus = 'saved' | 'saving' | 'failed';
 export class SaveQueue {
   private readonly waiting = new Map<string, () => Promise<void>>();
   private readonly state = observable.box<SaveStatus>('saved');
+  private readonly failed = computed(() => this.status === 'failed');
   private draining: Promise<boolean> | null = null;
 
   constructor(private readonly afterPaint: (work: () => void) => void) {}
 
   get status(): SaveStatus {
     return this.state.get();
+  }
+
+  /** Unlike `status`, it does not change with every edit. */
+  get hasFailed(): boolean {
+    return this.failed.get();
   }
 
   add(key: string, write: () => Promise<void>): void {

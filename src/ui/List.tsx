@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { FlatList, InteractionManager, Platform, StyleSheet, View } from 'react-native';
 
 import { screenStyles } from './Screen';
+import { SCROLLING } from './Scroller';
 import { RADIUS, SPACE, usePalette } from './theme';
 
 // Without a deadline the web's list waits for an idle browser before it fills in, and can stay blank after a scroll.
@@ -29,6 +30,7 @@ export function List<Item>({ items, keyOf, row, header, footer, empty, separate 
       : [styles.row, panel, index === 0 && styles.first, index === items.length - 1 && styles.last];
   return (
     <FlatList
+      {...SCROLLING}
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => <View style={rowStyle(index)}>{row(item, index)}</View>}
@@ -36,7 +38,6 @@ export function List<Item>({ items, keyOf, row, header, footer, empty, separate 
       ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
       ListEmptyComponent={empty}
       contentContainerStyle={[screenStyles.column, styles.content]}
-      keyboardShouldPersistTaps="handled"
       removeClippedSubviews={false}
       initialNumToRender={8}
       maxToRenderPerBatch={6}

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo, useContext, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { IsPinned } from './Screen';
 import { Text } from './Text';
 import { TEXT_SCALE } from './textScale';
 import { RADIUS, SPACE, usePalette } from './theme';
@@ -16,14 +17,27 @@ export interface PlateProps {
   testID?: string;
 }
 
-/** Below this height, in lines of scaled text, the plate shrinks so that the inputs keep their room. */
+/** Below this height, in lines of scaled text, a pinned plate shrinks so that the inputs keep their room. */
 const ROOMY_HEIGHT = 520;
+
+const Figure = memo(function Figure({ label, value }: { label: string; value: string }) {
+  return (
+    <View style={[styles.figure, { borderColor: usePalette().enamelRaised }]}>
+      <Text kind="caption" colour="onEnamelMuted">
+        {label}
+      </Text>
+      <Text kind="figure" colour="onEnamel">
+        {value}
+      </Text>
+    </View>
+  );
+});
 
 /** The screen's answer, as an enamel rating plate. */
 export function Plate({ label, number, unit, note, figures = [], testID = 'plate' }: PlateProps): ReactElement {
   const palette = usePalette();
   const { height } = useWindowDimensions();
-  const roomy = height / TEXT_SCALE >= ROOMY_HEIGHT;
+  const roomy = !useContext(IsPinned) || height / TEXT_SCALE >= ROOMY_HEIGHT;
   const brass = { backgroundColor: palette.brass };
   return (
     <View testID={testID} aria-live="polite" style={[styles.plate, { backgroundColor: palette.enamel }]}>
@@ -41,8 +55,12 @@ export function Plate({ label, number, unit, note, figures = [], testID = 'plate
               {!!unit && <Text kind={roomy ? 'title' : 'figure'} colour="onEnamelMuted">{` ${unit}`}</Text>}
             </Text>
           )}
-          {!!note && (roomy || number === null) && (
-            <Text kind={number === null ? 'strong' : 'caption'} colour={number === null ? 'onEnamel' : 'onEnamelMuted'}>
+          {!!note && (
+            <Text
+              maxFontSizeMultiplier={roomy ? undefined : 1.3}
+              kind={number === null ? 'strong' : 'caption'}
+              colour={number === null ? 'onEnamel' : 'onEnamelMuted'}
+            >
               {note}
             </Text>
           )}
@@ -50,14 +68,7 @@ export function Plate({ label, number, unit, note, figures = [], testID = 'plate
         {roomy && figures.length > 0 && (
           <View style={styles.figures}>
             {figures.map((figure) => (
-              <View key={figure.label} style={[styles.figure, { borderColor: palette.enamelRaised }]}>
-                <Text kind="caption" colour="onEnamelMuted">
-                  {figure.label}
-                </Text>
-                <Text kind="figure" colour="onEnamel">
-                  {figure.value}
-                </Text>
-              </View>
+              <Figure key={figure.label} {...figure} />
             ))}
           </View>
         )}

@@ -1,15 +1,27 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './Button';
 import { Column, Row } from './layout';
+import { Scroller } from './Scroller';
 import { Text } from './Text';
 import { READING_WIDTH, SPACE, useLook, usePalette } from './theme';
 
 /** True where a tab bar below the screen already keeps clear of the home bar. */
 export const AboveTabBar = createContext(false);
+
+export const IsPinned = createContext(false);
+
+/** What stays in view above a scrolling part. */
+export function Pinned({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={[screenStyles.column, screenStyles.pinned]}>
+      <IsPinned value>{children}</IsPinned>
+    </View>
+  );
+}
 
 export interface ScreenProps {
   title: string;
@@ -53,14 +65,9 @@ export function Screen(props: ScreenProps): ReactElement {
           </Column>
           {actions}
         </Row>
-        {pinned && <View style={[screenStyles.column, screenStyles.pinned]}>{pinned}</View>}
+        {pinned && <Pinned>{pinned}</Pinned>}
         {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[screenStyles.column, screenStyles.content]}
-          >
-            {children}
-          </ScrollView>
+          <Scroller contentContainerStyle={[screenStyles.column, screenStyles.content]}>{children}</Scroller>
         ) : (
           <View style={screenStyles.fill}>{children}</View>
         )}
@@ -76,7 +83,7 @@ export function Screen(props: ScreenProps): ReactElement {
 
 export const screenStyles = StyleSheet.create({
   fill: { flex: 1, minHeight: 0 },
-  column: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center', paddingHorizontal: SPACE.m },
+  column: { width: '100%', maxWidth: READING_WIDTH, marginHorizontal: 'auto', paddingHorizontal: SPACE.m },
   pinned: { gap: SPACE.s, paddingBottom: SPACE.s },
   content: { gap: SPACE.l, paddingTop: SPACE.xs, paddingBottom: SPACE.xxl },
   footer: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s, paddingVertical: SPACE.s },

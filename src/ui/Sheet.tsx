@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './Button';
 import { Column, Row, useIsTablet } from './layout';
-import { screenStyles } from './Screen';
+import { Pinned, screenStyles } from './Screen';
+import { Scroller } from './Scroller';
 import { Text } from './Text';
 import { RADIUS, SPACE, useLook, usePalette } from './theme';
 
@@ -56,14 +57,9 @@ export function Sheet({ title, subtitle, onClose, pinned, footer, scroll = true,
               </Column>
               <IconButton label={words.close} icon={X} colour="muted" onPress={onClose} />
             </Row>
-            {pinned && <View style={[screenStyles.column, screenStyles.pinned]}>{pinned}</View>}
+            {pinned && <Pinned>{pinned}</Pinned>}
             {scroll ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[screenStyles.column, styles.content]}
-              >
-                {children}
-              </ScrollView>
+              <Scroller contentContainerStyle={[screenStyles.column, styles.content]}>{children}</Scroller>
             ) : (
               children
             )}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
 import { BODY_FONT, SLAB_FONT } from './fonts';
@@ -46,7 +46,7 @@ export interface TextProps extends NativeTextProps {
   fill?: boolean;
 }
 
-export function Text({ kind = 'body', colour, align, fill, style, ...props }: TextProps): ReactElement {
+export const Text = memo(function Text({ kind = 'body', colour, align, fill, style, ...props }: TextProps) {
   const color = usePalette()[colour ?? (kind === 'caption' ? 'muted' : 'ink')];
   const maxScale = props.maxFontSizeMultiplier ?? MAX_SCALES[kind];
   const capped = maxScale !== undefined && BROWSER_TEXT_SCALE > maxScale && sizeOf(kind, maxScale);
@@ -57,6 +57,6 @@ export function Text({ kind = 'body', colour, align, fill, style, ...props }: Te
       style={[TYPE[kind], capped, fill ? styles.fill : styles.shrink, { color, textAlign: align }, style]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ fill: { flex: 1 }, shrink: { flexShrink: 1 } });

@@ -1,3 +1,4 @@
+import { memoByIdentity } from '@/core/memo';
 import { INSULATION_LEVELS, type Insulation } from '@/core/project/basis';
 import type { Project } from '@/core/project/project';
 
@@ -17,14 +18,14 @@ export interface Draft {
   boilers: BoilerDesign;
 }
 
-export function designDraft(project: Project): Draft {
+export const designDraft = memoByIdentity((project: Project): Draft => {
   const climate = designClimate(project);
   const loads = designLoads(project, climate);
   const tank = designTank(project);
   const boilers = designBoilers(project, loads.loadKw.value, tank?.size?.reheatKw.value ?? 0);
   const tankFindings = tank?.size ? checkTank(project, tank.size, boilers.totalKw) : [];
   return { climate, loads, tank, tankFindings, boilers };
-}
+});
 
 /** The same building at each insulation level. A typed load or boiler would hide the difference, so they are set aside. */
 export function compareInsulation(project: Project): { insulation: Insulation; draft: Draft }[] {

@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useState, type ReactElement } from 'react';
 
+import { designDraft } from '@/core/design/draft';
 import { BUILDING_RULES, buildingTotals, withOccupants, type Apartment } from '@/core/project/building';
 import { q } from '@/core/units';
-import { useProject } from '@/features/project/ProjectContext';
+import { useLatestProject, useProject } from '@/features/project/ProjectContext';
 import { ProjectScreen } from '@/features/project/ProjectScreen';
 import { useLocale } from '@/features/shared/contexts';
 import { useLinkTarget } from '@/features/shared/fieldLinks';
@@ -19,6 +20,10 @@ import { Section } from '@/ui/Section';
 import { ClimateSection } from './ClimateSection';
 import { LoadPlate } from './LoadPlate';
 import { UnitSheet } from './UnitSheet';
+
+function BuildingPlate(): ReactElement {
+  return <LoadPlate draft={designDraft(useLatestProject())} bare />;
+}
 
 function UnitsSection(): ReactElement {
   const { project, edit } = useProject();
@@ -74,7 +79,7 @@ export function BuildingScreen(): ReactElement {
       .filter(Boolean)
       .join(' · ');
   return (
-    <ProjectScreen section="building" scroll={false} pinned={<LoadPlate draft={design} bare />}>
+    <ProjectScreen section="building" scroll={false} pinned={<BuildingPlate />}>
       <List
         header={
           <>
@@ -96,7 +101,7 @@ export function BuildingScreen(): ReactElement {
       {openUnit && (
         <UnitSheet
           unit={openUnit}
-          loadW={design.loads.flatsW[openIndex]!}
+          index={openIndex}
           focusOccupants={target.field === 'occupants' && target.apartmentId === openId}
           onClose={() => setOpenId(null)}
         />

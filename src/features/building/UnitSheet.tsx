@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { designDraft } from '@/core/design/draft';
 import { updateById } from '@/core/lists';
 import { BUILDING_RULES, withOccupants, type Apartment } from '@/core/project/building';
-import { MAX_NAME_LENGTH } from '@/core/schemas';
 import { q } from '@/core/units';
-import { useProject } from '@/features/project/ProjectContext';
+import { useLatestProject, useProject } from '@/features/project/ProjectContext';
 import { useLocale } from '@/features/shared/contexts';
 import { NumberField } from '@/features/shared/NumberField';
+import { TextEntry } from '@/features/shared/TextEntry';
 import { floorName, unitName } from '@/i18n/names';
 import { buildingText } from '@/i18n/text/building';
 import { editorText } from '@/i18n/text/buildingEditor';
@@ -16,16 +17,22 @@ import { Button } from '@/ui/Button';
 import { Plate } from '@/ui/Plate';
 import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
-import { TextField } from '@/ui/TextField';
 
 export interface UnitSheetProps {
   unit: Apartment;
-  loadW: number;
+  /** Its place among the project's apartments. */
+  index: number;
   focusOccupants: boolean;
   onClose: () => void;
 }
 
-export function UnitSheet({ unit, loadW, focusOccupants, onClose }: UnitSheetProps): ReactElement {
+function UnitPlate({ index }: { index: number }): ReactElement | null {
+  const { t, parts } = useLocale();
+  const loadW = designDraft(useLatestProject()).loads.flatsW[index];
+  return loadW === undefined ? null : <Plate label={t(buildingText.heatLoad)} {...parts(q(loadW / 1000, 'kW'))} />;
+}
+
+export function UnitSheet({ unit, index, focusOccupants, onClose }: UnitSheetProps): ReactElement {
   const { project, edit } = useProject();
   const locale = useLocale();
   const { t } = locale;
@@ -39,7 +46,7 @@ export function UnitSheet({ unit, loadW, focusOccupants, onClose }: UnitSheetPro
       title={unitName(unit, locale)}
       subtitle={floorName(unit.floor, locale)}
       onClose={onClose}
-      pinned={<Plate testID="unit-plate" label={t(buildingText.heatLoad)} {...locale.parts(q(loadW / 1000, 'kW'))} />}
+      pinned={<UnitPlate index={index} />}
       footer={<Button fill kind="primary" label={t(commonText.done)} onPress={onClose} />}
     >
       <Section>
@@ -60,12 +67,11 @@ export function UnitSheet({ unit, loadW, focusOccupants, onClose }: UnitSheetPro
             onChange={(value, options) => change({ occupants: value }, options)}
           />
         )}
-        <TextField
+        <TextEntry
           label={t(commonText.name)}
           placeholder={unitName({ ...unit, label: '' }, locale)}
-          maxLength={MAX_NAME_LENGTH}
           value={unit.label}
-          onChangeText={(label) => change({ label }, { run: `label:${unit.id}` })}
+          onChange={(label, options) => change({ label }, options)}
         />
       </Section>
       {othersDiffer && (

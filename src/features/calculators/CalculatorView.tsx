@@ -1,11 +1,13 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useAfterAnswer } from '@/features/shared/afterAnswer';
 import { commonText } from '@/i18n/text/common';
 import { IconButton } from '@/ui/Button';
 import { useIsTablet } from '@/ui/layout';
 import { Screen, screenStyles, type ScreenProps } from '@/ui/Screen';
+import { Scroller } from '@/ui/Scroller';
 import { SPACE } from '@/ui/theme';
 import { TEXT_SCALE } from '@/ui/textScale';
 
@@ -37,7 +39,9 @@ export function CalculatorView({ form, name = '', lead, actions, ...screen }: Ca
     inputPane.current?.scrollTo({ y: 0, animated: false });
   }, [mode]);
 
-  const assumptions = mode === 'quick' && <Assumptions form={form} />;
+  const settled = useAfterAnswer(form);
+  const results = <Results form={settled} />;
+  const explanation = <Explanation form={settled} />;
   return (
     <Screen
       {...screen}
@@ -57,27 +61,18 @@ export function CalculatorView({ form, name = '', lead, actions, ...screen }: Ca
       }
     >
       <View style={[screenStyles.fill, screenStyles.column, styles.panes]}>
-        <ScrollView
-          ref={inputPane}
-          keyboardShouldPersistTaps="handled"
-          style={screenStyles.fill}
-          contentContainerStyle={screenStyles.content}
-        >
+        <Scroller ref={inputPane} style={screenStyles.fill} contentContainerStyle={screenStyles.content}>
           {lead}
           <Inputs form={form} />
-          {!twoColumns && <Results form={form} />}
-          {assumptions}
-          {!twoColumns && <Explanation form={form} />}
-        </ScrollView>
+          {!twoColumns && results}
+          {mode === 'quick' && <Assumptions form={settled} />}
+          {!twoColumns && explanation}
+        </Scroller>
         {twoColumns && (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={screenStyles.fill}
-            contentContainerStyle={screenStyles.content}
-          >
-            <Results form={form} />
-            <Explanation form={form} />
-          </ScrollView>
+          <Scroller style={screenStyles.fill} contentContainerStyle={screenStyles.content}>
+            {results}
+            {explanation}
+          </Scroller>
         )}
       </View>
       {sharing && <ShareSheet form={form} name={name} onClose={() => setSharing(false)} />}

@@ -97,6 +97,7 @@ export function useCalculatorForm(
     setTyped(Object.fromEntries(Object.entries(typed).filter(([name]) => !(name in changes))));
     change(changes);
   });
+  const setMode = useSteady((mode: CalcMode) => onChange({ ...draft, mode }));
 
   return {
     id,
@@ -111,7 +112,7 @@ export function useCalculatorForm(
     },
     type,
     set,
-    setMode: (mode) => onChange({ ...draft, mode }),
+    setMode,
     replace: (next) => {
       setTyped({});
       onChange(next);

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { designDraft } from '@/core/design/draft';
 import { q } from '@/core/units';
-import { useProject } from '@/features/project/ProjectContext';
+import { useLatestProject } from '@/features/project/ProjectContext';
 import { useLocale } from '@/features/shared/contexts';
 import { tanksText } from '@/i18n/names';
 import { buildingText } from '@/i18n/text/building';
@@ -9,7 +10,7 @@ import { draftText } from '@/i18n/text/draft';
 import { Plate } from '@/ui/Plate';
 
 export function BoilerPlate(): ReactElement {
-  const { boilers, tank } = useProject().design;
+  const { boilers, tank } = designDraft(useLatestProject());
   const locale = useLocale();
   const { t, quantity } = locale;
   const size = locale.parts(q(boilers.unitKw.value, 'kW'));

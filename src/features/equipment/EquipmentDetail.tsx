@@ -83,7 +83,7 @@ function Installed({ equipment, ...leaving }: { equipment: Equipment } & Leaving
   const [atOpening] = useState(() => new Set(findings.map(({ code }) => code)));
   return (
     <>
-      <RatingPlate equipment={equipment} />
+      <RatingPlate equipmentKey={equipment.key} />
       <Findings findings={findings.filter(({ code }) => atOpening.has(code))} missing={missing} {...leaving} />
       <Reason equipment={equipment} />
       {equipment.capacities.length > 0 && <CapacitySection equipment={equipment} onLeave={leaving.onLeave} />}

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Thermometer from 'lucide-react-native/icons/thermometer';
-import { memo, useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import {
   findEquipment,
@@ -42,7 +42,7 @@ interface PlantRowsProps {
   onOpen: (key: string) => void;
 }
 
-const PlantRows = memo(function PlantRows({ projectId, equipment, regulations, onOpen }: PlantRowsProps) {
+function PlantRows({ projectId, equipment, regulations, onOpen }: PlantRowsProps): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const groups = groupsOf(installedEquipment(equipment), ({ kind }) => groupOf(kind));
@@ -94,14 +94,13 @@ const PlantRows = memo(function PlantRows({ projectId, equipment, regulations, o
       </Section>
     </>
   );
-});
+}
 
 /** The whole plant as sections of the system draft, one row for each kind of equipment. */
 export function EquipmentList(): ReactElement {
   const { project, design } = useProject();
   const locale = useLocale();
-  // The rows lie below the fields, so they follow once the answer is painted.
-  const { equipment, plant } = useDeferredValue(design);
+  const { equipment, plant } = design;
   const [openKey, setOpenKey] = useState<string | null>(null);
   const open = openKey === null ? null : findEquipment(design.equipment, openKey);
   const close = (): void => setOpenKey(null);

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 
 import { heatingFluid } from '@/core/design/heatingFluid';
 import { isInUse } from '@/core/design/plant/assumptions';
+import { designOf } from '@/core/design/design';
 import { findEquipment } from '@/core/design/plant/equipment';
 import { freezingPointC } from '@/core/formulas/fluid';
 import { editPlant, FLUIDS, type PlantNumber } from '@/core/project/plant';
 import { q } from '@/core/units';
 import { Findings } from '@/features/project/Findings';
-import { useProject } from '@/features/project/ProjectContext';
+import { useLatestProject, useProject } from '@/features/project/ProjectContext';
 import { ProjectScreen } from '@/features/project/ProjectScreen';
 import { useLocale } from '@/features/shared/contexts';
 import { goToField } from '@/features/shared/fieldLinks';
@@ -22,7 +23,7 @@ import { Section } from '@/ui/Section';
 import { PlantNumberField } from './PlantNumberField';
 
 function WaterPlate(): ReactElement {
-  const { plant, equipment } = useProject().design;
+  const { plant, equipment } = designOf(useLatestProject());
   const { t, number, symbol, quantity } = useLocale();
   const { boilerSupplyC, boilerReturnC, headerC } = plant.water;
   const vessel = findEquipment(equipment, 'expansion:main')!;

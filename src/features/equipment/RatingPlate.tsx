@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { tagRange, type Equipment } from '@/core/design/plant/equipment';
+import { designOf } from '@/core/design/design';
+import { findEquipment, tagRange } from '@/core/design/plant/equipment';
+import { useLatestProject } from '@/features/project/ProjectContext';
 import { useLocale } from '@/features/shared/contexts';
 import { equipmentRatings, figureText } from '@/i18n/equipment';
 import { equipmentText } from '@/i18n/text/plantSettings';
@@ -12,9 +14,11 @@ function splitUnit(text: string): { number: string; unit?: string } {
   return { number, unit };
 }
 
-export function RatingPlate({ equipment }: { equipment: Equipment }): ReactElement {
+export function RatingPlate({ equipmentKey }: { equipmentKey: string }): ReactElement | null {
+  const equipment = findEquipment(designOf(useLatestProject()).equipment, equipmentKey);
   const locale = useLocale();
   const { t } = locale;
+  if (!equipment) return null;
   const { count, need, status, type, capacities } = equipment;
   const [main, ...others] = equipmentRatings(equipment, locale);
   const tag = tagRange(equipment);

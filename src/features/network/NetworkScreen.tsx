@@ -1,12 +1,14 @@
 import GitFork from 'lucide-react-native/icons/git-fork';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
+import { designOf } from '@/core/design/design';
 import { criticalPath, type CriticalPath } from '@/core/design/network/criticalPath';
 import type { Segment } from '@/core/design/network/detail';
 import { CIRCUIT_KEYS, type CircuitKey, type CircuitNetwork } from '@/core/design/network/types';
+import { memoByIdentity } from '@/core/memo';
 import { q } from '@/core/units';
 import { Findings } from '@/features/project/Findings';
-import { useProject } from '@/features/project/ProjectContext';
+import { useLatestProject, useProject } from '@/features/project/ProjectContext';
 import { ProjectScreen } from '@/features/project/ProjectScreen';
 import { openSection } from '@/features/project/sections';
 import { useLocale } from '@/features/shared/contexts';
@@ -47,16 +49,20 @@ export interface CircuitViewProps {
 
 const VIEWS = { risers: RiserView, path: PathView, balancing: BalancingView };
 
-function CircuitPlate({ circuit, path }: Pick<CircuitViewProps, 'circuit' | 'path'>): ReactElement {
+const pathOf = memoByIdentity(criticalPath);
+
+function CircuitPlate({ circuitKey }: { circuitKey: CircuitKey }): ReactElement | null {
+  const circuit = designOf(useLatestProject()).network[circuitKey];
   const locale = useLocale();
   const { t, quantity } = locale;
+  if (!circuit) return null;
   const { solution, criticalFlat } = circuit;
   const flat = unitName(solution.apartments[criticalFlat]!, locale);
   return (
     <Plate
       label={t(networkText.plate, { circuit: t(networkCircuitNames[circuit.key]) })}
       {...locale.parts(q(circuit.dropKpa, 'kPa'))}
-      note={`${flat} · ${terminalName(solution, criticalFlat, path.terminal.terminal, locale)}`}
+      note={`${flat} · ${terminalName(solution, criticalFlat, pathOf(solution).terminal.terminal, locale)}`}
       figures={[
         { label: t(networkText.flow), value: quantity(q(circuit.flowM3h, 'm3h')) },
         { label: t(networkText.main), value: circuit.mainSize.label },
@@ -87,9 +93,8 @@ export function NetworkScreen(): ReactElement {
   const [flat, setFlat] = useState<number | null>(null);
   const { network } = design;
   const circuit = network[wanted] ?? network.ufh ?? network.radiators;
-  const path = useMemo(() => circuit && criticalPath(circuit.solution), [circuit]);
 
-  if (!circuit || !path) {
+  if (!circuit) {
     return (
       <ProjectScreen section="network">
         <NoTerminals projectId={project.id} />
@@ -123,13 +128,19 @@ export function NetworkScreen(): ReactElement {
       scroll={!View}
       pinned={
         <>
-          <CircuitPlate circuit={circuit} path={path} />
+          <CircuitPlate circuitKey={circuit.key} />
           <Segmented label={t(networkText.view)} options={tabs} value={tab} onChange={setTab} />
         </>
       }
     >
       {View ? (
-        <View circuit={circuit} path={path} header={header} onSegment={setSegment} onFlat={setFlat} />
+        <View
+          circuit={circuit}
+          path={pathOf(circuit.solution)}
+          header={header}
+          onSegment={setSegment}
+          onFlat={setFlat}
+        />
       ) : (
         <>
           {header}

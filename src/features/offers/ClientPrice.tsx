@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { PURCHASING_RULES, type Pricing } from '@/core/project/purchasing';
 import { editPricing } from '@/core/purchasing/edits';
@@ -13,6 +13,7 @@ import { AmountInput } from '@/features/purchasing/AmountInput';
 import { typedAmount } from '@/features/purchasing/form';
 import { useLocale } from '@/features/shared/contexts';
 import { NumberField } from '@/features/shared/NumberField';
+import { useEntry } from '@/features/shared/useEntry';
 import { amountFieldText, moneyText } from '@/i18n/money';
 import { offersText } from '@/i18n/text/offers';
 import { partsText } from '@/i18n/text/parts';
@@ -32,17 +33,10 @@ interface LabourFieldProps {
 function LabourField({ labour, currency: jobCurrency, onChange }: LabourFieldProps): ReactElement {
   const locale = useLocale();
   const currency = labour?.currency ?? jobCurrency;
-  /** The text stays for as long as the value is the one that it led to; undo replaces it. */
-  const [typed, setTyped] = useState<{ text: string; labour: Labour } | null>(null);
-  const entryStart = useRef<{ labour: Labour } | null>(null);
-  if (typed && typed.labour !== labour) setTyped(null);
+  const { typed, type, end } = useEntry(labour, onChange);
   const onText = (text: string): void => {
-    const start = (entryStart.current = (typed && entryStart.current) ?? { labour });
     const amount = typedAmount(text, CHARGE_RULE);
-    // A refused entry must not leave its first digits in force.
-    const next = amount === null ? null : Number.isNaN(amount) ? start.labour : { amount, currency };
-    setTyped({ text, labour: next });
-    if (next !== labour) onChange(next, { run: start });
+    type(text, Number.isNaN(amount) ? {} : { value: amount === null ? null : { amount, currency } });
   };
   return (
     <AmountInput
@@ -52,7 +46,7 @@ function LabourField({ labour, currency: jobCurrency, onChange }: LabourFieldPro
       currency={currency}
       text={typed?.text ?? (labour ? amountFieldText(labour.amount, locale) : '')}
       onText={onText}
-      onBlur={() => (entryStart.current = null)}
+      onBlur={end}
     />
   );
 }

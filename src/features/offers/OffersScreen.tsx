@@ -10,7 +10,7 @@ import type { PricedJob } from '@/core/purchasing/job';
 import { fitOf } from '@/core/purchasing/ties';
 import { KnownProducts } from '@/features/parts/KnownProducts';
 import { coverageText, totalLabel, useJob } from '@/features/parts/useJob';
-import { useProject } from '@/features/project/ProjectContext';
+import { useLatestProject, useProject } from '@/features/project/ProjectContext';
 import { ProjectScreen } from '@/features/project/ProjectScreen';
 import { openSection } from '@/features/project/sections';
 import { MoneyPlate } from '@/features/purchasing/MoneyPlate';
@@ -36,7 +36,8 @@ import { OrderSheet } from './OrderSheet';
 import { lineNames, SupplierRow } from './SupplierRow';
 import { UnfinishedOfferNotice } from './unfinishedOffer';
 
-function PricePlate({ job }: { job: PricedJob }): ReactElement {
+const PricePlate = observer(function PricePlate() {
+  const job = useJob(useLatestProject());
   const locale = useLocale();
   const { t } = locale;
   const { offer, plan } = job;
@@ -49,7 +50,7 @@ function PricePlate({ job }: { job: PricedJob }): ReactElement {
     ...offer.rates.map((rate) => rateText(rate, locale)),
   );
   return <MoneyPlate label={totalLabel(offersText.clientPrice, plan, locale)} amount={offer.total} note={note} />;
-}
+});
 
 /** Whatever would make the total mislead. */
 const Cautions = observer(function Cautions({ job: { plan, comparison } }: { job: PricedJob }) {
@@ -87,7 +88,7 @@ const Cautions = observer(function Cautions({ job: { plan, comparison } }: { job
 const Offers = observer(function Offers() {
   const { t } = useLocale();
   const { project, edit } = useProject();
-  const job = useJob();
+  const job = useJob(project);
   const { comparison, favoured, plan } = job;
   const [orderKey, setOrderKey] = useState<string | null>(null);
   const order = plan.orders.find(({ key }) => key === orderKey);
@@ -114,7 +115,7 @@ const Offers = observer(function Offers() {
     <ProjectScreen
       section="offers"
       scroll={false}
-      pinned={<PricePlate job={job} />}
+      pinned={<PricePlate />}
       footer={<Button kind="primary" fill {...enter} />}
     >
       <List

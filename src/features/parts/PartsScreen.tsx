@@ -7,14 +7,13 @@ import type { Design } from '@/core/design/design';
 import { MAX_OWN_LINES, PURCHASING_RULES } from '@/core/project/purchasing';
 import { findProduct } from '@/core/purchasing/book';
 import { setWaste } from '@/core/purchasing/edits';
-import type { PricedJob } from '@/core/purchasing/job';
 import type { Purchase } from '@/core/purchasing/offers';
 import type { PartLine } from '@/core/purchasing/partLine';
 import { allPartsOf } from '@/core/purchasing/parts';
 import type { Product } from '@/core/purchasing/product';
 import { capacitiesOf, fitOf } from '@/core/purchasing/ties';
 import { openOffer } from '@/features/offers/offerRoute';
-import { useProject } from '@/features/project/ProjectContext';
+import { useLatestProject, useProject } from '@/features/project/ProjectContext';
 import { ProjectScreen } from '@/features/project/ProjectScreen';
 import { openSection } from '@/features/project/sections';
 import { DetailRow } from '@/features/purchasing/DetailRow';
@@ -91,7 +90,8 @@ function LineRow({ line, product, purchase, onOpen }: LineRowProps): ReactElemen
   );
 }
 
-function Total({ job }: { job: PricedJob }): ReactElement {
+const Total = observer(function Total() {
+  const job = useJob(useLatestProject());
   const locale = useLocale();
   const { t } = locale;
   if (job.plan.orders.length > 0) {
@@ -111,14 +111,14 @@ function Total({ job }: { job: PricedJob }): ReactElement {
       note={t(job.comparison.offers.length > 0 ? offersText.nothingPriced : partsText.noPricesYet)}
     />
   );
-}
+});
 
 const Parts = observer(function Parts() {
   const { t } = useLocale();
   const { project, design, edit } = useProject();
   const { book } = usePriceBook();
   const words = useCategoryWords();
-  const job = useJob();
+  const job = useJob(project);
   // A piece of equipment links straight to its line.
   const { line: linkedKey = null } = useLocalSearchParams<{ line?: string }>();
   const [openKey, setOpenKey] = useState(linkedKey);
@@ -132,7 +132,7 @@ const Parts = observer(function Parts() {
     <ProjectScreen
       section="parts"
       scroll={false}
-      pinned={<Total job={job} />}
+      pinned={<Total />}
       footer={
         <>
           <Button

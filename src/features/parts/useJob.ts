@@ -1,16 +1,16 @@
+import { designOf } from '@/core/design/design';
+import type { Project } from '@/core/project/project';
 import { priceJob, type PricedJob } from '@/core/purchasing/job';
 import type { Plan } from '@/core/purchasing/offers';
-import { useProject } from '@/features/project/ProjectContext';
 import { usePriceBook } from '@/features/purchasing/useBook';
 import { useApp } from '@/features/shared/contexts';
 import type { Locale } from '@/i18n/locale';
 import type { Phrase } from '@/i18n/phrase';
 import { partsText } from '@/i18n/text/parts';
 
-/** The open project, priced. For an `observer` inside a `BookGate`. */
-export function useJob(): PricedJob {
-  const { project, design } = useProject();
-  return priceJob(project, design, usePriceBook().book, useApp().settings.currency);
+/** A project, priced. For an `observer` inside a `BookGate`. */
+export function useJob(project: Project): PricedJob {
+  return priceJob(project, designOf(project), usePriceBook().book, useApp().settings.currency);
 }
 
 /** Says how much of the list a total covers. */

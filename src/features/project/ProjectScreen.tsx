@@ -1,10 +1,8 @@
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { useApp, useLocale } from '@/features/shared/contexts';
+import { useLocale } from '@/features/shared/contexts';
 import { useLinkTarget } from '@/features/shared/fieldLinks';
 import { goBack } from '@/features/shared/navigation';
 import { commonText, sectionText } from '@/i18n/text/common';
@@ -20,11 +18,6 @@ export interface ProjectScreenProps extends Omit<ScreenProps, 'title'> {
   /** For a screen below its section, such as one room. Back then leads to the section. */
   title?: string;
 }
-
-/** Lets tests and the benchmark wait for the disk. */
-const SaveMarker = observer(function SaveMarker() {
-  return <View testID={`save-${useApp().services.saves.status}`} />;
-});
 
 /** A `Screen` of the open project, with the way back, undo and redo. */
 export function ProjectScreen({ section, title, actions, ...screen }: ProjectScreenProps): ReactElement {
@@ -42,7 +35,6 @@ export function ProjectScreen({ section, title, actions, ...screen }: ProjectScr
       onBack={hasBack ? () => goBack(parent) : undefined}
       actions={
         <>
-          <SaveMarker />
           {actions}
           <IconButton label={t(commonText.undo)} icon={Undo2} disabled={!canUndo} onPress={undo} />
           {canRedo && <IconButton label={t(commonText.redo)} icon={Redo2} onPress={redo} />}

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { designOf } from '@/core/design/design';
 import { q } from '@/core/units';
-import { useProject } from '@/features/project/ProjectContext';
+import { useLatestProject } from '@/features/project/ProjectContext';
 import { useLocale } from '@/features/shared/contexts';
 import { buildingText } from '@/i18n/text/building';
 import { roomsText } from '@/i18n/text/rooms';
@@ -11,7 +12,7 @@ import { joined, regime } from './summaries';
 
 /** The whole building: its load, and the water that carries it. */
 export function EmittersPlate(): ReactElement {
-  const { loads, emitters } = useProject().design;
+  const { loads, emitters } = designOf(useLatestProject());
   const locale = useLocale();
   const { t } = locale;
   const { ufh, radiators } = emitters;

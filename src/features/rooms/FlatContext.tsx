@@ -19,6 +19,8 @@ import { useToast } from '@/ui/Toast';
 
 export interface FlatView {
   unit: Apartment;
+  /** Its place among the project's apartments. */
+  index: number;
   flat: FlatEmitters;
   /** The flats that an edit could reach, this one included. */
   likeCount: number;
@@ -69,6 +71,7 @@ export function FlatProvider({ children }: { children: ReactNode }): ReactElemen
   const withScope: FlatView['withScope'] = (action) => (scope ? action(scope) : setWaiting({ action }));
   const view: FlatView = {
     unit,
+    index,
     flat: design.emitters.flats[index]!,
     likeCount,
     scope,

@@ -7,6 +7,7 @@ import { portsFor } from '@/core/formulas/loops';
 import { PORTS_RULE, type Manifold } from '@/core/project/rooms';
 import { useLocale } from '@/features/shared/contexts';
 import { NumberField } from '@/features/shared/NumberField';
+import { TextEntry } from '@/features/shared/TextEntry';
 import { manifoldName } from '@/i18n/roomNames';
 import { commonText } from '@/i18n/text/common';
 import { roomsText } from '@/i18n/text/rooms';
@@ -17,7 +18,6 @@ import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
 
 import { useFlat } from './FlatContext';
-import { NameField } from './NameField';
 import { StoreyChoice } from './roomChoices';
 
 export function ManifoldSheet({ manifold, onClose }: { manifold: ManifoldGroup; onClose: () => void }): ReactElement {
@@ -35,7 +35,8 @@ export function ManifoldSheet({ manifold, onClose }: { manifold: ManifoldGroup; 
       footer={<Button fill kind="primary" label={t(commonText.done)} onPress={onClose} />}
     >
       <Section>
-        <NameField
+        <TextEntry
+          label={t(commonText.name)}
           value={manifold.name}
           placeholder={name}
           onChange={(typed, options) => set({ name: typed }, options)}

@@ -3,19 +3,22 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 
+import { designOf } from '@/core/design/design';
 import type { Loop, RoomEmitters } from '@/core/design/emitters/types';
 import { floorDuty } from '@/core/design/emitters/working';
 import { allowRadiators } from '@/core/project/emitterSettings';
 import { editLayout, removeRoom, withRoom } from '@/core/project/layoutEdits';
 import { HEATINGS, MAX_ROOM_TERMINALS, type Heating } from '@/core/project/rooms';
 import { q } from '@/core/units';
-import { useProject } from '@/features/project/ProjectContext';
+import { useLatestProject, useProject } from '@/features/project/ProjectContext';
 import { ProjectScreen } from '@/features/project/ProjectScreen';
 import { sectionPath } from '@/features/project/sections';
 import { useLocale } from '@/features/shared/contexts';
 import { goBack } from '@/features/shared/navigation';
+import { TextEntry } from '@/features/shared/TextEntry';
 import { unitName } from '@/i18n/names';
 import { manifoldName, roomName } from '@/i18n/roomNames';
+import { commonText } from '@/i18n/text/common';
 import { heatingNames, lossSourceNames, roomKindNames } from '@/i18n/text/roomNames';
 import { roomsText } from '@/i18n/text/rooms';
 import { Button } from '@/ui/Button';
@@ -32,17 +35,18 @@ import { FlatProvider, Gone, ScopeChoice, useFlat } from './FlatContext';
 import { FlatFindings } from './FlatFindings';
 import { FloorSection } from './FloorSection';
 import { LossSection } from './LossSection';
-import { NameField } from './NameField';
 import { RadiatorSection } from './RadiatorSection';
 import { KindChoice, StoreyChoice } from './roomChoices';
 import { RoomNumberField } from './RoomNumberField';
 import { flowmeterSetting, joined, loopFigures, pipeLength } from './summaries';
 
-function RoomPlate({ room }: { room: RoomEmitters }): ReactElement {
-  const { emitters } = useProject().design;
-  const { unit } = useFlat();
+function RoomPlate({ roomId }: { roomId: string }): ReactElement | null {
+  const { unit, index } = useFlat();
+  const { emitters } = designOf(useLatestProject());
   const locale = useLocale();
   const { t, quantity } = locale;
+  const room = emitters.flats[index]?.rooms.find(({ load }) => load.room.id === roomId);
+  if (!room) return null;
   const { load, loops, radiators, shortW } = room;
   const [loop, radiator, duty] = [loops[0], radiators[0], floorDuty(room, emitters)];
   const equal = loop && loops.every(({ lengthM }) => lengthM === loop.lengthM);
@@ -86,7 +90,8 @@ function RoomFacts({ room: { load, heating } }: { room: RoomEmitters }): ReactEl
   const { excessM2 } = flat.load;
   return (
     <Section>
-      <NameField
+      <TextEntry
+        label={t(commonText.name)}
         value={room.name}
         placeholder={t(roomKindNames[room.kind])}
         onChange={(name, options) => change(withRoom(room.id, { name }), options)}
@@ -178,7 +183,7 @@ function RoomEditor({ room }: { room: RoomEmitters }): ReactElement {
     change(withRoom(id, { circuits: null }));
   };
   return (
-    <ProjectScreen section="rooms" title={name} pinned={<RoomPlate room={room} />} scroll={false}>
+    <ProjectScreen section="rooms" title={name} pinned={<RoomPlate roomId={id} />} scroll={false}>
       <List
         header={header}
         items={loops}

@@ -5,9 +5,8 @@ import { observer } from 'mobx-react-lite';
 
 import { REPORT_SECTIONS, type ReportSection } from '@/core/documentKinds';
 import { FIRM } from '@/core/firm';
-import { MAX_REVISION_LENGTH, setting } from '@/core/project/project';
-import { MAX_NAME_LENGTH } from '@/core/schemas';
-import { useProject } from '@/features/project/ProjectContext';
+import { MAX_REVISION_LENGTH } from '@/core/project/project';
+import { ProjectTextField } from '@/features/project/ProjectTextField';
 import { LANGUAGE_NAMES } from '@/features/settings/languageNames';
 import { useApp, useLocale } from '@/features/shared/contexts';
 import { LANGUAGES } from '@/i18n/phrase';
@@ -18,7 +17,6 @@ import { shareText } from '@/i18n/text/share';
 import { CheckRow, SegmentedField } from '@/ui/choices';
 import { ListRow } from '@/ui/rows';
 import { Disclosure, Section } from '@/ui/Section';
-import { TextField } from '@/ui/TextField';
 
 import { PAPER_OPTIONS } from './options';
 
@@ -53,13 +51,8 @@ const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAME
 
 export const PaperDetails = observer(function PaperDetails() {
   const { preferences } = useApp();
-  const { project, edit } = useProject();
   const { t, language } = useLocale();
   const options = preferences.get(PAPER_OPTIONS);
-  const field = (name: 'client' | 'revision') => ({
-    value: project[name],
-    onChangeText: (value: string) => edit(setting({ [name]: value }), { run: name }),
-  });
   return (
     <Section title={t(shareText.onPapers)}>
       <ListRow
@@ -68,8 +61,8 @@ export const PaperDetails = observer(function PaperDetails() {
         subtitle={preferences.get(FIRM).name || t(shareText.addFirm)}
         onPress={() => router.push('/settings/firm')}
       />
-      <TextField label={t(buildingText.client)} maxLength={MAX_NAME_LENGTH} {...field('client')} />
-      <TextField label={t(shareText.revision)} maxLength={MAX_REVISION_LENGTH} {...field('revision')} />
+      <ProjectTextField field="client" label={t(buildingText.client)} />
+      <ProjectTextField field="revision" label={t(shareText.revision)} maxLength={MAX_REVISION_LENGTH} />
       <SegmentedField
         label={t(shareText.language)}
         options={LANGUAGE_OPTIONS}

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { q, shownUnit } from '@/core/units';
 import { fieldText, readField } from '@/i18n/numberEntry';
@@ -8,6 +8,7 @@ import type { EditOptions } from '@/state/openProject';
 import { useLocale } from './contexts';
 import { useIsLinkTarget } from './fieldLinks';
 import { assumptionOf, NumberInput, type NumberInputProps } from './NumberInput';
+import { useEntry, type Reading } from './useEntry';
 
 export interface NumberFieldProps extends Pick<
   NumberInputProps,
@@ -29,47 +30,35 @@ export function NumberField({ value, onChange, refuse, field, ...input }: Number
   const locale = useLocale();
   const unit = shownUnit(rule.unit, locale.units);
   const linkTarget = useIsLinkTarget(field);
-  /** The typed text stays for as long as the value is the one that it led to; undo or a cure replaces it. */
-  const [typed, setTyped] = useState<{
-    text: string;
-    value: number | null;
-    unit: string;
-    problem: string | null;
-  } | null>(null);
-  const entryStart = useRef<{ value: number | null } | null>(null);
-  if (typed && (typed.value !== value || typed.unit !== unit)) setTyped(null);
+  const { typed, type, end, forget } = useEntry(value, onChange);
+  const [typedIn, setTypedIn] = useState(unit);
+  if (typedIn !== unit) {
+    setTypedIn(unit);
+    forget();
+  }
 
-  const onText = (text: string): void => {
-    if (!typed || !entryStart.current) entryStart.current = { value };
+  const read = (text: string): Reading<number | null> => {
     const entry = readField(text, rule, locale);
-    const read =
-      entry.kind === 'value' ? entry.value : entry.kind === 'empty' && (fallback || !required) ? null : undefined;
-    const problem = read === undefined ? null : (refuse?.(read) ?? null);
-    // On the way to a refused "1500" the field passed "150", which must not stay in force.
-    const abandon = read === undefined || problem !== null;
-    const next = abandon ? entryStart.current.value : read;
-    setTyped({ text, value: next, unit, problem });
-    if (next !== value) onChange(next, { run: entryStart.current, abandon });
+    if (entry.kind !== 'value' && (entry.kind !== 'empty' || (required && !fallback))) return {};
+    const number = entry.kind === 'value' ? entry.value : null;
+    const problem = refuse?.(number);
+    return problem ? { problem } : { value: number };
   };
 
-  const inForce = value ?? fallback?.value;
-  const entryKind = typed && readField(typed.text, rule, locale).kind;
-  const refused =
-    typed &&
-    (typed.problem !== null ||
-      (entryKind !== 'value' && entryKind !== 'empty') ||
-      (entryKind === 'empty' && value !== null));
+  const inForce = (typed ? typed.value : value) ?? fallback?.value;
   return (
     <NumberInput
       {...input}
       text={typed?.text ?? (value === null ? '' : fieldText(value, rule.unit, locale))}
-      onText={onText}
-      onBlur={() => (entryStart.current = null)}
+      onText={(text) => type(text, read(text))}
+      onBlur={end}
       insist={typed !== null}
-      hint={
-        refused && inForce !== undefined ? locale.t(entryText.stillInUse, { value: q(inForce, rule.unit) }) : input.hint
+      errorHint={
+        typed?.refusal && inForce !== undefined
+          ? locale.t(entryText.stillInUse, { value: q(inForce, rule.unit) })
+          : undefined
       }
-      error={typed?.problem ?? input.error}
+      error={typed?.refusal?.problem ?? input.error}
       autoFocus={input.autoFocus || linkTarget}
     />
   );

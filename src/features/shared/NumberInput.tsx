@@ -1,7 +1,7 @@
 import Diff from 'lucide-react-native/icons/diff';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { useState, type ReactElement, type Ref } from 'react';
-import { Platform, StyleSheet, View, type TextInput } from 'react-native';
+import { useEffect, useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 
 import type { NumberRule } from '@/core/numberRule';
 import { q, shownUnit } from '@/core/units';
@@ -17,6 +17,7 @@ import { FieldError } from '@/ui/TextField';
 import { TEXT_SCALE } from '@/ui/textScale';
 import { SPACE, usePalette } from '@/ui/theme';
 
+import { useAfterAnswer } from './afterAnswer';
 import { useLocale } from './contexts';
 
 /** What stands in while nothing is typed, in the rule's unit. */
@@ -40,6 +41,8 @@ export interface NumberInputProps {
   /** Leaves out the reset button, which would double each row of a long list. Clearing the field does the same. */
   inList?: boolean;
   hint?: string;
+  /** Takes the hint's place while an error shows. */
+  errorHint?: string;
   /** A problem that the rule cannot see, such as one between two fields. */
   error?: string | null;
   autoFocus?: boolean;
@@ -58,10 +61,25 @@ export function assumptionOf(rule: NumberRule & { assumed?: number }): Fallback 
 }
 
 const BOX_WIDTH = 136;
+const TYPING_PAUSE_MS = 600;
+
+/** True once a text has stood for a moment. Null stands for a text that nobody waits on. */
+function useHasStood(text: string | null): boolean {
+  const [stood, setStood] = useState<string | null>(null);
+  useEffect(() => {
+    if (text === null) return;
+    const timer = setTimeout(() => setStood(text), TYPING_PAUSE_MS);
+    return () => {
+      clearTimeout(timer);
+      setStood(null);
+    };
+  }, [text]);
+  return stood === text;
+}
 
 /** The app's one number field, as a row of a section. The caller keeps the text; `NumberField` keeps it for a value. */
 export function NumberInput({ inputRef, ...props }: NumberInputProps): ReactElement {
-  const { label, rule, text, onText, fallback = assumptionOf(rule), hint, custom } = props;
+  const { label, rule, text, onText, fallback = assumptionOf(rule), custom } = props;
   const locale = useLocale();
   const { t } = locale;
   const { accent } = usePalette();
@@ -71,12 +89,17 @@ export function NumberInput({ inputRef, ...props }: NumberInputProps): ReactElem
   const empty = entry.kind === 'empty';
   const lacking = empty && props.required && !fallback && (props.insist || visit === 'past');
   const justStarted = visit === 'now' && /^-?[.,]?$/.test(text);
-  const ruleProblem = entry.kind === 'value' || (justStarted && !lacking) || (empty && !lacking) ? null : entry;
+  // "7" is too small on its way to "75", and an error that came and went would shake the form.
+  const tooSmallYet = visit === 'now' && entry.kind === 'tooSmall' && rule.min > 0;
+  const onItsWay = !useHasStood(tooSmallYet ? text : null) && tooSmallYet;
+  const ruleProblem = entry.kind === 'value' || onItsWay || ((justStarted || empty) && !lacking) ? null : entry;
   const problem = (custom ? custom.problem : ruleProblem && entryProblem(ruleProblem, rule, locale)) ?? props.error;
+  const hint = (problem && props.errorHint) || props.hint;
+  const resettable = useAfterAnswer(!empty);
   const origin = fallback && t(commonText[empty ? fallback.kind : 'typed']);
   const symbol = custom?.symbol ?? locale.symbol(shownUnit(rule.unit, locale.units));
   // A phone's number pad has no minus.
-  const needsSign = rule.min < 0 && Platform.OS !== 'android';
+  const needsSign = rule.min < 0;
   const fallbackText = fallback ? fieldText(fallback.value, rule.unit, locale, true) : '';
 
   return (
@@ -94,7 +117,6 @@ export function NumberInput({ inputRef, ...props }: NumberInputProps): ReactElem
           invalid={!!problem}
           dashed={empty && fallback?.kind === 'assumed'}
           inputMode={rule.whole ? 'numeric' : 'decimal'}
-          keyboardType={rule.min < 0 && !needsSign ? 'numeric' : undefined}
           ref={inputRef}
           returnKeyType={props.onNext ? 'next' : 'done'}
           blurOnSubmit={!props.onNext}
@@ -136,7 +158,7 @@ export function NumberInput({ inputRef, ...props }: NumberInputProps): ReactElem
           ))}
         </Row>
       )}
-      {fallback && !empty && !props.inList && (
+      {fallback && resettable && !props.inList && (
         <Button
           kind="quiet"
           icon={RotateCcw}

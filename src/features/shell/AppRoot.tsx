@@ -2,9 +2,10 @@ import { SplashScreen, Stack } from 'expo-router';
 import { when } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { DEFAULT_SETTINGS } from '@/core/settings';
-import { AppContext } from '@/features/shared/contexts';
+import { AppContext, useApp } from '@/features/shared/contexts';
 import { askForLastingStorage, guardEdits, openAlone, startAgain } from '@/platform/session';
 import type { App } from '@/state/app';
 import { startOnDevice } from '@/state/start';
@@ -32,6 +33,11 @@ function Routes(): ReactElement {
   );
 }
 
+/** Lets tests and the benchmark wait for the disk. */
+const SaveMarker = observer(function SaveMarker() {
+  return <View testID={`save-${useApp().services.saves.status}`} />;
+});
+
 function Running({ app }: { app: App }): ReactElement {
   const { saves } = app.services;
   useEffect(() => guardEdits(saves), [saves]);
@@ -44,6 +50,7 @@ function Running({ app }: { app: App }): ReactElement {
           <Routes />
         </ToastHost>
         <Banners />
+        <SaveMarker />
       </Column>
     </AppContext>
   );

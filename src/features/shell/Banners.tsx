@@ -22,7 +22,7 @@ export const Banners = observer(function Banners() {
   useEffect(() => stayOffline((restart) => setUpdate({ restart })), []);
 
   let notice: NoticeProps;
-  if (saves.status === 'failed') {
+  if (saves.hasFailed) {
     const retry = { label: t(commonText.retry), busy, onPress: () => run(() => saves.flush()) };
     notice = { tone: 'error', title: t(shellText.notSavedTitle), message: t(shellText.notSaved), actions: [retry] };
   } else if (projects.refusedAnEdit) {

@@ -92,7 +92,7 @@ describe('undo', () => {
     expect(open.project.client).toBe('B');
     open.undo();
     open.edit(setting({ client: 'C' }));
-    expect(open.canRedo).toBe(false);
+    expect(open.peek().future).toEqual([]);
   });
 
   test('the keystrokes of one entry are one step, and a refused entry leaves none', async () => {
