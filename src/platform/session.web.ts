@@ -41,7 +41,7 @@ const RELOADS_KEY = 'plumbcalc-reloads';
 const MAX_RELOADS = 10;
 const RELOAD_AFTER_MS = 400;
 
-export async function openAlone<Opened>(open: () => Promise<Opened>, onElsewhere: () => void): Promise<Opened> {
+async function openOnceFree<Opened>(open: () => Promise<Opened>, onElsewhere: () => void): Promise<Opened> {
   await takeLock(onElsewhere);
   const reloads = Number(sessionStorage.getItem(RELOADS_KEY));
   sessionStorage.removeItem(RELOADS_KEY);
@@ -53,6 +53,17 @@ export async function openAlone<Opened>(open: () => Promise<Opened>, onElsewhere
     sessionStorage.setItem(RELOADS_KEY, String(reloads + 1));
     return new Promise(() => setTimeout(() => location.reload(), RELOAD_AFTER_MS));
   }
+}
+
+let opening: Promise<unknown> | undefined;
+
+/**
+ * Once a page. Back after a reload makes the router mount the whole app again, which would wait for its own lock.
+ * A failure is final too, since `startAgain` reloads.
+ */
+export function openAlone<Opened>(open: () => Promise<Opened>, onElsewhere: () => void): Promise<Opened> {
+  opening ??= openOnceFree(open, onElsewhere);
+  return opening as Promise<Opened>;
 }
 
 export function askToTakeOver(): void {

@@ -28,6 +28,7 @@ test('a tank without occupants links to the flat that lacks them', async () => {
   await renderApp({ url: '/project/p1/draft', projects: [project] });
   const sheet = await openSheet('pump:tank');
   fireEvent.press(sheet.getByRole('button', { name: 'Fill it in' }));
+  expect(await screen.findByLabelText('Occupants')).toHaveDisplayValue('');
   expect(screen).toHavePathname('/project/p1/building');
   expect(screen).toHaveSearchParams(expect.objectContaining({ field: 'occupants', apartmentId: 'u3' }));
 });

@@ -28,5 +28,6 @@ test('a pump’s link lands on its critical path, and a house shows its radiator
 test('without loops or radiators it says where to go', async () => {
   await open(block({ ufhEnabled: false }));
   await press('Rooms & circuits');
+  await screen.findByTestId('flats-row');
   expect(screen).toHavePathname('/project/p1/rooms');
 });

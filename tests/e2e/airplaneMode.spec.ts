@@ -1,20 +1,18 @@
 import { CALCULATOR_IDS } from '@/core/project/calculations';
 import { diagramText } from '@/i18n/text/diagram';
 import { backupText, fileText } from '@/i18n/text/files';
-import { documentText, shareText } from '@/i18n/text/share';
 import { dataText } from '@/i18n/text/shell';
 
 import { readPdf } from '../support/readers';
 import { LOGO } from '../support/threeJobs';
-import { enterOffer } from './purchasingSteps';
 import { serve } from './support/browser';
-import { chooseFile, downloadOf } from './support/files';
+import { chooseFile, chooseLogo, downloadOf } from './support/files';
 import { expect, TABLET, test } from './support/fixtures';
+import { download } from './support/jobSteps';
 import { visitOnce } from './support/offline';
+import { enterOffer } from './support/purchasingSteps';
 
 test.use({ ...TABLET, serviceWorkers: 'allow' });
-
-const exactly = (app, name) => app.page.getByRole('button', { name: app.t(name), exact: true });
 
 async function design(app) {
   const project = await app.createProject();
@@ -57,14 +55,10 @@ async function price(app) {
 async function makeDocuments(app) {
   await app.section('share');
   await app.tap('Firm and logo');
-  await chooseFile(app, Buffer.from(LOGO.base64, 'base64'), {
-    name: 'logo.png',
-    type: 'image/png',
-    button: 'Choose a logo',
-  });
+  await chooseLogo(app, Buffer.from(LOGO.base64, 'base64'));
   await expect(app.button('Remove the logo')).toBeVisible();
   await app.back();
-  const report = readPdf((await downloadOf(app, () => app.tap(shareText.downloadReport))).bytes, { art: true });
+  const report = readPdf((await download(app, 'report')).bytes, { art: true });
   expect(report.pages[0]).toMatchObject({ images: 1, text: expect.stringContaining('Işık Sitesi') });
   const beginnings = {
     offer: /^%PDF/,
@@ -77,7 +71,7 @@ async function makeDocuments(app) {
   };
   for (const [kind, beginning] of Object.entries(beginnings)) {
     await expect(app.page.getByRole('progressbar')).toBeHidden();
-    const { bytes } = await downloadOf(app, () => app.tap(documentText[kind].title));
+    const { bytes } = await download(app, kind);
     expect(bytes.toString('latin1', 0, 300)).toMatch(beginning);
   }
 }
@@ -100,20 +94,20 @@ async function calculateAndCompare(app) {
 async function moveFiles(app) {
   await app.tap('Actions: Işık Sitesi');
   await app.tap(dataText.exportProject);
-  const file = await downloadOf(app, () => exactly(app, fileText.export).click());
+  const file = await downloadOf(app, () => app.tapExactly(fileText.export));
   await app.page.reload();
   await app.tab('settings');
   await app.tap(dataText.title);
-  const backup = await downloadOf(app, () => exactly(app, dataText.backUp).click());
+  const backup = await downloadOf(app, () => app.tapExactly(dataText.backUp));
   await chooseFile(app, file.bytes);
-  await exactly(app, fileText.import).click();
+  await app.tapExactly(fileText.import);
   await expect(app.text('Işık Sitesi (2)')).toBeVisible();
   await app.page.goto(new URL('/bin', app.page.url()).href);
   await expect(app.text('The bin is empty')).toBeVisible();
   await app.back();
   await app.tab('projects');
   await chooseFile(app, backup.bytes);
-  await exactly(app, backupText.restore).click();
+  await app.tapExactly(backupText.restore);
   await expect(app.byId('project-row')).toHaveText([/^Işık SitesiAnkara.*70.kW/]);
 }
 

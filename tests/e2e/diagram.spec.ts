@@ -7,6 +7,7 @@ import { diagramText } from '@/i18n/text/diagram';
 import { draftText } from '@/i18n/text/draft';
 import { equipmentText } from '@/i18n/text/plantSettings';
 
+import { hasLoaded } from './support/browser';
 import { expect, TABLET, test } from './support/fixtures';
 import { countRenders, middleOf, spread, stroke, touch } from './support/touch';
 
@@ -124,7 +125,7 @@ test('in full screen, pinch stops at 0.5× and 3×, and neither it nor a pan ren
   const label = app.byId('diagram').getByText('Controller');
   await expect(node(app, 'separator')).toBeVisible();
   await expect(label).toBeHidden();
-  await page.waitForTimeout(500);
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
   const commits = await page.evaluate(() => globalThis.commits);
   expect(commits).toBeGreaterThan(0);
 
@@ -161,12 +162,7 @@ test.describe('on a tablet', () => {
     app,
     page,
   }) => {
-    const hasCode = async (marker) =>
-      page.evaluate(async (wanted) => {
-        const scripts = performance.getEntriesByType('resource').filter(({ name }) => name.endsWith('.js'));
-        const texts = await Promise.all(scripts.map(async ({ name }) => (await fetch(name)).text()));
-        return texts.some((text) => text.includes(wanted));
-      }, marker);
+    const hasCode = (marker) => hasLoaded(page, marker);
     const MARKERS = ['Normally shut valve', 'PinchGestureHandler', 'useAnimatedReaction'];
     await app.createProject();
     expect(await Promise.all(MARKERS.map(hasCode))).toEqual([false, false, false]);

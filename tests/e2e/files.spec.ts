@@ -11,7 +11,6 @@ import { chooseFile, downloadOf, importProject } from './support/files';
 import { expect, TABLET, test } from './support/fixtures';
 
 const JOB_FILE = writeProjectFile(fullJob(), BOOK);
-const exactly = (app, name) => app.page.getByRole('button', { name: app.t(name), exact: true });
 
 async function openDataSettings(app) {
   await app.tab('settings');
@@ -49,7 +48,7 @@ test.describe('in Turkish', () => {
     const resaved = `\uFEFF${JSON.stringify(JSON.parse(writeProjectFile(block())), null, 2).replaceAll('\n', '\r\n')}`;
     await chooseFile(app, resaved, { name: 'DOC-20270106-WA0003.bin', button: fileText.chooseAnother });
     await expect(app.plate()).toContainText(/Işık Sitesi.*44,8 kW.*Ankara/);
-    await exactly(app, fileText.import).click();
+    await app.tapExactly(fileText.import);
     await expect(app.text(/3 kat · 6 daire/)).toBeVisible();
   });
 });
@@ -61,7 +60,7 @@ test('a project is exported without prices unless they are ticked, and comes bac
     await app.tap('Actions: Işık Sitesi');
     await app.tap(dataText.exportProject);
     if (withPrices) await app.checkbox(fileText.withPrices).click();
-    const file = await downloadOf(app, () => exactly(app, fileText.export).click());
+    const file = await downloadOf(app, () => app.tapExactly(fileText.export));
     await page.reload();
     return file;
   };
@@ -75,7 +74,7 @@ test('a project is exported without prices unless they are ticked, and comes bac
   expect(priced).toMatchObject({ quotes: { length: 2 }, project: { purchasing: { pricing: { marginPct: 17.5 } } } });
 
   await chooseFile(app, plain.bytes);
-  await exactly(app, fileText.import).click();
+  await app.tapExactly(fileText.import);
   await page.waitForURL(/\/project\//);
   await app.back();
   await expect(app.byId('project-row')).toHaveText([/Işık Sitesi \(2\)/, /Işık Sitesi/]);
@@ -102,7 +101,7 @@ test.describe('on a tablet', () => {
     await expect(app.plate()).toContainText('1 project has changes');
     await chooseFile(app, backup.bytes, { button: backupText.restoreFrom });
     await expect(app.plate()).toContainText(/Projects\s*1\s*Products\s*3\s*Quotes\s*3/);
-    await exactly(app, backupText.restore).click();
+    await app.tapExactly(backupText.restore);
     await expect(app.text(backupText.restored)).toBeVisible();
     await expect(app.field('Client')).toHaveValue('Yılmaz İnşaat');
     await app.tab('products');
@@ -120,7 +119,7 @@ test.describe('on a tablet', () => {
 test('a backup restores on a fresh install, and the bin gives back and empties', async ({ app, page }) => {
   await page.goto('/settings/data');
   await chooseFile(app, await readFile('tests/frozen/v1/backup.zip'), { button: backupText.restoreFrom });
-  await exactly(app, backupText.restore).click();
+  await app.tapExactly(backupText.restore);
   await expect(app.byId('project-row')).toHaveCount(2);
   await expect(app.byId('project-row').first()).toContainText('kcal/h');
 

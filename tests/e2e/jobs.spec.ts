@@ -4,8 +4,8 @@ import { wizardText } from '@/i18n/text/wizard';
 
 import { readPdf } from '../support/readers';
 import { addTypicalRooms, ankaraBlock, erzurumRetrofit, izmirVilla } from './jobs';
-import { countEffort, download } from './jobSteps';
 import { expect, PHONE, TABLET, test } from './support/fixtures';
+import { countEffort, download } from './support/jobSteps';
 
 const SET_UPS = {
   'in Turkish on a phone': { ...PHONE, locale: 'tr-TR' },

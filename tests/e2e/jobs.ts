@@ -16,8 +16,8 @@ import { documentText } from '@/i18n/text/share';
 import { wizardText } from '@/i18n/text/wizard';
 
 import { readPdf } from '../support/readers';
-import { download, figures, takePapers } from './jobSteps';
-import { enterOffer } from './purchasingSteps';
+import { download, figures, takePapers } from './support/jobSteps';
+import { enterOffer } from './support/purchasingSteps';
 
 async function startWizard(app, name, place) {
   await app.tap(commonText.create);

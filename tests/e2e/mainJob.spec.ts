@@ -1,3 +1,4 @@
+import { queryDatabase } from './support/database';
 import { expect, PHONE, TABLET, test } from './support/fixtures';
 
 for (const [name, device] of Object.entries({ phone: PHONE, tablet: TABLET })) {
@@ -91,7 +92,8 @@ test('the wizard names each fault, asks a cold district’s temperature and surv
   await app.type('Flat 2', '150,5');
   // 650.5 m² × 70 W/m² at 30 K
   await expect(app.plate()).toContainText(/45\.5[34] kW/);
-  await page.waitForTimeout(1000);
+  const kept = `select data from preferences where id = 'wizard'`;
+  await expect(async () => expect(String(await queryDatabase(page, kept))).toContain('150,5')).toPass();
   await page.reload();
   await expect(app.field('Flat 2')).toHaveValue('150,5');
 });

@@ -1,8 +1,5 @@
 import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { createServer } from 'node:http';
 import { join, relative, sep } from 'node:path';
-
-import sirv from 'sirv';
 
 import { shellText } from '@/i18n/text/shell';
 
@@ -41,9 +38,8 @@ test('one visit keeps every file of the build, and the app can be installed', as
 test('a new version waits until the user restarts, and no edit is lost', async ({ page }, info) => {
   const folder = info.outputPath('web');
   cpSync('build/web', folder, { recursive: true });
-  const server = createServer(sirv(folder, { single: true, dev: true }));
-  await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
-  const app = await visitOnce(page, `http://127.0.0.1:${server.address().port}`);
+  const server = await serve(folder, { dev: true });
+  const app = await visitOnce(page, server.url);
   await importProject(app, block({ disclaimerSeen: true }));
 
   const index = join(folder, 'index.html');
@@ -59,6 +55,5 @@ test('a new version waits until the user restarts, and no edit is lost', async (
   await expect(page.locator('body')).toHaveAttribute('data-version', 'next');
   await expect(app.field('Heat load')).toHaveValue('70');
   await expect(page.getByText(shellText.updateReady.en)).toHaveCount(0);
-  server.closeAllConnections();
-  server.close();
+  await server.stop();
 });

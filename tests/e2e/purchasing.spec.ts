@@ -2,8 +2,8 @@ import { designOf } from '@/core/design/design';
 import { partsOf } from '@/core/purchasing/parts';
 
 import { block } from '../support/projects';
-import { enterOffer, priceField, scrollTo } from './purchasingSteps';
 import { expect, TABLET, test } from './support/fixtures';
+import { enterOffer, priceField, scrollTo } from './support/purchasingSteps';
 
 const lira = (kurus) => new RegExp(`${(kurus / 100).toLocaleString('en-GB', { minimumFractionDigits: 2 })}.TL`);
 

@@ -92,6 +92,19 @@ test('a reload never shows the other-tab screen, also while the last page’s wo
   expect(seen).toEqual([]);
 });
 
+test('the browser’s Back and Forward still work after a reload', async ({ app, page }) => {
+  await openDraft(app);
+  await page.reload();
+  await app.type('Heat load', 70);
+  await page.goBack();
+  await expect(app.plate()).toContainText(/^Heat load70 kW/);
+  await page.goBack();
+  await expect(app.byId('project-row')).toContainText(/70.kW/);
+  await page.goForward();
+  await app.section('draft');
+  await expect(app.field('Heat load')).toHaveValue('70');
+});
+
 test('a newer or broken database is never written to, and can be saved', async ({ app, page }) => {
   await openDraft(app);
   const USER_VERSION_AT = 60;

@@ -3,25 +3,16 @@ import { shareText } from '@/i18n/text/share';
 import { block } from '../support/projects';
 import { readPdf, readXlsx, recordsOf } from '../support/readers';
 import { LOGO, priced } from '../support/threeJobs';
-import { download } from './jobSteps';
-import { importProject } from './support/files';
+import { hasLoaded } from './support/browser';
+import { chooseLogo, importProject } from './support/files';
 import { expect, test } from './support/fixtures';
-
-async function chooseLogo(app, buffer) {
-  const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tap('Choose a logo')]);
-  await chooser.setFiles({ name: 'logo.png', mimeType: 'image/png', buffer });
-}
+import { download } from './support/jobSteps';
 
 test('the report carries the firm, logo, revision and sections that were chosen, and its code loads only then', async ({
   app,
   page,
 }) => {
-  const pdfCodeLoaded = () =>
-    page.evaluate(async () => {
-      const loaded = performance.getEntriesByType('resource').filter(({ name }) => name.endsWith('.js'));
-      const scripts = loaded.map(async ({ name }) => (await fetch(name)).text());
-      return (await Promise.all(scripts)).some((code) => code.includes('Identity-H'));
-    });
+  const pdfCodeLoaded = () => hasLoaded(page, 'Identity-H');
   await app.createProject();
   await app.section('share');
 

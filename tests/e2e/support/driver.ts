@@ -37,6 +37,8 @@ export function driverFor(page, language = 'en') {
     /** The plate that is on screen. */
     plate: () => app.byId('plate').last(),
     tap: (name) => app.button(name).click(),
+    /** For a name that also begins another button's. */
+    tapExactly: (name) => page.getByRole('button', { name: words(name), exact: true }).click(),
     type: (name, text) => app.field(name).fill(String(text)),
     tab: (name) => byRole('tab')(tabText[name]).click(),
     back: () =>

@@ -14,10 +14,13 @@ export async function chooseFile(
   await chooser.setFiles({ name, mimeType: type, buffer: Buffer.from(content) });
 }
 
+export const chooseLogo = (app, bytes) =>
+  chooseFile(app, bytes, { name: 'logo.png', type: 'image/png', button: 'Choose a logo' });
+
 /** From the Projects tab. Gives the copy's path once its overview shows. `book` holds products and quotes to add. */
 export async function importProject(app, project, book = undefined) {
   await chooseFile(app, writeProjectFile(project, book));
-  await app.page.getByRole('button', { name: app.t(fileText.import), exact: true }).click();
+  await app.tapExactly(fileText.import);
   await app.page.waitForURL(/\/project\//);
   await app.saved();
   return new URL(app.page.url()).pathname;

@@ -2,8 +2,8 @@ import { expect } from '@playwright/test';
 
 import { documentText, shareText } from '@/i18n/text/share';
 
-import { readPdf, readXlsx, recordsOf } from '../support/readers';
-import { downloadOf } from './support/files';
+import { readPdf, readXlsx, recordsOf } from '../../support/readers';
+import { downloadOf } from './files';
 
 /** Matches figures written the English way, in the page's language and with any kind of space. */
 export function figures(app, ...texts) {
