@@ -7,9 +7,6 @@ const WORK_BETWEEN_PAINTS_MS = 60;
 
 export const letScreenPaint = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
 
-/** A timer alone would often run before the frame. */
-export const afterPaint = (work: () => void): void => void requestAnimationFrame(() => setTimeout(work));
-
 /** Runs long work without freezing the screen. */
 export async function inBackground<Result>(steps: Steps<Result>, onProgress: OnProgress): Promise<Result> {
   let pausedAt = Date.now();

@@ -1,9 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 
+import { afterPaint } from '@/platform/afterPaint';
 import { openExpoDriver } from '@/storage/expoDriver';
 
 import { App } from './app';
-import { afterPaint } from './progress';
 
 export async function startOnDevice(): Promise<App> {
   return App.start(await openExpoDriver(), { now: () => new Date().toISOString(), newId: randomUUID, afterPaint });

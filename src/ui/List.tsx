@@ -1,5 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, InteractionManager, Platform, StyleSheet, View } from 'react-native';
+
+import { afterPaint } from '@/platform/afterPaint';
 
 import { screenStyles } from './Screen';
 import { SCROLLING } from './Scroller';
@@ -18,10 +20,15 @@ export interface ListProps<Item> {
   empty?: ReactElement;
   /** True where each row brings its own panel; otherwise the rows form one. */
   separate?: boolean;
+  /** About as many as fit on a phone. The others follow once these are painted. */
+  firstRows?: number;
 }
 
 /** A virtualised list, for anything that can be long. It fills a `Screen` or `Sheet` whose `scroll` is off. */
-export function List<Item>({ items, keyOf, row, header, footer, empty, separate }: ListProps<Item>): ReactElement {
+export function List<Item>(props: ListProps<Item>): ReactElement {
+  const { items, keyOf, row, header, footer, empty, separate, firstRows = 8 } = props;
+  const [painted, setPainted] = useState(false);
+  useEffect(() => afterPaint(() => setPainted(true)), []);
   const palette = usePalette();
   const panel = { backgroundColor: palette.panel, borderColor: palette.line };
   const rowStyle = (index: number) =>
@@ -31,7 +38,7 @@ export function List<Item>({ items, keyOf, row, header, footer, empty, separate 
   return (
     <FlatList
       {...SCROLLING}
-      data={items}
+      data={painted ? items : items.slice(0, firstRows)}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => <View style={rowStyle(index)}>{row(item, index)}</View>}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
@@ -39,7 +46,7 @@ export function List<Item>({ items, keyOf, row, header, footer, empty, separate 
       ListEmptyComponent={empty}
       contentContainerStyle={[screenStyles.column, styles.content]}
       removeClippedSubviews={false}
-      initialNumToRender={8}
+      initialNumToRender={firstRows}
       maxToRenderPerBatch={6}
       windowSize={3}
     />

@@ -1,6 +1,6 @@
 import { startTransition, useEffect, useState } from 'react';
 
-import { afterPaint } from '@/state/progress';
+import { afterPaint } from '@/platform/afterPaint';
 
 const waiting: (() => void)[] = [];
 

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { afterPaint } from '@/state/progress';
+import { afterPaint } from '@/platform/afterPaint';
 
 export interface Task {
   busy: boolean;

@@ -1,14 +1,13 @@
 import { SplashScreen, Stack } from 'expo-router';
 import { when } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { DEFAULT_SETTINGS } from '@/core/settings';
 import { AppContext, useApp } from '@/features/shared/contexts';
-import { askForLastingStorage, guardEdits, openAlone, startAgain } from '@/platform/session';
+import { askForLastingStorage, guardEdits, startAgain } from '@/platform/session';
 import type { App } from '@/state/app';
-import { startOnDevice } from '@/state/start';
 import { Loading } from '@/ui/EmptyState';
 import { useFontsReady } from '@/ui/fonts';
 import { Column } from '@/ui/layout';
@@ -18,6 +17,7 @@ import { ToastHost } from '@/ui/Toast';
 import { Appearance } from './Appearance';
 import { Banners } from './Banners';
 import { DatabaseFailure } from './DatabaseFailure';
+import { takeLaunch } from './launch';
 import { OtherTab } from './OtherTab';
 import { guardedScreen } from './ScreenBoundary';
 
@@ -56,28 +56,22 @@ function Running({ app }: { app: App }): ReactElement {
   );
 }
 
-type Start = { stage: 'opening' | 'elsewhere' } | { stage: 'running'; app: App } | { stage: 'failed'; error: Error };
-
 export const AppRoot = observer(function AppRoot() {
-  const [start, setStart] = useState<Start>({ stage: 'opening' });
-  const open = useCallback(() => {
-    openAlone(startOnDevice, () => setStart({ stage: 'elsewhere' })).then(
-      (app) => setStart({ stage: 'running', app }),
-      (error: Error) => setStart({ stage: 'failed', error }),
-    );
-  }, []);
-  useEffect(open, [open]);
-  const ready = useFontsReady() && start.stage !== 'opening';
+  const [launch] = useState(takeLaunch);
+  const { stage } = launch;
+  const ready = useFontsReady() && stage.name !== 'opening';
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);
 
-  const app = start.stage === 'running' ? start.app.latest : null;
+  const app = stage.name === 'running' ? stage.app.latest : null;
   return (
     <Appearance settings={app?.settings ?? DEFAULT_SETTINGS}>
       {!ready && <Loading />}
-      {ready && start.stage === 'elsewhere' && <OtherTab />}
-      {ready && start.stage === 'failed' && <DatabaseFailure error={start.error} onRetry={() => startAgain(open)} />}
+      {ready && stage.name === 'elsewhere' && <OtherTab />}
+      {ready && stage.name === 'failed' && (
+        <DatabaseFailure error={stage.error} onRetry={() => startAgain(launch.open)} />
+      )}
       {ready && app && <Running app={app} />}
     </Appearance>
   );
