@@ -8,7 +8,7 @@ import { MAX_NAME_LENGTH } from '@/core/schemas';
 import type { Currency } from '@/core/settings';
 import type { UnitPreferences } from '@/core/units';
 import type { Job } from '@/documents/job';
-import { writeDocument } from '@/documents/writeDocument';
+import { writeDocument, type Borrowed } from '@/documents/writeDocument';
 import { createLocale } from '@/i18n/locale';
 import type { Language } from '@/i18n/phrase';
 
@@ -36,6 +36,11 @@ export interface ExportOptions extends UnitPreferences, Partial<Record<OutputOpt
   firm?: string;
   engineer?: string;
 }
+
+const BORROWED: Borrowed = {
+  diagram: () => import('@/documents/diagram/scene'),
+  calculators: () => import('@/i18n/calculation'),
+};
 
 function sectionsIn(list: string | undefined): ReportSection[] {
   const names = list?.split(',').map((name) => name.trim()) ?? [];
@@ -82,7 +87,7 @@ export async function exportFiles(path: string, options: ExportOptions): Promise
   const job = jobOf(path, options);
   const files = new Map<string, Uint8Array | string>();
   for (const { kind, out } of outputs) {
-    const content = await writeDocument(kind, job);
+    const content = await writeDocument(kind, job, BORROWED);
     if (content === null) throw new InputError('--inp: the project has no loops or radiators.');
     files.set(out, content);
   }

@@ -1,8 +1,15 @@
 import { designOf } from '@/core/design/design';
 import { FIRM } from '@/core/firm';
 import { EMPTY_BOOK } from '@/core/purchasing/book';
+import { sceneOf } from '@/documents/diagram/scene';
 import { writeDocument } from '@/documents/writeDocument';
+import { describeCalculation, stalenessText } from '@/i18n/calculation';
 import { createLocale } from '@/i18n/locale';
+
+const BORROWED = {
+  diagram: async () => ({ sceneOf }),
+  calculators: async () => ({ describeCalculation, stalenessText }),
+};
 
 /** In English with the usual units, unless told otherwise. */
 export function jobOf(project, { language = 'en', units = undefined, ...changes } = {}) {
@@ -20,5 +27,5 @@ export function jobOf(project, { language = 'en', units = undefined, ...changes 
 }
 
 export function documentOf(kind, project, { progress = undefined, ...options } = {}) {
-  return writeDocument(kind, jobOf(project, options), progress);
+  return writeDocument(kind, jobOf(project, options), BORROWED, progress);
 }

@@ -3,8 +3,8 @@ import type { DiagramLayout } from '@/core/project/diagram';
 
 import { boxOf, ORIGIN, plus, samePoint, segmentsOf, shiftedBox, type Box } from './geometry';
 import { portOf, STACK_SHARES, type DiagramNode, type End, type Label, type Plan } from './graph';
-import { ANCHOR_SHARES, LINE_HEIGHT } from './lettering';
-import type { Point } from './primitives';
+import { LINE_HEIGHT } from './lettering';
+import { ANCHOR_SHARES, type Point } from './primitives';
 import { directRoute, findRoute } from './routing';
 import type { Port } from './symbols/shape';
 

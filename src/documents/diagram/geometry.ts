@@ -1,4 +1,4 @@
-import type { Point, Primitive } from './primitives';
+import { HALF_CAPITAL, type Point, type Primitive } from './primitives';
 
 export interface Box {
   left: number;
@@ -106,9 +106,6 @@ export function mapped(primitive: Primitive, move: (point: Point) => Point): Pri
     }
   }
 }
-
-/** From a baseline up to the middle of the capitals, as a share of the font size. */
-export const HALF_CAPITAL = 0.355;
 
 /** About the origin, with strokes and letters. */
 export function scaled(primitives: readonly Primitive[], by: number): Primitive[] {

@@ -1,7 +1,7 @@
 import { oneLine } from '@/i18n/strings';
 
-import { HALF_CAPITAL, type Box } from './geometry';
-import type { Point, Text } from './primitives';
+import type { Box } from './geometry';
+import { ANCHOR_SHARES, HALF_CAPITAL, type Point, type Text } from './primitives';
 
 /** Advances in ems, rounded up so that they hold for Roboto, Arial and San Francisco. */
 const ADVANCES: readonly (readonly [string, number])[] = [
@@ -21,8 +21,6 @@ const WIDEST_EM = 1;
 const BOLD_WIDENING = 1.08;
 
 export const LINE_HEIGHT = 16;
-/** How much of a line lies to the left of its anchor. */
-export const ANCHOR_SHARES = { start: 0, middle: 0.5, end: 1 };
 
 function textWidth({ text, size, bold }: Pick<Text, 'text' | 'size' | 'bold'>): number {
   let ems = 0;

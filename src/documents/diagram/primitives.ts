@@ -41,7 +41,12 @@ export interface Circle {
   fill?: Ink;
 }
 
-export type Anchor = 'start' | 'middle' | 'end';
+/** How much of a line lies to the left of its anchor. */
+export const ANCHOR_SHARES = { start: 0, middle: 0.5, end: 1 };
+export type Anchor = keyof typeof ANCHOR_SHARES;
+
+/** From a baseline up to the middle of the capitals, as a share of the font size. */
+export const HALF_CAPITAL = 0.355;
 
 /** One horizontal line of text, laid out for Roboto. It may hold users' words, so a writer must escape it. */
 export interface Text {
@@ -49,7 +54,7 @@ export interface Text {
   /** On the baseline. */
   at: Point;
   text: string;
-  /** The font size. Capitals are 0.71 of it. */
+  /** The font size. */
   size: number;
   anchor: Anchor;
   bold: boolean;

@@ -9,8 +9,17 @@ import {
   type CommonEntityOptions,
 } from '@tarikjabiri/dxf';
 
-import { HALF_CAPITAL } from '@/documents/diagram/geometry';
-import type { Circle, Ink, LayerName, Point, Polygon, Primitive, Scene, Stroke } from '@/documents/diagram/primitives';
+import {
+  HALF_CAPITAL,
+  type Circle,
+  type Ink,
+  type LayerName,
+  type Point,
+  type Polygon,
+  type Primitive,
+  type Scene,
+  type Stroke,
+} from '@/documents/diagram/primitives';
 
 /** Makes the sheet about A3 and its labels 2.5 mm high. */
 const MM_PER_UNIT = 0.27;

@@ -1,8 +1,7 @@
 import type { jsPDF } from 'jspdf';
 
 import { COLOURS, type Colour } from '@/documents/colours';
-import { ANCHOR_SHARES } from '@/documents/diagram/lettering';
-import type { Anchor, Point } from '@/documents/diagram/primitives';
+import { ANCHOR_SHARES, type Anchor, type Point } from '@/documents/diagram/primitives';
 import { oneLine, withPlainSpaces } from '@/i18n/strings';
 
 import fonts from './fonts.json';

@@ -1,22 +1,22 @@
-import type { CalcRecord } from '@/core/project/calculations';
 import type { Job } from '@/documents/job';
-import { describeCalculation, stalenessText, type Line } from '@/i18n/calculation';
-import { calculationText } from '@/i18n/text/calculators/catalogue';
+import type { CalculationReport, Line } from '@/i18n/calculation';
 import { commonText } from '@/i18n/text/common';
 import { columnText, reportText } from '@/i18n/text/papers';
 
 import { heading, leadIn, present, remark, table, type Block } from './blocks';
 import type { Cell, Row } from './table';
 
-function blocksOf(record: CalcRecord, { project, design, locale, leftOut }: Job): Block[] {
-  const { t } = locale;
-  const saved = describeCalculation(record, locale);
-  const stale = stalenessText(record, project, design, locale);
+export interface SavedCalculation extends CalculationReport {
+  /** Says how the project has changed since; null while it is current. */
+  stale: string | null;
+}
+
+function blocksOf(saved: SavedCalculation, { locale: { t }, leftOut }: Job): Block[] {
   const group = (title: string, lines: readonly Line[], tone: 'strong' | 'typed' | 'plain'): Row[] =>
     lines.length > 0 ? [{ group: title }, ...lines.map(({ label, value }): Cell[] => [label, { value, tone }])] : [];
   const rows = [
-    ...group(t(calculationText.results), saved.results, 'strong'),
-    ...group(t(calculationText.inputs), saved.inputs, 'typed'),
+    ...group(t(reportText.results), saved.results, 'strong'),
+    ...group(t(reportText.inputs), saved.inputs, 'typed'),
     ...group(t(commonText.assumptions), saved.assumptions, 'plain'),
   ];
   const choices = saved.table;
@@ -24,7 +24,7 @@ function blocksOf(record: CalcRecord, { project, design, locale, leftOut }: Job)
   return present<Block>(
     heading(saved.title, saved.headline ?? undefined, 'strong'),
     saved.title !== saved.calculator && leadIn(saved.calculator),
-    stale && { kind: 'notice', tone: 'warning', title: t(reportText.outOfDate), text: stale },
+    saved.stale && { kind: 'notice', tone: 'warning', title: t(reportText.outOfDate), text: saved.stale },
     ...saved.notices.map((text): Block => ({ kind: 'notice', tone: 'note', title: '', text })),
     rows.length > 0 &&
       table({ columns: [{ title: t(columnText.item) }, { title: t(columnText.value), right: true }], rows }),
@@ -40,6 +40,6 @@ function blocksOf(record: CalcRecord, { project, design, locale, leftOut }: Job)
   );
 }
 
-export function calculationsChapter(job: Job): Block[] {
-  return job.project.calculations.flatMap((record) => blocksOf(record, job));
+export function calculationsChapter(job: Job, calculations: readonly SavedCalculation[]): Block[] {
+  return calculations.flatMap((saved) => blocksOf(saved, job));
 }

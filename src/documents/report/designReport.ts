@@ -1,5 +1,5 @@
 import { REPORT_SECTIONS, type ReportSection } from '@/core/documentKinds';
-import { sceneOf } from '@/documents/diagram/scene';
+import type { Scene } from '@/documents/diagram/primitives';
 import type { Job } from '@/documents/job';
 import { reportText } from '@/i18n/text/papers';
 import { regulationCaveat, regulationHeading, regulationText } from '@/i18n/text/regulations';
@@ -7,7 +7,7 @@ import { reportSectionNames } from '@/i18n/text/reportSections';
 
 import { assumptionsChapter } from './assumptions';
 import { heading, leadIn, type Block, type Paper } from './blocks';
-import { calculationsChapter } from './calculations';
+import { calculationsChapter, type SavedCalculation } from './calculations';
 import { equipmentChapter } from './equipment';
 import { insulationChapter } from './insulation';
 import { loadsChapter } from './loads';
@@ -28,22 +28,27 @@ function warningsChapter(job: Job): Block[] {
   ];
 }
 
-export function designReport(job: Job): Paper {
-  const { project, design, locale } = job;
+/** What other parts of the app have drawn or worded for the report. */
+export interface Enclosures {
+  scene: Scene;
+  calculations: readonly SavedCalculation[];
+}
+
+export function designReport(job: Job, { scene, calculations }: Enclosures): Paper {
   const chapters: Record<Exclude<ReportSection, 'diagram' | 'working'>, (job: Job) => Block[]> = {
     warnings: warningsChapter,
     assumptions: assumptionsChapter,
     loads: loadsChapter,
     equipment: equipmentChapter,
     pipes: pipesChapter,
-    calculations: calculationsChapter,
+    calculations: () => calculationsChapter(job, calculations),
     insulation: insulationChapter,
     parts: partsChapter,
   };
   const blocksOf = (section: ReportSection): Block[] => {
     if (section === 'working' || job.leftOut.includes(section)) return [];
-    const title = locale.t(reportSectionNames[section]);
-    if (section === 'diagram') return [{ kind: 'drawing', title, scene: sceneOf(project, design, locale) }];
+    const title = job.locale.t(reportSectionNames[section]);
+    if (section === 'diagram') return [{ kind: 'drawing', title, scene }];
     const blocks = chapters[section](job);
     return blocks.length > 0 ? [{ kind: 'chapter', title }, ...blocks] : [];
   };

@@ -2,3 +2,6 @@
 export { CalculatorScreen, CalculatorsScreen } from './CalculatorsScreen';
 export { ProjectCalculationScreen } from './ProjectCalculationScreen';
 export { SavedCalculationsScreen } from './SavedCalculationsScreen';
+
+// For the documents: see `Borrowed`.
+export { describeCalculation, stalenessText } from '@/i18n/calculation';

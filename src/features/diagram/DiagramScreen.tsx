@@ -32,6 +32,9 @@ import type { Size } from './lens';
 import { NodeDetail, PANEL_WIDTH } from './NodeDetail';
 import { Hint, Summary } from './Summary';
 
+// For the documents: see `Borrowed`.
+export { sceneOf } from '@/documents/diagram/scene';
+
 export function DiagramScreen({ fullScreen }: { fullScreen: boolean }): ReactElement {
   const { project, design, edit, undo, canUndo } = useProject();
   const locale = useLocale();

@@ -29,7 +29,11 @@ function nameOf(kind: DocumentKind, { project, locale }: Job): string {
 
 export async function makeFile(kind: DocumentKind, job: Job, progress: Progress): Promise<OutgoingFile> {
   const { writeDocument } = await import('@/documents/writeDocument');
-  const content = await writeDocument(kind, job, progress);
+  const borrowed = {
+    diagram: () => import('@/features/diagram/DiagramScreen'),
+    calculators: () => import('@/features/calculators/screens'),
+  };
+  const content = await writeDocument(kind, job, borrowed, progress);
   if (content === null) throw new RangeError(`The project has nothing for its ${kind} file`);
   return { name: nameOf(kind, job), type: FILE_TYPE_OF[kind], content };
 }

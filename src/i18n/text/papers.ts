@@ -146,6 +146,8 @@ export const reportText = {
     'Bittiği yer: {flat}, {terminal}. Kayıplar gidiş ve dönüş toplamıdır.',
   ),
   outOfDate: phrase('Out of date', 'Güncel değil'),
+  results: phrase('Results', 'Sonuçlar'),
+  inputs: phrase('Inputs', 'Girdiler'),
   inThisProject: phrase('this project', 'bu proje'),
   typedQuantities: phrase('Blue quantities were typed.', 'Mavi miktarlar elle girilmiştir.'),
   waste: phrase('Pipe lengths include {waste} for waste.', 'Boru boylarına {waste} fire dahildir.'),

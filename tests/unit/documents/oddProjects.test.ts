@@ -9,6 +9,7 @@ import { jobOf } from '../../support/papers';
 import { block } from '../../support/projects';
 import { ankaraBlock } from '../../support/threeJobs';
 
+const NO_ENCLOSURES = { scene: null, calculations: [] };
 const withoutLosses = (project) => ({
   ...project,
   layouts: project.layouts.map((layout) => ({
@@ -27,7 +28,7 @@ test.each([
   ['a hundred thousand boilers', block({ loadOverrideKw: 900_000, boilerKwOverride: 10 })],
 ])('no paper shows a broken number: %s', (_, project) => {
   const job = jobOf(project, { book: BOOK });
-  const papers = [designReport(job), fitterSheet(job), clientOffer(job), workbookSheets(job)];
+  const papers = [designReport(job, NO_ENCLOSURES), fitterSheet(job), clientOffer(job), workbookSheets(job)];
   const text = JSON.stringify(papers, (_key, value) => (typeof value === 'number' ? String(value) : value));
   expect(text).toContain('Boiler');
   expect(text).not.toMatch(/NaN|Infinity|∞|undefined/);
