@@ -9,6 +9,7 @@ import { figureNames } from '@/i18n/text/equipment';
 import { offersText } from '@/i18n/text/offers';
 import { reportText } from '@/i18n/text/papers';
 import { partNames } from '@/i18n/text/partNames';
+import { partsText } from '@/i18n/text/parts';
 import { lossSourceNames, roomKindNames } from '@/i18n/text/roomNames';
 import { roomsText } from '@/i18n/text/rooms';
 import { settingsText } from '@/i18n/text/settings';
@@ -107,6 +108,11 @@ export async function erzurumRetrofit(app) {
   // With no price yet, the client's offer leads to where prices are entered.
   await app.tap(documentText.offer.title);
   await expect(app.button(offersText.enterOffer)).toBeVisible();
+
+  await app.section('parts');
+  await app.toggle(partsText.plantRoomOnly).click();
+  await expect(app.byId('part-heatExchanger')).toBeVisible();
+  await expect(app.byId('part-heatMeter:25')).toHaveCount(0);
 }
 
 export async function izmirVilla(app) {

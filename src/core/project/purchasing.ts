@@ -60,6 +60,8 @@ export interface Pricing {
 export interface ProjectPurchasing {
   /** Added to pipe lengths. */
   wastePct: number | null;
+  /** The building keeps its pipes and emitters, so they are neither bought nor fitted. Absent is false. */
+  plantRoomOnly?: boolean;
   /** By line key. An edit whose line is gone waits here, and applies again if the line comes back. */
   edits: Record<string, LineEdit>;
   ownLines: OwnLine[];
@@ -122,6 +124,7 @@ const pricingSchema: ObjectSchema<Pricing> = object({
 
 export const projectPurchasingSchema: ObjectSchema<ProjectPurchasing> = object({
   wastePct: optionalNumberSchema(PURCHASING_RULES.wastePct),
+  plantRoomOnly: boolean(),
   edits: recordSchema(lineEditSchema.required()),
   ownLines: array(ownLineSchema.required())
     .required()

@@ -1,6 +1,6 @@
 import type { Design } from '@/core/design/design';
 import { emitterQuantities } from '@/core/design/emitters/quantities';
-import type { ValveKind } from '@/core/design/network/types';
+import type { ValveKind, ValveTotal } from '@/core/design/network/types';
 import { findEquipment, installedEquipment, tagRange, type Equipment } from '@/core/design/plant/equipment';
 import { ORDINARY_RATING_BAR } from '@/core/design/plant/valves';
 import { groupsOf, sumOf } from '@/core/lists';
@@ -94,7 +94,7 @@ function plantRoomParts(installed: readonly Equipment[]): PartNeed[] {
   );
 }
 
-const VALVE_KINDS = {
+const VALVE_LINES = {
   riserShutOff: 'shutOff',
   flatShutOff: 'shutOff',
   flatBalancing: 'balancing',
@@ -105,9 +105,9 @@ const VALVE_KINDS = {
 const VALVE_ORDER: DesignedKind[] = ['shutOff', 'checkValve', 'balancing', 'strainer', 'heatMeter'];
 
 /** Those of the network, and for each pump a shut-off valve on either side and a check valve, in its pipe's size. */
-function valveParts({ network }: Design, installed: readonly Equipment[]): PartNeed[] {
+function valveParts(ofNetwork: readonly ValveTotal[], installed: readonly Equipment[]): PartNeed[] {
   const valves = [
-    ...network.totals().valves.map(({ kind, dn, count }) => ({ kind: VALVE_KINDS[kind], dn, count })),
+    ...ofNetwork.map(({ kind, dn, count }) => ({ kind: VALVE_LINES[kind], dn, count })),
     ...installed.flatMap(({ type, figures: { dn }, count }) =>
       type === 'pump' && dn
         ? [
@@ -167,9 +167,15 @@ function pipeParts({ purchasing }: Project, { emitters: { ufh }, network }: Desi
 export function designedParts(project: Project, design: Design): PartNeed[] {
   const installed = installedEquipment(design.equipment);
   const rating = unusualRating(installed, 'rating');
-  const inBuilding = [...valveParts(design, installed), ...emitterParts(design), ...pipeParts(project, design)];
+  const others = project.purchasing.plantRoomOnly
+    ? valveParts([], installed)
+    : [
+        ...valveParts(design.network.totals().valves, installed),
+        ...emitterParts(design),
+        ...pipeParts(project, design),
+      ];
   return [
     ...plantRoomParts(installed),
-    ...inBuilding.map((part) => ({ ...part, specs: [...part.specs, ...rating] })),
+    ...others.map((part) => ({ ...part, specs: [...part.specs, ...rating] })),
   ].filter(({ calculated }) => calculated > 0);
 }

@@ -20,6 +20,10 @@ export function setWaste(wastePct: number | null): ProjectEdit {
   return editPurchasing(() => ({ wastePct }));
 }
 
+export function setPlantRoomOnly(plantRoomOnly: boolean): ProjectEdit {
+  return editPurchasing(() => ({ plantRoomOnly }));
+}
+
 /** The first commercial figure also fixes the job's currency, so that a later change of the default leaves it alone. */
 export function editPricing(changes: Partial<Pricing>, currency: Currency): ProjectEdit {
   return editPurchasing(({ pricing }) => ({ pricing: { ...pricing, currency, ...changes } }));

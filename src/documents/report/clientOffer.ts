@@ -90,6 +90,7 @@ export function clientOffer(job: Job): Paper {
   const terms = present(
     priced && t(text.withoutVat),
     ...offer.rates.map((rate) => t(text.rate, { rate: rateText(rate, locale) })),
+    !!project.purchasing.plantRoomOnly && t(reportText.plantRoomOnly),
     t(reportText.notListed),
     ...(firm.offerTerms ?? '').split('\n').map((term) => term.trim()),
   );

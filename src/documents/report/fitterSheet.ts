@@ -15,7 +15,7 @@ import { dotted } from '@/i18n/strings';
 import { sectionText } from '@/i18n/text/common';
 import { figureNames } from '@/i18n/text/equipment';
 import { networkChoiceNames, networkCircuitNames, networkText } from '@/i18n/text/network';
-import { columnText, fitterText, paperText } from '@/i18n/text/papers';
+import { columnText, fitterText, paperText, reportText } from '@/i18n/text/papers';
 import { equipmentText } from '@/i18n/text/plantSettings';
 import { coveringNames } from '@/i18n/text/roomNames';
 
@@ -218,18 +218,26 @@ function flats(job: Job): Block[] {
   ];
 }
 
+function chapter(title: Phrase, blocks: Block[], { locale }: Job): Block[] {
+  return [{ kind: 'chapter', title: locale.t(title) }, ...blocks];
+}
+
+function beyondPlantRoom(job: Job): Block[] {
+  const { t } = job.locale;
+  if (job.project.purchasing.plantRoomOnly) return [remark(t(reportText.plantRoomOnly))];
+  const circuits = circuitsOf(job);
+  if (circuits.length === 0) return [remark(t(paperText.noTerminals))];
+  const pipes = circuits.flatMap((circuit) => [...trunk(circuit, job), ...flatValves(circuit, job)]);
+  return [...chapter(fitterText.flats, flats(job), job), ...chapter(sectionText.network, pipes, job)];
+}
+
 export function fitterSheet(job: Job): Paper {
   const { t } = job.locale;
-  const circuits = circuitsOf(job);
-  const chapter = (title: Phrase, blocks: Block[]): Block[] => [{ kind: 'chapter', title: t(title) }, ...blocks];
-  const pipes = circuits.flatMap((circuit) => [...trunk(circuit, job), ...flatValves(circuit, job)]);
   return paperOf(job, fitterText.title, [
     ...missingNotices(job),
     ...openWarnings(job).map((finding) => findingNotice(finding, job)),
-    ...chapter(networkChoiceNames.plantRoom, plantRoom(job)),
-    ...(circuits.length > 0
-      ? [...chapter(fitterText.flats, flats(job)), ...chapter(sectionText.network, pipes)]
-      : [remark(t(paperText.noTerminals))]),
+    ...chapter(networkChoiceNames.plantRoom, plantRoom(job), job),
+    ...beyondPlantRoom(job),
     signatures({ label: t(fitterText.commissionedBy), value: '' }, { label: t(paperText.checkedBy), value: '' }),
   ]);
 }

@@ -50,7 +50,8 @@ export function partsChapter(job: Job): Block[] {
   const { t } = job.locale;
   const column = columnsIn(job.locale);
   const parts = listedParts(job);
-  const waste = q(job.project.purchasing.wastePct ?? PURCHASING_RULES.wastePct.assumed, 'pct');
+  const { plantRoomOnly, wastePct } = job.project.purchasing;
+  const waste = q(wastePct ?? PURCHASING_RULES.wastePct.assumed, 'pct');
   const list = withoutEmptyColumns({
     columns: [
       column(columnText.number),
@@ -70,7 +71,7 @@ export function partsChapter(job: Job): Block[] {
   });
   const anyTyped = parts.some(({ line }) => line.typedQuantity !== null);
   const notes = present(
-    t(reportText.waste, { waste }),
+    plantRoomOnly ? t(reportText.plantRoomOnly) : t(reportText.waste, { waste }),
     anyTyped && t(reportText.typedQuantities),
     t(reportText.notListed),
   );

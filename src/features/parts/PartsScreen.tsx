@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import type { Design } from '@/core/design/design';
 import { MAX_OWN_LINES, PURCHASING_RULES } from '@/core/project/purchasing';
 import { findProduct } from '@/core/purchasing/book';
-import { setWaste } from '@/core/purchasing/edits';
+import { setPlantRoomOnly, setWaste } from '@/core/purchasing/edits';
 import type { Purchase } from '@/core/purchasing/offers';
 import type { PartLine } from '@/core/purchasing/partLine';
 import { allPartsOf } from '@/core/purchasing/parts';
@@ -30,6 +30,7 @@ import { sectionText } from '@/i18n/text/common';
 import { offersText } from '@/i18n/text/offers';
 import { partsText } from '@/i18n/text/parts';
 import { Button } from '@/ui/Button';
+import { ToggleRow } from '@/ui/choices';
 import { List } from '@/ui/List';
 import { Badge, type Tone } from '@/ui/Notice';
 import { Plate } from '@/ui/Plate';
@@ -127,6 +128,7 @@ const Parts = observer(function Parts() {
   const opened = lines.find(({ key }) => key === openKey);
   const purchases = new Map(job.plan.orders.flatMap((order) => order.purchases.map((one) => [one.line.key, one])));
   const hasOffers = job.comparison.offers.length > 0;
+  const { plantRoomOnly = false, wastePct } = project.purchasing;
 
   return (
     <ProjectScreen
@@ -169,12 +171,20 @@ const Parts = observer(function Parts() {
         }
         footer={
           <Section footnote={t(partsText.notListed)}>
-            <NumberField
-              label={t(partsText.waste)}
-              rule={PURCHASING_RULES.wastePct}
-              value={project.purchasing.wastePct}
-              onChange={(value, options) => edit(setWaste(value), options)}
+            <ToggleRow
+              label={t(partsText.plantRoomOnly)}
+              description={t(partsText.plantRoomOnlyHint)}
+              value={plantRoomOnly}
+              onChange={(value) => edit(setPlantRoomOnly(value))}
             />
+            {!plantRoomOnly && (
+              <NumberField
+                label={t(partsText.waste)}
+                rule={PURCHASING_RULES.wastePct}
+                value={wastePct}
+                onChange={(value, options) => edit(setWaste(value), options)}
+              />
+            )}
           </Section>
         }
       />

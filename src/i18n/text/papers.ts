@@ -151,6 +151,10 @@ export const reportText = {
   inThisProject: phrase('this project', 'bu proje'),
   typedQuantities: phrase('Blue quantities were typed.', 'Mavi miktarlar elle girilmiştir.'),
   waste: phrase('Pipe lengths include {waste} for waste.', 'Boru boylarına {waste} fire dahildir.'),
+  plantRoomOnly: phrase(
+    'The work covers only the plant room. The building keeps its pipes, valves and radiators or floor loops; pump duties and the vessel are to be checked against them.',
+    'İşin kapsamı yalnızca kazan dairesidir. Binanın boruları, vanaları, radyatörleri ya da yerden ısıtması yerinde kalır; pompa değerleri ve genleşme tankı mevcut tesisata göre kontrol edilmelidir.',
+  ),
   notListed: phrase(
     'Not included unless listed: flue, gas line, controls, plant-room pipework, fittings, insulation and screed.',
     'Listede yazmıyorsa dahil değildir: baca, gaz hattı, otomasyon, kazan dairesi borulaması, ek parçalar, yalıtım ve şap.',

@@ -12,6 +12,11 @@ export const partsText = {
   ),
   incomplete: phrase('{label} (incomplete)', '{label} (eksik)'),
   allPriced: phrase('All {count} lines priced', '{count} kalemin tamamı fiyatlı', 'Its one line is priced'),
+  plantRoomOnly: phrase('Only the plant room', 'Yalnızca kazan dairesi'),
+  plantRoomOnlyHint: phrase(
+    'The building keeps its pipes and radiators or floor loops. Pumps and the vessel are still sized for new ones: check them against what is there.',
+    'Binanın boruları, radyatörleri ya da yerden ısıtması yerinde kalır. Pompalar ve genleşme tankı yine yeni tesisata göre hesaplanır; mevcut tesisatla karşılaştırın.',
+  ),
   waste: phrase('Pipe waste allowance', 'Boru fire payı'),
   notListed: phrase(
     'Not in the list unless you add them: flue, gas line, controls, plant-room pipework, fittings, insulation and screed.',

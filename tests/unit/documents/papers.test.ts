@@ -3,7 +3,7 @@ import { PLACES, riserRunKey } from '@/core/design/network/typedSizes';
 import { installedEquipment } from '@/core/design/plant/equipment';
 import { updateById } from '@/core/lists';
 import { setCapacity } from '@/core/project/plant';
-import { editPricing } from '@/core/purchasing/edits';
+import { editPricing, setPlantRoomOnly } from '@/core/purchasing/edits';
 import { partsOf } from '@/core/purchasing/parts';
 
 import { unlikeFlats } from '../../support/fullJob';
@@ -294,6 +294,17 @@ describe('the client’s offer', () => {
     expect(text).toMatch(/No line has a price yet.*Boiler/);
     expect(text).not.toMatch(/0\.00|VAT/);
   });
+});
+
+test('a job in the plant room alone is fitted, asked for and offered without the building’s pipes', async () => {
+  const { project, book } = priced(setPlantRoomOnly(true)(erzurumRetrofit()));
+  const [fitter, offer] = [await paper('fitter', project), await paper('offer', project, { book })];
+  const request = await documentOf('requestText', project);
+  for (const text of [fitter.text, offer.text, request]) {
+    expect(text).toMatch(/exchanger/i);
+    expect(text).not.toMatch(/Ø16|Ø32|heat meter/i);
+  }
+  for (const { text } of [fitter, offer]) expect(text).toContain('The work covers only the plant room.');
 });
 
 describe('any name stays text', () => {

@@ -2,9 +2,10 @@ import fc from 'fast-check';
 
 import { designOf } from '@/core/design/design';
 import { findEquipment } from '@/core/design/plant/equipment';
+import { writeProjectFile } from '@/core/files/projectFile';
 import { projectSchema } from '@/core/project/projectSchema';
 import { EMPTY_BOOK } from '@/core/purchasing/book';
-import { addOwnLine, editLine, removeOwnLine, setWaste } from '@/core/purchasing/edits';
+import { addOwnLine, editLine, removeOwnLine, setPlantRoomOnly, setWaste } from '@/core/purchasing/edits';
 import { allPartsOf, partsOf } from '@/core/purchasing/parts';
 import { productSchema } from '@/core/purchasing/product';
 import { fitOf, followProduct, tie, tieForPrice } from '@/core/purchasing/ties';
@@ -14,6 +15,8 @@ import { partText } from '@/i18n/parts';
 
 import { product } from '../../support/book';
 import { block } from '../../support/projects';
+import { readProject } from '../../support/readProject';
+import { erzurumRetrofit } from '../../support/threeJobs';
 
 const ankara = block({ floors: 8, flats: 3, tankEnabled: true });
 const parts = (project) => partsOf(project, designOf(project));
@@ -47,6 +50,21 @@ describe('the parts list', () => {
     expect(keys.filter((kind) => ['separator', 'floorPipe', 'tank'].includes(kind))).toEqual([]);
     expect(count(retrofit, 'radiator')).toBe(designOf(retrofit).emitters.radiators.terminals);
     expect(count(retrofit, 'radiatorValves')).toBe(count(retrofit, 'radiator'));
+  });
+
+  test('of the plant room alone has its equipment and its pumps’ valves, whatever the building’s pipes become', () => {
+    const flue = addOwnLine({ name: 'Baca', category: 'other', quantity: 1, unit: 'set' });
+    const project = edited(erzurumRetrofit(), flue, setPlantRoomOnly(true));
+    const kinds = (of) => [...new Set(parts(of).map(({ kind }) => kind))];
+    expect(kinds(project)).toEqual([
+      ...['boiler', 'pump:boiler', 'pump:radiators', 'expansion:boiler', 'expansion:primary', 'expansion:main'],
+      ...['heatExchanger', 'safetyValve:boiler', 'safetyValve:secondary', 'shutOff', 'checkValve', 'own'],
+    ]);
+    // Five boiler pumps and the radiators' own.
+    expect([count(project, 'shutOff'), count(project, 'checkValve')]).toEqual([12, 6]);
+    expect(kinds({ ...project, insulation: 'old' })).toEqual(kinds(project));
+    expect(parts(setPlantRoomOnly(false)(project))).toEqual(parts(flue(erzurumRetrofit())));
+    expect(readProject(writeProjectFile(project))).toEqual(project);
   });
 
   test('of a tall building names the pressure that its parts must stand', () => {
