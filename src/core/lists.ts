@@ -9,6 +9,14 @@ export function highestBy<Item>(items: readonly Item[], valueOf: (item: Item) =>
   return items.reduce((highest, item) => (valueOf(item) > valueOf(highest) ? item : highest));
 }
 
+export function hasRepeats(keys: readonly unknown[]): boolean {
+  return new Set(keys).size < keys.length;
+}
+
+export function repeatsAnId(items: readonly { id: string }[]): boolean {
+  return hasRepeats(items.map(({ id }) => id));
+}
+
 export function addTo<Key>(tally: Map<Key, number>, key: Key, amount: number): void {
   tally.set(key, (tally.get(key) ?? 0) + amount);
 }

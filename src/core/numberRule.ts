@@ -22,7 +22,7 @@ export type RuleBreach = 'notWhole' | 'tooSmall' | 'tooLarge';
 
 export function ruleBreach(value: number, rule: NumberRule): RuleBreach | null {
   if (!(rule.aboveMin ? exceeds(value, rule.min) : atLeast(value, rule.min))) return 'tooSmall';
-  if (!(rule.belowMax ? exceeds(rule.max, value) : value !== Infinity && atLeast(rule.max, value))) return 'tooLarge';
+  if (!(rule.belowMax ? exceeds(rule.max, value) : atLeast(rule.max, value))) return 'tooLarge';
   return rule.whole && !Number.isInteger(value) ? 'notWhole' : null;
 }
 

@@ -9,6 +9,10 @@ export function exceeds(value: number, bound: number): boolean {
   return !atLeast(bound, value);
 }
 
+export function sameNumber(a: number, b: number): boolean {
+  return atLeast(a, b) && atLeast(b, a);
+}
+
 export function ceilTolerant(value: number): number {
   // Adding 0 turns the −0 of a tiny negative input into 0.
   return Math.ceil(value - Math.abs(value) * RELATIVE_TOLERANCE) + 0;

@@ -20,3 +20,10 @@ export function step<Code extends string>(
 ): Step<Code> {
   return { code, formula, terms, result };
 }
+
+/** The formula that adds up all its terms. */
+export function sumFormula(terms: Step['terms']): string {
+  return Object.keys(terms)
+    .map((name) => `{${name}}`)
+    .join(' + ');
+}

@@ -1,7 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { block } from '../support/projects';
-import { HEATING, house } from '../unit/network/support';
+import { HEATING } from '../unit/network/support';
+import { house } from '../unit/rooms/support';
 import { renderApp } from './support/renderApp';
 import { choose, press } from './support/user';
 
@@ -18,7 +19,7 @@ test('one flat’s branch size can be given to every flat', async () => {
 });
 
 test('a pump’s link lands on its critical path, and a house shows its radiators’ presets', async () => {
-  await open(house(1, 60, HEATING.radiator), '?field=radiators');
+  await open(house(60, 1, HEATING.radiator), '?field=radiators');
   expect(await screen.findByText('Where the pressure goes')).toBeOnTheScreen();
   expect(screen.queryByText('Heat meter')).toBeNull();
   await choose('Balancing');

@@ -47,7 +47,7 @@ const inFirstFlat = (editOf) => (project) =>
 const EDITS = [
   giveTypicalRooms('2+1'),
   inFirstFlat(() => withRoom('r1', { name: 'Şömineli salon', heatLossW: 1800, spacingCm: 10 })),
-  inFirstFlat(() => calculateEstimatedRooms()),
+  inFirstFlat(() => calculateEstimatedRooms),
   inFirstFlat(({ rooms: [room] }) => putCircuit(room, { number: 1, lengthM: 82.5, supplyLenM: 4, flowLh: 90 })),
   inFirstFlat(addManifold),
   (project) => ({ ...project, emitters: { ...project.emitters, screedMm: 50 } }),

@@ -62,7 +62,7 @@ export function izmirVilla() {
     radiatorsEnabled: true,
     basis: { ...DEFAULT_BASIS, boilerSizesKw: [14, 18, 24, 35] },
   });
-  return editLayout(house.apartments[0].id, 'likeFlats', calculateEstimatedRooms(true))(giveTypicalRooms('4+1')(house));
+  return editLayout(house.apartments[0].id, 'likeFlats', calculateEstimatedRooms)(giveTypicalRooms('4+1')(house));
 }
 
 /** Ties each of the first lines to a product, which a supplier quotes at `priceOf(line, index)` minor units. */

@@ -1,6 +1,7 @@
 import type { NumberRule } from '@/core/numberRule';
 import type { SizeList } from '@/core/project/basis';
 import type { InputValue } from '@/core/project/calculations';
+import { mapValues } from '@/core/records';
 import type { Unit } from '@/core/units';
 
 import type { Worksheet } from './worksheet';
@@ -95,5 +96,5 @@ export function calculator<const Inputs extends InputSpecs, const Outputs extend
 
 /** Gives several inputs the same section, or whatever else they share. */
 export function sharing<const Inputs extends InputSpecs>(shared: InputBase, inputs: Inputs): Inputs {
-  return Object.fromEntries(Object.entries(inputs).map(([name, spec]) => [name, { ...shared, ...spec }])) as Inputs;
+  return mapValues<string, InputSpec, InputSpec>(inputs, (spec) => ({ ...shared, ...spec })) as Inputs;
 }

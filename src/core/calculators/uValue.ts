@@ -10,6 +10,7 @@ import { sumOf } from '@/core/lists';
 import { positive } from '@/core/numberRule';
 import { exceeds } from '@/core/tolerance';
 import { q, type Quantity } from '@/core/units';
+import { sumFormula } from '@/core/working';
 
 import { DELTA_TK } from './commonInputs';
 import { calculator, sharing, type ChoiceSpec, type Known, type NumberSpec } from './declaration';
@@ -109,12 +110,10 @@ export const uValue = calculator({
       return { name, quantity: terms[`R${layer}`]!, chosen: true };
     });
     terms.Re = q(values.outsideM2KW, 'm2KW');
-    const sum = Object.keys(terms)
-      .map((name) => `{${name}}`)
-      .join(' + ');
+
     const R = sheet.work(
       'totalM2KW',
-      sum,
+      sumFormula(terms),
       terms,
       sumOf(Object.values(terms), ({ value }) => value),
     );

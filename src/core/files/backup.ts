@@ -8,6 +8,7 @@ import type { Project } from '@/core/project/project';
 import { FORMAT_VERSION } from '@/core/project/version';
 import type { Book } from '@/core/purchasing/book';
 import { exchangeRateSchema } from '@/core/purchasing/terms';
+import { mapValues } from '@/core/records';
 import { choiceSchema, numberSchema, recordSchema, timestampSchema } from '@/core/schemas';
 import { CURRENCIES, LANGUAGE_CHOICES, THEME_CHOICES } from '@/core/settings';
 import { FLOW_UNITS, POWER_UNITS, PRESSURE_UNITS } from '@/core/units';
@@ -75,7 +76,7 @@ export function* writeBackup({ createdAt, projects, book, bin, preferences }: Ba
     createdAt,
     projectCount: projects.length,
     ...book,
-    bin: Object.fromEntries(Object.entries(bin).map(([kind, deletions]) => [kind, Object.fromEntries(deletions)])),
+    bin: mapValues(bin, (deletions) => Object.fromEntries(deletions)),
     preferences,
   };
   add(INDEX_ENTRY, JSON.stringify(index));
@@ -135,8 +136,7 @@ export function* readBackup(bytes: Uint8Array): Steps<Backup> {
     'preferences',
   );
   const book = yield* between(0.1, 0.2, bookIn(file));
-  const byId = (kind: keyof Backup['bin']) => new Map(Object.entries(deletions[kind]));
-  const bin = { projects: byId('projects'), products: byId('products'), quotes: byId('quotes') };
+  const bin = mapValues(deletions, (ofKind) => new Map(Object.entries(ofKind)));
   if (book.quotes.some(({ id, productId }) => bin.products.has(productId) && !bin.quotes.has(id))) {
     throw new RefusedFile({ code: 'unknownProduct' });
   }

@@ -3,7 +3,7 @@ import { FORMAT_VERSION } from '@/core/project/version';
 
 import { RefusedFile } from './problems';
 
-export type Envelope = { version: number } & Record<string, unknown>;
+export type OpenedFile = { version: number } & Record<string, unknown>;
 
 export function checkFileSize(bytes: number): void {
   if (bytes > MAX_FILE_BYTES) throw new RefusedFile({ code: 'tooLarge', limit: MAX_FILE_MB });
@@ -25,7 +25,7 @@ function parse(bytes: Uint8Array): Record<string, unknown> | null {
 }
 
 /** The cheap checks that every file gets first: size, JSON, format and version. */
-export function openEnvelope(bytes: Uint8Array, format: string): Envelope {
+export function openEnvelope(bytes: Uint8Array, format: string): OpenedFile {
   checkFileSize(bytes.length);
   const file = parse(bytes);
   if (file?.format !== format) throw new RefusedFile({ code: 'foreignFile' });

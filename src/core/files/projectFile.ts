@@ -2,6 +2,7 @@ import type { Project } from '@/core/project/project';
 import { NEW_PRICING } from '@/core/project/purchasing';
 import { FORMAT_VERSION } from '@/core/project/version';
 import { EMPTY_BOOK, type Book } from '@/core/purchasing/book';
+import { mapValues } from '@/core/records';
 
 import { openEnvelope } from './envelope';
 import { bookIn, projectIn } from './records';
@@ -45,9 +46,8 @@ export function forSharing(project: Project, book: Book, withPrices: boolean): P
 
 /** Unties the lines whose product is not among these. */
 export function tiedOnlyTo(project: Project, productIds: ReadonlySet<string>): Project {
-  const edits = Object.entries(project.purchasing.edits).map(([key, edit]) => [
-    key,
+  const edits = mapValues(project.purchasing.edits, (edit) =>
     edit.productId === null || productIds.has(edit.productId) ? edit : { ...edit, productId: null },
-  ]);
-  return { ...project, purchasing: { ...project.purchasing, edits: Object.fromEntries(edits) } };
+  );
+  return { ...project, purchasing: { ...project.purchasing, edits } };
 }

@@ -1,5 +1,6 @@
 import { array, type Schema } from 'yup';
 
+import { repeatsAnId } from '@/core/lists';
 import { MAX_RECORDS, recordCount } from '@/core/project/limits';
 import type { Project } from '@/core/project/project';
 import { inconsistencyOf, projectSchema } from '@/core/project/projectSchema';
@@ -9,7 +10,7 @@ import { productSchema } from '@/core/purchasing/product';
 import { quoteSchema } from '@/core/purchasing/quote';
 
 import { conform, conformList } from './conform';
-import type { Envelope } from './envelope';
+import type { OpenedFile } from './envelope';
 import { RefusedFile } from './problems';
 import { between, type Steps } from './steps';
 
@@ -23,10 +24,10 @@ export function migrated(kind: keyof Migration, record: unknown, version: number
 }
 
 export function checkIdsDiffer(records: readonly { id: string }[]): void {
-  if (new Set(records.map(({ id }) => id)).size < records.length) throw new RefusedFile({ code: 'repeatedId' });
+  if (repeatsAnId(records)) throw new RefusedFile({ code: 'repeatedId' });
 }
 
-export function* projectIn(file: Envelope): Steps<Project> {
+export function* projectIn(file: OpenedFile): Steps<Project> {
   const raw = migrated('project', file.project, file.version) as Record<string, unknown> | null;
   if (typeof raw !== 'object' || raw === null) throw new RefusedFile({ code: 'badValue', path: 'project' });
   if (recordCount(raw) > MAX_RECORDS) throw new RefusedFile({ code: 'tooManyRecords', limit: MAX_RECORDS });
@@ -44,7 +45,7 @@ export function* projectIn(file: Envelope): Steps<Project> {
 }
 
 /** A file without products or quotes may leave their lists out. */
-export function* bookIn({ products: rawProducts = [], quotes: rawQuotes = [], version }: Envelope): Steps<Book> {
+export function* bookIn({ products: rawProducts = [], quotes: rawQuotes = [], version }: OpenedFile): Steps<Book> {
   const list = <Item>(kind: 'product' | 'quote', schema: Schema<Item>, raw: unknown) => {
     const current = Array.isArray(raw) ? raw.map((record) => migrated(kind, record, version)) : raw;
     return conformList(array(schema).required() as Schema<Item[]>, current, `${kind}s`);

@@ -1,9 +1,7 @@
 import tables from '@/core/data/fluids.json';
 
-export const GLYCOLS = ['ethylene', 'propylene'] as const;
-
 export interface Fluid {
-  kind: 'water' | (typeof GLYCOLS)[number];
+  kind: 'water' | 'ethylene' | 'propylene';
   /** By mass; unused with plain water. */
   glycolPct: number;
 }

@@ -4,7 +4,7 @@ import defaultBasis from '@/core/data/defaultBasis.json';
 import type { Zone } from '@/core/data/places';
 import type { NumberRule } from '@/core/numberRule';
 import { numberSchema } from '@/core/schemas';
-import { atLeast } from '@/core/tolerance';
+import { sameNumber } from '@/core/tolerance';
 
 export const INSULATION_LEVELS = ['none', 'old', 'current'] as const;
 export type Insulation = (typeof INSULATION_LEVELS)[number];
@@ -42,7 +42,7 @@ export function withFactor(basis: Basis, insulation: Insulation, zone: Zone, val
 }
 
 export function isListed(sizes: readonly number[], size: number): boolean {
-  return sizes.some((listed) => atLeast(listed, size) && atLeast(size, listed));
+  return sizes.some((listed) => sameNumber(listed, size));
 }
 
 export function withSizes(basis: Basis, list: SizeList, sizes: readonly number[]): Basis {

@@ -16,6 +16,8 @@ export function emitterSetting(changes: Partial<EmitterSettings>): ProjectEdit {
   return (project) => ({ ...project, emitters: { ...project.emitters, ...changes } });
 }
 
+export const resetRadiatorWater = emitterSetting({ radiatorSupplyC: null, radiatorReturnC: null });
+
 /** For a radiator in one room: the bathrooms keep the floor that they have. */
 export const allowRadiators: ProjectEdit = (project) =>
   project.radiatorsEnabled

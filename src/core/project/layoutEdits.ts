@@ -1,7 +1,7 @@
 import { idMaker, updateById } from '@/core/lists';
 
 import type { Apartment } from './building';
-import type { ProjectEdit } from './project';
+import type { Project, ProjectEdit } from './project';
 import { MAX_ROOMS, type Layout, type Room } from './rooms';
 
 export type LayoutEdit = (layout: Layout) => Layout;
@@ -46,15 +46,19 @@ export function likeFlats(apartments: readonly Apartment[], unit: Apartment): Ap
   );
 }
 
-/** Points these flats at a layout, or at none, and drops the layouts that no flat uses any more. */
+export function withoutUnusedLayouts(project: Project): Project {
+  const used = new Set(project.apartments.map(({ layoutId }) => layoutId));
+  return { ...project, layouts: project.layouts.filter(({ id }) => used.has(id)) };
+}
+
+/** Points these flats at a layout, or at none. */
 export function assignLayout(layoutId: string | null, unitIds: Iterable<string>): ProjectEdit {
   const chosen = new Set(unitIds);
   return (project) => {
     const apartments = project.apartments.map((unit) =>
       chosen.has(unit.id) && unit.layoutId !== layoutId ? { ...unit, layoutId } : unit,
     );
-    const used = new Set(apartments.map((unit) => unit.layoutId));
-    return { ...project, apartments, layouts: project.layouts.filter(({ id }) => used.has(id)) };
+    return withoutUnusedLayouts({ ...project, apartments });
   };
 }
 

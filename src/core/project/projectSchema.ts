@@ -1,6 +1,7 @@
 import { array, boolean, object, type ObjectSchema } from 'yup';
 
 import { findPlace } from '@/core/data/places';
+import { repeatsAnId } from '@/core/lists';
 import {
   choiceSchema,
   idSchema,
@@ -90,8 +91,7 @@ export function inconsistencyOf(project: Project): Inconsistency | null {
   const outdoorC = project.outdoorOverrideC ?? place.designOutdoorC;
   if (outdoorC === null) return 'outdoorMissing';
   if ((project.indoorTempC ?? PROJECT_RULES.indoorTempC.assumed) <= outdoorC) return 'indoorNotAboveOutdoor';
-  const lists: { id: string }[][] = [project.apartments, project.layouts, project.calculations];
-  if (lists.some((list) => new Set(list.map(({ id }) => id)).size < list.length)) return 'repeatedId';
+  if ([project.apartments, project.layouts, project.calculations].some(repeatsAnId)) return 'repeatedId';
   if (project.layouts.some(layoutRepeatsAnId)) return 'repeatedId';
   const layoutIds = new Set(project.layouts.map(({ id }) => id));
   if (project.apartments.some(({ layoutId }) => layoutId !== null && !layoutIds.has(layoutId))) return 'unknownLayout';

@@ -1,5 +1,6 @@
 import { array, boolean, object, type ObjectSchema } from 'yup';
 
+import { hasRepeats } from '@/core/lists';
 import type { AssumedRule } from '@/core/numberRule';
 import {
   amountSchema,
@@ -132,7 +133,7 @@ export const projectPurchasingSchema: ObjectSchema<ProjectPurchasing> = object({
     .test({
       name: 'repeatedId',
       skipAbsent: true,
-      test: (lines) => new Set(lines.map((line) => line?.id)).size === lines.length,
+      test: (lines) => !hasRepeats(lines.map((line) => line?.id)),
     }),
   pricing: pricingSchema.required(),
 });

@@ -1,6 +1,7 @@
 import { array, boolean, object, type ObjectSchema } from 'yup';
 
 import { MAX_PORTS, MIN_PORTS } from '@/core/formulas/loops';
+import { hasRepeats, repeatsAnId } from '@/core/lists';
 import { wholeNumber, type AssumedRule, type NumberRule } from '@/core/numberRule';
 import { mapValues } from '@/core/records';
 import { choiceSchema, idSchema, numberSchema, optionalNumberSchema, textSchema } from '@/core/schemas';
@@ -259,16 +260,13 @@ export const layoutSchema: ObjectSchema<Layout> = object({
   manifolds: array(manifoldSchema.required()).nullable().defined(),
 });
 
-const hasRepeats = (keys: readonly unknown[]) => new Set(keys).size < keys.length;
-
 /** Whether, in a layout that has passed its schema, two things share an id or a circuit is on two manifolds. */
 export function layoutRepeatsAnId({ rooms, manifolds }: Layout): boolean {
   return (
-    hasRepeats(rooms.map(({ id }) => id)) ||
+    repeatsAnId(rooms) ||
     rooms.some(
       ({ id, circuits }) => id.startsWith(REST_ID_PREFIX) || hasRepeats(circuits?.map(({ number }) => number) ?? []),
     ) ||
-    (manifolds !== null &&
-      (hasRepeats(manifolds.map(({ id }) => id)) || hasRepeats(manifolds.flatMap(({ circuitIds }) => circuitIds))))
+    (manifolds !== null && (repeatsAnId(manifolds) || hasRepeats(manifolds.flatMap(({ circuitIds }) => circuitIds))))
   );
 }

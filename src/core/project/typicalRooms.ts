@@ -2,10 +2,10 @@ import { idMaker, sumOf } from '@/core/lists';
 import { tenths } from '@/core/tolerance';
 
 import type { Apartment } from './building';
-import { assignLayout, type LayoutEdit } from './layoutEdits';
+import { withoutUnusedLayouts } from './layoutEdits';
 import { NEW_ENVELOPE, newRoom } from './newRoom';
 import type { Project, ProjectEdit } from './project';
-import { type Layout, type Room, type RoomKind } from './rooms';
+import type { Layout, Room, RoomKind } from './rooms';
 
 /** Bedrooms + living room, as Turkish flats are named. */
 export const FLAT_TYPES = ['1+1', '2+1', '3+1', '4+1'] as const;
@@ -79,13 +79,13 @@ export function giveTypicalRooms(type: FlatType): ProjectEdit {
       byArea.set(unit.areaM2, layout);
       return { ...unit, layoutId: layout.id };
     });
-    return assignLayout(null, [])({ ...project, apartments, layouts: [...project.layouts, ...byArea.values()] });
+    return withoutUnusedLayouts({ ...project, apartments, layouts: [...project.layouts, ...byArea.values()] });
   };
 }
 
 /** Turns each estimated room into a calculated one. */
-export function calculateEstimatedRooms(): LayoutEdit {
+export function calculateEstimatedRooms(layout: Layout): Layout {
   const calculated = (room: Room): Room =>
     room.heatLossW === null && room.envelope === null ? { ...room, envelope: NEW_ENVELOPE } : room;
-  return (layout) => ({ ...layout, rooms: layout.rooms.map(calculated) });
+  return { ...layout, rooms: layout.rooms.map(calculated) };
 }

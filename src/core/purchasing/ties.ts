@@ -2,7 +2,7 @@ import { designOf, type Design } from '@/core/design/design';
 import { findEquipment, type Capacity } from '@/core/design/plant/equipment';
 import { ruleBreach } from '@/core/numberRule';
 import type { ProjectEdit } from '@/core/project/project';
-import { exceeds } from '@/core/tolerance';
+import { exceeds, sameNumber } from '@/core/tolerance';
 import { canConvert, convert, q, type Unit } from '@/core/units';
 
 import { editLine } from './edits';
@@ -27,12 +27,10 @@ function ratingFor(product: Product, { code, rule }: Capacity): number | null {
   return ruleBreach(value, rule) ? null : value;
 }
 
-const differ = (a: number, b: number): boolean => exceeds(a, b) || exceeds(b, a);
-
 /** False once the design has been given another capacity than the product's. */
 export function isAssigned(line: PartLine, product: Product, design: Design): boolean {
-  return capacitiesOf(line, design).every(
-    (capacity) => !differ(ratingFor(product, capacity) ?? capacity.value, capacity.value),
+  return capacitiesOf(line, design).every((capacity) =>
+    sameNumber(ratingFor(product, capacity) ?? capacity.value, capacity.value),
   );
 }
 
@@ -67,7 +65,7 @@ export function tie(...ties: Tie[]): ProjectEdit {
         const rating = product && ratingFor(product, capacity);
         if (rating !== null) return [capacity.set(rating)];
         const old = previous ? ratingFor(previous, capacity) : null;
-        return old !== null && capacity.override !== null && !differ(old, capacity.override)
+        return old !== null && capacity.override !== null && sameNumber(old, capacity.override)
           ? [capacity.set(null)]
           : [];
       });
@@ -107,6 +105,6 @@ export function productOfLine(line: PartLine, design: Design, words: Pick<Produc
 }
 
 /** Equal for products that are the same thing, so that one is reused with its quotes and not made again. */
-export function likenessOf({ category, name, notes, nominalValue, unit, headM }: Product): string {
+export function productLikeness({ category, name, notes, nominalValue, unit, headM }: Product): string {
   return JSON.stringify([category, name, notes, nominalValue, unit, headM]);
 }

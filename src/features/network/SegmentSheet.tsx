@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { PIPE_SERIES, PIPE_SERIES_IDS, type PipeSize } from '@/core/data/pipes';
 import type { Solution } from '@/core/design/network/circuit';
 import { segmentAgain, type Segment } from '@/core/design/network/detail';
-import { flatRunKey, PLACES } from '@/core/design/network/typedSizes';
+import { flatRunKey, RUN_PLACES } from '@/core/design/network/typedSizes';
 import { frictionSteps, pipeDropStep } from '@/core/formulas/friction';
 import { smallestPipe } from '@/core/formulas/pipeSizing';
 import { setPipeSizes } from '@/core/project/network';
@@ -61,7 +61,7 @@ function SizeChoice({ solution, segment }: { solution: Solution; segment: Segmen
   };
   const branchKeys = (): string[] =>
     solution.apartments.flatMap(({ id }, flat) =>
-      solution.flats[flat] ? flatRunKey(solution.key, id, PLACES.branch) : [],
+      solution.flats[flat] ? flatRunKey(solution.key, id, RUN_PLACES.branch) : [],
     );
   const canCopy =
     typed && segment.place.kind === 'branch' && branchKeys().some((other) => project.network.sizes[other] !== size.id);

@@ -5,7 +5,7 @@ import type { PartLine } from '@/core/purchasing/partLine';
 import type { Product } from '@/core/purchasing/product';
 import { QUOTE_RULES, supplierKey, type Quote } from '@/core/purchasing/quote';
 import type { CalendarDate } from '@/core/purchasing/terms';
-import { likenessOf, type Tie } from '@/core/purchasing/ties';
+import { productLikeness, type Tie } from '@/core/purchasing/ties';
 import type { Currency } from '@/core/settings';
 import { productLike } from '@/features/parts/productLike';
 import { numberText, typedAmount, typedNumber } from '@/features/purchasing/form';
@@ -30,11 +30,11 @@ export function offerRows(
   /** Those of a draft that is taken up again. A line that has changed since gets another, and so no stale price. */
   madeEarlier: readonly Product[] = [],
 ): OfferRow[] {
-  const made = new Map(madeEarlier.map((product) => [likenessOf(product), product]));
+  const made = new Map(madeEarlier.map((product) => [productLikeness(product), product]));
   const productOf = (line: PartLine): Product => {
     const like = productLike(line, design, book, locale, newId());
-    if (!made.has(likenessOf(like))) made.set(likenessOf(like), like);
-    return made.get(likenessOf(like))!;
+    if (!made.has(productLikeness(like))) made.set(productLikeness(like), like);
+    return made.get(productLikeness(like))!;
   };
   return lines.map((line) => ({
     line,

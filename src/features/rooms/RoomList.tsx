@@ -103,7 +103,7 @@ export function RoomList({ header, notes }: { header: ReactNode; notes: ReactNod
       title={t(roomsText.calculateAll)}
       subtitle={t(roomsText.calculateAllHint)}
       end={false}
-      onPress={() => change(calculateEstimatedRooms())}
+      onPress={() => change(calculateEstimatedRooms)}
     />
   );
   const footer = (

@@ -108,7 +108,7 @@ describe('boilers', () => {
   });
 
   test('offers that count at the size with the most reserve', () => {
-    const project = block({ loadOverrideKw: 110, basis: { ...DEFAULT_BASIS, boilerSizesKw: [35, 55, 60] } });
+    const project = block({ loadOverrideKw: 110, basis: withList([35, 55, 60]) });
     expect(boilersOf(finding(project, 'fewerBoilersCover').cures[0].apply(project))).toEqual([2, 60]);
   });
 

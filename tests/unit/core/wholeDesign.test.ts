@@ -14,10 +14,11 @@ import { createLocale } from '@/i18n/locale';
 import { fieldText, readEntry } from '@/i18n/numberEntry';
 import { emitterNumberNames } from '@/i18n/text/emitterSettings';
 
+import { expectNear } from '../../support/numbers';
 import { jobOf } from '../../support/papers';
 import { block } from '../../support/projects';
 import { ankaraBlock, erzurumRetrofit, izmirVilla } from '../../support/threeJobs';
-import { editAll, expectNear, house, RADIATORS_ONLY, withRooms } from '../rooms/support';
+import { editAll, house, RADIATORS_ONLY, withRooms } from '../rooms/support';
 
 const plain = (text) => text.replaceAll('\u00a0', ' ');
 

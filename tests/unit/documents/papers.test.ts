@@ -1,5 +1,5 @@
 import { designOf } from '@/core/design/design';
-import { PLACES, riserRunKey } from '@/core/design/network/typedSizes';
+import { RUN_PLACES, riserRunKey } from '@/core/design/network/typedSizes';
 import { installedEquipment } from '@/core/design/plant/equipment';
 import { updateById } from '@/core/lists';
 import { setCapacity } from '@/core/project/plant';
@@ -122,7 +122,7 @@ describe('the design report', () => {
         ...start.network,
         plantRoom: 'roof',
         mains: 3,
-        sizes: { [riserRunKey('ufh', 0, PLACES.main)]: 'steel-80', gone: 'steel-80' },
+        sizes: { [riserRunKey('ufh', 0, RUN_PLACES.main)]: 'steel-80', gone: 'steel-80' },
       },
     });
     const { pages, lines, text } = await paper('report', edited);

@@ -6,12 +6,11 @@ import {
   fluidProperties,
   freezingPointC,
   glycolFlowFactor,
-  GLYCOLS,
   vapourGaugeBar,
   WATER,
 } from '@/core/formulas/fluid';
 
-import { expectWithin } from '../network/support';
+import { between, expectNear } from '../../support/numbers';
 
 // Expected values are from CoolProp 8.0.0 at 3 bar absolute, mostly between the rows of the shipped tables.
 test.each([
@@ -28,9 +27,9 @@ test.each([
   ['propylene', 50, -10, 1056.021, 3414.4, 0.038104],
 ])('%s, %d %% glycol, at %d °C', (kind, glycolPct, tempC, density, cp, viscosity) => {
   const got = fluidProperties({ kind, glycolPct }, tempC);
-  expectWithin(got.densityKgM3, density, 2e-4);
-  expectWithin(got.cpJKgK, cp, 1e-3);
-  expectWithin(got.viscosityPaS, viscosity, kind === 'water' ? 1e-3 : 0.015);
+  expectNear(got.densityKgM3, density, 2e-4);
+  expectNear(got.cpJKgK, cp, 1e-3);
+  expectNear(got.viscosityPaS, viscosity, kind === 'water' ? 1e-3 : 0.015);
 });
 
 test.each([
@@ -39,7 +38,7 @@ test.each([
   ['propylene', 10, -2.867],
   ['propylene', 36.5, -17.51],
 ])('%s glycol of %d %% freezes at %d °C', (kind, glycolPct, freezingC) => {
-  expectWithin(freezingPointC({ kind, glycolPct }), freezingC, 2e-3);
+  expectNear(freezingPointC({ kind, glycolPct }), freezingC, 2e-3);
 });
 
 test.each([
@@ -48,17 +47,17 @@ test.each([
   ['ethylene', 35, -10, 85, 0.049343],
   ['propylene', 25, 10, 55, 0.021473],
 ])('%s, %d %% glycol, grows from %d to %d °C', (kind, glycolPct, fillC, maxC, ratio) => {
-  expectWithin(expansionRatio({ kind, glycolPct }, fillC, maxC), ratio, 1e-3);
+  expectNear(expansionRatio({ kind, glycolPct }, fillC, maxC), ratio, 1e-3);
 });
 
 test('glycol needs more flow for the same heat', () => {
   expect(glycolFlowFactor(WATER, 50)).toBe(1);
-  expectWithin(glycolFlowFactor({ kind: 'propylene', glycolPct: 40 }, 50), 1.07215, 1e-4);
+  expectNear(glycolFlowFactor({ kind: 'propylene', glycolPct: 40 }, 50), 1.07215, 1e-4);
 });
 
 test('vapour pressure counts above 100 °C only', () => {
   expect(vapourGaugeBar(100)).toBe(0);
-  expectWithin(vapourGaugeBar(105.5), 0.21686, 2e-3);
+  expectNear(vapourGaugeBar(105.5), 0.21686, 2e-3);
 });
 
 test.each([
@@ -77,9 +76,8 @@ test.each([
 });
 
 test('a warmer mix is thinner and lighter', () => {
-  const between = (min, max) => fc.double({ min, max, noNaN: true });
   fc.assert(
-    fc.property(fc.constantFrom(...GLYCOLS), between(10, 50), between(5, 98), (kind, glycolPct, tempC) => {
+    fc.property(fc.constantFrom('ethylene', 'propylene'), between(10, 50), between(5, 98), (kind, glycolPct, tempC) => {
       const [cool, warm] = [tempC, tempC + 1].map((at) => fluidProperties({ kind, glycolPct }, at));
       expect(warm.viscosityPaS).toBeLessThan(cool.viscosityPaS);
       expect(warm.densityKgM3).toBeLessThan(cool.densityKgM3);

@@ -14,10 +14,9 @@ import {
 import { pipeCapacityM3h, smallestPipe } from '@/core/formulas/pipeSizing';
 import { authorityStep, kvFor, kvStep, valveDropKpa, valveDropStep, zetaOfKv } from '@/core/formulas/valve';
 
+import { between, expectNear } from '../../support/numbers';
 import { expectStepsToHold } from '../../support/steps';
-import { expectWithin } from '../network/support';
 
-const between = (min, max) => fc.double({ min, max, noNaN: true });
 const fluids = fc
   .tuple(fc.constantFrom('water', 'propylene'), between(5, 95))
   .map(([kind, tempC]) => fluidProperties({ kind, glycolPct: 50 }, tempC));
@@ -31,7 +30,7 @@ describe('friction', () => {
     [1e8, 0, 0.005940466],
     [1e7, 0.05, 0.071552982],
   ])('Colebrook at Re %d and roughness %d', (reynolds, roughness, factor) => {
-    expectWithin(darcyFactor(reynolds, roughness), factor, 1e-7);
+    expectNear(darcyFactor(reynolds, roughness), factor, 1e-7);
   });
 
   test.each([
@@ -45,14 +44,14 @@ describe('friction', () => {
     [0.2, 12, 0.007, 'propylene', 45, 5, 1233.31],
   ])('%d m³/h in %d mm', (flowM3h, boreMm, roughnessMm, kind, glycolPct, tempC, expectedPaM) => {
     const fluid = fluidProperties({ kind, glycolPct }, tempC);
-    expectWithin(gradientPaM(flowM3h, { boreMm, roughnessMm }, fluid), expectedPaM, 2e-4);
+    expectNear(gradientPaM(flowM3h, { boreMm, roughnessMm }, fluid), expectedPaM, 2e-4);
   });
 
   test('the blend meets both laws without a jump, and stays above the laminar one', () => {
     fc.assert(
       fc.property(between(0, 0.02), between(2001, 3999), (roughness, reynolds) => {
-        expectWithin(darcyFactor(2000.001, roughness), 0.032, 1e-5);
-        expectWithin(darcyFactor(3999.999, roughness), darcyFactor(4000, roughness), 1e-5);
+        expectNear(darcyFactor(2000.001, roughness), 0.032, 1e-5);
+        expectNear(darcyFactor(3999.999, roughness), darcyFactor(4000, roughness), 1e-5);
         expect(darcyFactor(reynolds, roughness)).toBeGreaterThan(64 / reynolds);
       }),
     );
@@ -69,7 +68,7 @@ describe('friction', () => {
   });
 
   test('a unit ζ at 1 m/s loses the 492 Pa of the trade tables', () => {
-    expectWithin(dynamicPressurePa(1, 983.2), 492, 1e-3);
+    expectNear(dynamicPressurePa(1, 983.2), 492, 1e-3);
     expect([15, 25, 40, 50].map((dn) => zetaOf({ elbow: 2, strainer: 1 }, dn))).toEqual([11.5, 8, 4, 3.2]);
   });
 
@@ -94,7 +93,7 @@ describe('sizing', () => {
       fc.property(fc.constantFrom(...PIPE_SIZES), fluids, limits, (size, fluid, limit) => {
         const flowM3h = pipeCapacityM3h(size, fluid, limit);
         const speedShare = velocityMs(flowM3h, size.boreMm) / limit.maxVelocityMs;
-        expectWithin(Math.max(speedShare, gradientPaM(flowM3h, size, fluid) / limit.maxGradientPaM), 1, 1e-7);
+        expectNear(Math.max(speedShare, gradientPaM(flowM3h, size, fluid) / limit.maxGradientPaM), 1, 1e-7);
       }),
       { numRuns: 500 },
     );
@@ -109,8 +108,8 @@ describe('sizing', () => {
 
 describe('valves', () => {
   test('Kv and its loss coefficient', () => {
-    expectWithin(kvFor(3, 12, 977.85), 8.5676, 1e-3);
-    expectWithin(zetaOfKv(6.3, 27.3), 22.392, 1e-3);
+    expectNear(kvFor(3, 12, 977.85), 8.5676, 1e-3);
+    expectNear(zetaOfKv(6.3, 27.3), 22.392, 1e-3);
     expect(valveDropKpa(1, 1, 1000)).toBe(100);
   });
 
@@ -118,8 +117,8 @@ describe('valves', () => {
     fc.assert(
       fc.property(between(0.01, 100), between(0.5, 200), between(10, 200), (flowM3h, dropKpa, boreMm) => {
         const kv = kvFor(flowM3h, dropKpa, 985);
-        expectWithin(valveDropKpa(flowM3h, kv, 985), dropKpa, 1e-12);
-        expectWithin(zetaOfKv(kv, boreMm) * dynamicPressurePa(velocityMs(flowM3h, boreMm), 985), dropKpa * 1000, 1e-12);
+        expectNear(valveDropKpa(flowM3h, kv, 985), dropKpa, 1e-12);
+        expectNear(zetaOfKv(kv, boreMm) * dynamicPressurePa(velocityMs(flowM3h, boreMm), 985), dropKpa * 1000, 1e-12);
       }),
     );
   });

@@ -17,10 +17,8 @@ import { pipeHeadM, pumpHeadM, pumpHeadSteps } from '@/core/formulas/pump';
 import { chooseSettingBar, endPressureBar, leastSettingStep, reliefValves } from '@/core/formulas/safetyValve';
 import { boreForVelocityMm, separatorSteps } from '@/core/formulas/separator';
 
+import { between, expectNear } from '../../support/numbers';
 import { expectStepsToHold } from '../../support/steps';
-
-const between = (min, max) => fc.double({ min, max, noNaN: true });
-const expectWithin = (actual, expected, share) => expect(Math.abs(actual / expected - 1)).toBeLessThanOrEqual(share);
 
 describe('pump', () => {
   it('gives 4.3 m³/h and 1.193 m for 100 kW over 30 m, and 3.231 m with components', () => {
@@ -30,7 +28,7 @@ describe('pump', () => {
     expectStepsToHold([flowStep(100, 20), flowStep(100, 7, 1.08), ...pumpHeadSteps({ lengthM: 30 }, 20)]);
   });
 
-  it('agrees with the trade’s 0.04 mSS a metre', () => expectWithin(pipeHeadM({ lengthM: 70 }), 2.8, 0.01));
+  it('agrees with the trade’s 0.04 mSS a metre', () => expectNear(pipeHeadM({ lengthM: 70 }), 2.8, 0.01));
 });
 
 describe('expansion vessel', () => {
@@ -51,7 +49,7 @@ describe('expansion vessel', () => {
     ['IMI’s formula sheet, least reserve', vessel(80, 0.0168, 3, 0.2, 3), 7.602],
   ])('matches %s', (_, input, nominalL) => {
     const need = sizeVessel(input);
-    expectWithin(need.nominalL, nominalL, 0.005);
+    expectNear(need.nominalL, nominalL, 0.005);
     expectStepsToHold(vesselSteps(input, need));
   });
 
@@ -148,7 +146,7 @@ describe('exchanger', () => {
     [ends(80, 60, 50, 70.0000001), 10],
     [ends(60, 40, 29.3, 49.3), 10.7],
   ])('has the mean difference of %j', (temperatures, meanK) => {
-    expectWithin(lmtdK(temperatures), meanK, 1e-5);
+    expectNear(lmtdK(temperatures), meanK, 1e-5);
     expectStepsToHold(lmtdSteps(temperatures));
   });
 

@@ -8,8 +8,9 @@ import { gradientPaM, velocityMs } from '@/core/formulas/friction';
 import { groupsOf, sumOf } from '@/core/lists';
 import { networkValue } from '@/core/project/network';
 
+import { expectNear } from '../../support/numbers';
 import { expectStepsToHold } from '../../support/steps';
-import { anyBuilding, circuitsOf, expectWithin } from './support';
+import { anyBuilding, circuitsOf } from './support';
 
 function forEveryCircuit(check) {
   fc.assert(
@@ -51,7 +52,7 @@ test('flow balances at every tee: each segment carries exactly the terminals beh
     expect(behind.size).toBe(segments.length);
     const errors = segments.map(({ key, flowM3h }) => sumOf(behind.get(key), (path) => path.flowM3h) / flowM3h - 1);
     expect(worst(errors)).toBeLessThan(1e-9);
-    expectWithin(circuit.flowM3h, design.emitters[circuit.key].flowM3h, 1e-9);
+    expectNear(circuit.flowM3h, design.emitters[circuit.key].flowM3h, 1e-9);
   });
 });
 
@@ -73,11 +74,11 @@ test('the critical path’s valves are as open as allowed, and no valve is more 
     const openness = ({ valve }) =>
       circuit.key === 'ufh' ? valve.kv / setting('loopValveKv') : setting('radiatorValveKpa') / valve.dropKpa;
     const path = criticalPath(solution);
-    expectWithin(openness(path.terminal), 1, 1e-9);
-    expectWithin(worst(pathsOf(solution, flats).map(({ end }) => openness(end))), 1, 1e-9);
+    expectNear(openness(path.terminal), 1, 1e-9);
+    expectNear(worst(pathsOf(solution, flats).map(({ end }) => openness(end))), 1, 1e-9);
     if (path.flat.valve) {
-      expectWithin(path.flat.valve.dropKpa, setting('flatValveKpa'), 1e-9);
-      expectWithin(Math.min(...flats.map(({ valve }) => valve.dropKpa)), setting('flatValveKpa'), 1e-9);
+      expectNear(path.flat.valve.dropKpa, setting('flatValveKpa'), 1e-9);
+      expectNear(Math.min(...flats.map(({ valve }) => valve.dropKpa)), setting('flatValveKpa'), 1e-9);
       expectStepsToHold(flatValveSteps(solution, flats[0].flat, flats[0].valve));
     }
     expectStepsToHold(criticalPathSteps(solution));
@@ -102,13 +103,13 @@ test('each size is the smallest within both limits, or the largest with a warnin
 test('volume and the parts list add up the same pipes', () => {
   const litres = (lengthM, { boreMm }) => (lengthM * Math.PI * boreMm ** 2) / 4000;
   forEveryCircuit(({ design, circuit, segments }) => {
-    expectWithin(
+    expectNear(
       sumOf(segments, ({ lengthM, size }) => litres(2 * lengthM, size)),
       circuit.volumeL,
       1e-9,
     );
     const listedL = sumOf(design.network.totals().pipes, ({ lengthM, size }) => litres(lengthM, size));
-    expectWithin(
+    expectNear(
       listedL,
       sumOf(circuitsOf(design), ({ volumeL }) => volumeL),
       1e-9,

@@ -10,9 +10,11 @@ import { editNetwork, NETWORK_RULES, networkSettingsSchema, setPipeSizes } from 
 import { cureText, findingText } from '@/i18n/findings';
 import { createLocale } from '@/i18n/locale';
 
+import { expectNear } from '../../support/numbers';
 import { block } from '../../support/projects';
 import { readProject } from '../../support/readProject';
-import { anyBuilding, circuitsOf, expectWithin, HEATING, house, withRooms } from './support';
+import { house } from '../rooms/support';
+import { anyBuilding, circuitsOf, HEATING, withRooms } from './support';
 
 const networkOf = (project) => designOf(project).network;
 const solutionOf = (project) => networkOf(project).ufh.solution;
@@ -23,7 +25,7 @@ describe('a block straight after the wizard', () => {
 
   test('179.2 kW at 7 K is 22 m³/h, which a riser hands out floor by floor', () => {
     const riser = riserSegments(solutionOf(project), 0);
-    riser.forEach(({ flowM3h }, floor) => expectWithin(flowM3h, ((179.2 * 0.86) / 7) * (1 - floor / 8), 1e-9));
+    riser.forEach(({ flowM3h }, floor) => expectNear(flowM3h, ((179.2 * 0.86) / 7) * (1 - floor / 8), 1e-9));
     expect([riser[0].size.label, riser[7].size.label]).toEqual(['DN100', 'DN40']);
   });
 
@@ -34,9 +36,9 @@ describe('a block straight after the wizard', () => {
 
   test('height sets the static pressure and is never added to the drop', () => {
     const [basement, roof] = [project, editNetwork({ plantRoom: 'roof' })(project)].map(networkOf);
-    expectWithin(basement.staticHeightM, 9 * 2.8, 1e-12);
+    expectNear(basement.staticHeightM, 9 * 2.8, 1e-12);
     expect([basement.depthBelowPlantM, roof.staticHeightM, roof.depthBelowPlantM]).toEqual([0, 2.8, 8 * 2.8]);
-    expectWithin(roof.ufh.dropKpa, basement.ufh.dropKpa, 1e-9);
+    expectNear(roof.ufh.dropKpa, basement.ufh.dropKpa, 1e-9);
     expect(basement.ufh.dropKpa).toBeLessThan(basement.staticHeightM * 9.81 * 0.4);
     expect(basement.findings).toEqual([]);
   });
@@ -44,8 +46,8 @@ describe('a block straight after the wizard', () => {
   test('the parts list has its pipes and a connection set for each flat', () => {
     const { pipes, valves } = networkOf(project).totals();
     const metres = (series) => pipes.reduce((sum, pipe) => sum + (pipe.size.series === series ? pipe.lengthM : 0), 0);
-    expectWithin(metres('steel'), 2 * (10 + 8 * 2.8), 1e-12);
-    expectWithin(metres('ppr'), 2 * 24 * 5, 1e-12);
+    expectNear(metres('steel'), 2 * (10 + 8 * 2.8), 1e-12);
+    expectNear(metres('ppr'), 2 * 24 * 5, 1e-12);
     expect(Object.fromEntries(valves.map(({ kind, count }) => [kind, count]))).toEqual({
       riserShutOff: 2,
       flatBalancing: 24,
@@ -57,7 +59,7 @@ describe('a block straight after the wizard', () => {
 });
 
 test('a house has no heat meter or flat valve, and its upper manifolds are a storey further away', () => {
-  const network = networkOf(house(2, 240));
+  const network = networkOf(house(240, 2));
   const { valve, heatMeterKpa, manifolds } = flatBalance(network.ufh.solution, 0);
   expect([valve, heatMeterKpa]).toEqual([null, 0]);
   expect([manifolds[0].feed.lengthM, manifolds.at(-1).feed.lengthM]).toEqual([3, 5.8]);

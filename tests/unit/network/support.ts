@@ -9,10 +9,6 @@ import { likeliestType, typicalRooms } from '@/core/project/typicalRooms';
 
 import { block } from '../../support/projects';
 
-export function expectWithin(value, expected, relativeTolerance) {
-  expect(Math.abs(value / expected - 1)).toBeLessThanOrEqual(relativeTolerance);
-}
-
 export const HEATING = {
   underfloor: { ufhEnabled: true, radiatorsEnabled: false },
   radiator: { ufhEnabled: false, radiatorsEnabled: true },
@@ -22,10 +18,6 @@ export const HEATING = {
 /** Gives a unit, and those like it, the usual rooms. With both systems on, its bathrooms then have radiators. */
 export function withRooms(project, unit = project.apartments[0]) {
   return editLayout(unit.id, 'likeFlats', replaceRooms(typicalRooms(likeliestType(unit.areaM2), unit)))(project);
-}
-
-export function house(storeys, areaM2, changes = {}) {
-  return block({ apartments: reshape([], { kind: 'house', storeys }, { house: areaM2 }), ...changes });
 }
 
 const whole = (min, max) => fc.integer({ min, max });

@@ -11,11 +11,11 @@ import { cureText, findingText, missingText } from '@/i18n/findings';
 import { createLocale } from '@/i18n/locale';
 import { plantFindingText } from '@/i18n/text/plantFindings';
 
+import { expectNear } from '../../support/numbers';
 import { block } from '../../support/projects';
 import { expectStepsToHold } from '../../support/steps';
 import { anyProjects, figure, ordinaryProjects, piece, warningsOf } from './support';
 
-const expectWithin = (actual, expected, share) => expect(Math.abs(actual / expected - 1)).toBeLessThanOrEqual(share);
 const isOn = (project, key) => piece(project, key).status !== 'disabled';
 const plantWarnings = (findings) =>
   findings.filter(({ code, severity }) => severity === 'warning' && code in plantFindingText);
@@ -109,9 +109,9 @@ describe('an ordinary building', () => {
       fc.property(ordinaryProjects, (project) => {
         for (const circuit of ['ufh', 'radiators'].filter((key) => isOn(project, `mixer:${key}`))) {
           const of = (code) => figure(project, `mixer:${circuit}`, code);
-          expectWithin(of('hotFlow') + of('bypassFlow'), piece(project, `pump:${circuit}`).need.value, 1e-9);
-          expectWithin(of('hotFlow') * of('header') + of('bypassFlow') * of('return'), of('flow') * of('supply'), 1e-9);
-          expectWithin(
+          expectNear(of('hotFlow') + of('bypassFlow'), piece(project, `pump:${circuit}`).need.value, 1e-9);
+          expectNear(of('hotFlow') * of('header') + of('bypassFlow') * of('return'), of('flow') * of('supply'), 1e-9);
+          expectNear(
             heatKw(project, of('hotFlow'), of('header'), of('return')),
             designOf(project).emitters[circuit].heatKw,
             0.035,
@@ -129,8 +129,8 @@ describe('an ordinary building', () => {
         const project = { ...drawn, exchangerEnabled: true };
         const of = (code) => figure(project, 'heatExchanger', code);
         const dutyKw = piece(project, 'heatExchanger').need.value;
-        expectWithin(heatKw(project, of('primaryFlow'), of('primaryIn'), of('primaryOut')), dutyKw, 0.035);
-        expectWithin(heatKw(project, of('secondaryFlow'), of('secondaryOut'), of('secondaryIn')), dutyKw, 0.035);
+        expectNear(heatKw(project, of('primaryFlow'), of('primaryIn'), of('primaryOut')), dutyKw, 0.035);
+        expectNear(heatKw(project, of('secondaryFlow'), of('secondaryOut'), of('secondaryIn')), dutyKw, 0.035);
         expect(of('primaryIn')).toBeGreaterThan(of('secondaryOut'));
         expect(of('primaryOut')).toBeGreaterThan(of('secondaryIn'));
         for (const load of designOf(project).plant.water.loads) expect(of('power')).toBeGreaterThanOrEqual(load.heatKw);
@@ -143,7 +143,7 @@ describe('an ordinary building', () => {
       fc.property(ordinaryProjects, (drawn) => {
         const project = { ...drawn, exchangerEnabled: false };
         const primaryM3h = figure(project, 'separator', 'primaryFlow');
-        expectWithin(piece(project, 'pump:boiler').need.value, primaryM3h, 1e-9);
+        expectNear(piece(project, 'pump:boiler').need.value, primaryM3h, 1e-9);
         expect(primaryM3h).toBeGreaterThanOrEqual(figure(project, 'separator', 'secondaryFlow'));
       }),
     );

@@ -14,7 +14,7 @@ import { euroAt, product, quote } from '../../support/book';
 
 const tr = createLocale('tr');
 const en = createLocale('en');
-const rounded = (over, under) => (2n * over + under) / (2n * under);
+const rounded = (over, under) => over / under + (over % under >= under - (over % under) ? 1n : 0n);
 const prices = fc.integer({ min: 1, max: MAX_AMOUNT });
 
 describe('typed amounts', () => {

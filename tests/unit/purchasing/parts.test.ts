@@ -148,6 +148,14 @@ describe('a tied product', () => {
     ).toBe(160);
   });
 
+  test('that is a smaller boiler raises the count, and falls short only at a typed count', () => {
+    const small = { nominalValue: 24, unit: 'kW' };
+    const { project, fit } = tied(ankara, 'boiler', small);
+    // 179.2 kW × 1.1 ÷ 24 kW is 8.2.
+    expect([part(project, 'boiler').quantity, part(project, 'pump:boiler').quantity, fit]).toEqual([9, 9, 'fits']);
+    expect(tied({ ...ankara, boilerCountOverride: 4 }, 'boiler', small).fit).toBe('undersized');
+  });
+
   test.each([
     // The floor needs 179.2 kW × 0.86 ÷ 7 K = 22 m³/h.
     ['pump:ufh', { nominalValue: 300, unit: 'Lmin', headM: 12 }],

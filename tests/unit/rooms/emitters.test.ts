@@ -14,12 +14,12 @@ import { addRoom, editLayout, removeRoom, withRoom } from '@/core/project/layout
 import { newRoom } from '@/core/project/newRoom';
 import { calculateEstimatedRooms, giveTypicalRooms } from '@/core/project/typicalRooms';
 
+import { expectNear } from '../../support/numbers';
 import { block } from '../../support/projects';
 import {
   codesOf,
   cured,
   editAll,
-  expectNear,
   findingOf,
   house,
   RADIATORS_ONLY,
@@ -67,7 +67,7 @@ describe('three jobs', () => {
 
   test('the İzmir villa has manifolds on each storey and radiators in its bathrooms', () => {
     const villa = house(240, 2, { provinceCode: '35', outdoorOverrideC: 0, radiatorsEnabled: true });
-    const { emitters, flat, loads } = solve(editAll(giveTypicalRooms('4+1')(villa), calculateEstimatedRooms()));
+    const { emitters, flat, loads } = solve(editAll(giveTypicalRooms('4+1')(villa), calculateEstimatedRooms));
     expect(emitters.findings).toMatchObject([{ code: 'wallsAssumed', severity: 'note' }]);
     for (const { load, loops, radiators } of flat.rooms) {
       expect([radiators.length > 0, loops.length === 0]).toEqual(Array(2).fill(load.room.kind === 'bathroom'));

@@ -20,10 +20,9 @@ import {
 } from '@/core/formulas/radiator';
 import { heightFactor, infiltrationM3h, roomAirM3h, ventilationLossW } from '@/core/formulas/roomLoss';
 
+import { between, expectNear } from '../../support/numbers';
 import { expectStepsToHold } from '../../support/steps';
-import { expectNear, sum } from './support';
-
-const between = (min, max) => fc.double({ min, max, noNaN: true });
+import { sum } from './support';
 
 describe('loops', () => {
   test.each([

@@ -8,10 +8,11 @@ import { layoutRepeatsAnId } from '@/core/project/rooms';
 import { calculateEstimatedRooms, FLAT_TYPES, giveTypicalRooms, likeliestType } from '@/core/project/typicalRooms';
 
 import { plumbcalc } from '../../support/cli';
+import { expectNear } from '../../support/numbers';
 import { block } from '../../support/projects';
 import { readProject } from '../../support/readProject';
 import { expectStepsToHold } from '../../support/steps';
-import { codesOf, editAll, expectNear, findingOf, house, solve, sum, withRooms, withSettings } from './support';
+import { codesOf, editAll, findingOf, house, solve, sum, withRooms, withSettings } from './support';
 
 const walls = (outerWallM, windowM2, more = {}) => ({
   outerWallM,
@@ -151,7 +152,7 @@ describe('a loss from walls and windows', () => {
   });
 
   test('U-values follow insulation and zone, and temperatures the kind of room', () => {
-    const project = editAll(giveTypicalRooms('2+1')(block()), calculateEstimatedRooms());
+    const project = editAll(giveTypicalRooms('2+1')(block()), calculateEstimatedRooms);
     expect(solve(project).flat.load.rooms.map(({ tempC }) => tempC)).toEqual([22, 18, 20, 20, 24, 18]);
     const wallU = (changes) => solve({ ...project, ...changes }).loads.basis.wallUWm2K;
     expect([{}, { insulation: 'old' }, { insulation: 'none' }, { provinceCode: '25' }].map(wallU)).toEqual([

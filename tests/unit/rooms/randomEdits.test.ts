@@ -20,10 +20,11 @@ import { calculateEstimatedRooms, FLAT_TYPES, giveTypicalRooms } from '@/core/pr
 import { cureText, findingText } from '@/i18n/findings';
 import { createLocale } from '@/i18n/locale';
 
+import { expectNear } from '../../support/numbers';
 import { block } from '../../support/projects';
 import { readProject } from '../../support/readProject';
 import { expectStepsToHold } from '../../support/steps';
-import { expectNear, house, solve, sum, withSettings } from './support';
+import { house, solve, sum, withSettings } from './support';
 
 const tenths = (min, max) =>
   fc.integer({ min: Math.ceil(min * 10), max: Math.floor(max * 10) }).map((value) => value / 10);
@@ -83,7 +84,7 @@ const ACTIONS = {
     edit(addRoom(newRoom(nextRoomId(flat.load.layout), pick(ROOM_KINDS, at), size / 4))),
   changeRoom: ({ edit, room, changes }) => room && edit(withRoom(room.load.room.id, Object.assign({}, ...changes))),
   removeRoom: ({ edit, room }) => room && edit(removeRoom(room.load.room.id)),
-  calculate: ({ edit }) => edit(calculateEstimatedRooms()),
+  calculate: ({ edit }) => edit(calculateEstimatedRooms),
   putCircuit: ({ edit, room, at, size }) =>
     room?.floor &&
     edit(

@@ -45,7 +45,3 @@ export const cured = (project, code, cureCode) =>
     .apply(project);
 
 export const sum = (items, valueOf) => items.reduce((total, item) => total + valueOf(item), 0);
-
-export function expectNear(actual, expected, share = 1e-9) {
-  expect(Math.abs(actual - expected)).toBeLessThanOrEqual(share * Math.abs(expected) + 1e-9);
-}

@@ -54,7 +54,7 @@ interface Tally {
   remedies: RemedyCode[];
 }
 
-function addTo(tally: Tally, more: Tally): void {
+function merge(tally: Tally, more: Tally): void {
   tally.count += more.count;
   tally.total += more.total;
   if (more.worst > tally.worst) tally.worst = more.worst;
@@ -70,7 +70,7 @@ const talliesOf = memoByIdentity((issues: readonly FlatIssue[]): Tally[] => {
   const tallies = new Map<FlatIssueCode, Tally>();
   for (const { code, amount, remedies } of issues) {
     if (!tallies.has(code)) tallies.set(code, emptyTally(code));
-    addTo(tallies.get(code)!, { code, count: 1, total: amount, worst: amount, remedies });
+    merge(tallies.get(code)!, { code, count: 1, total: amount, worst: amount, remedies });
   }
   return [...tallies.values()];
 });
@@ -104,7 +104,7 @@ export function issueFindings(
     const tallies = talliesOf(issuesOf(flat));
     for (let next = 0; next < tallies.length; next++) {
       const tally = tallies[next]!;
-      addTo((found[tally.code] ??= { tally: emptyTally(tally.code), first: units[index]! }).tally, tally);
+      merge((found[tally.code] ??= { tally: emptyTally(tally.code), first: units[index]! }).tally, tally);
     }
   }
   const affected = () => flats.map((flat, index) => ({ unitId: units[index]!.id, flat, issues: issuesOf(flat) }));

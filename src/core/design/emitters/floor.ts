@@ -66,8 +66,8 @@ export function designFloor(load: RoomLoad, needW: number, basis: FloorBasis): F
   const heatedM2 = pipedM2 >= FULLY_PIPED * freeFloorM2(room) ? freeFloorM2(room) : pipedM2;
   const { water, surface } = ceilingsWm2(load, basis, room.covering, spacingCm);
   const capacityW = Math.min(water, surface) * heatedM2;
-  const limitedBy = water < surface ? 'water' : 'surface';
-  return { spacingCm, suggestedSpacingCm, heatedM2, capacityW, limitedBy, neededSupplyC: null };
+
+  return { spacingCm, suggestedSpacingCm, heatedM2, capacityW, neededSupplyC: null };
 }
 
 /** The lowest supply at which the floor gives this heat, or all that its surface limit allows. */

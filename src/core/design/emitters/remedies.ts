@@ -1,5 +1,5 @@
 import { cure, type Cure } from '@/core/design/results';
-import { allowRadiators, emitterSetting } from '@/core/project/emitterSettings';
+import { allowRadiators, emitterSetting, resetRadiatorWater } from '@/core/project/emitterSettings';
 import { editLayoutsOf, withRoom, type LayoutEdit } from '@/core/project/layoutEdits';
 import type { Project, ProjectEdit } from '@/core/project/project';
 import type { Room } from '@/core/project/rooms';
@@ -50,7 +50,7 @@ function projectEditFor(remedy: RemedyCode, helped: Affected[], project: Project
     case 'radiatorsForRest':
       return allowRadiators;
     case 'resetRadiatorWater':
-      return emitterSetting({ radiatorSupplyC: null, radiatorReturnC: null });
+      return resetRadiatorWater;
     default:
       return (same) => same;
   }

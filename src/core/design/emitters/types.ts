@@ -58,8 +58,7 @@ export interface FloorDesign {
   heatedM2: number;
   /** The most that it can give at the highest supply temperature allowed, within the surface limit. */
   capacityW: number;
-  /** What holds the capacity back. */
-  limitedBy: 'surface' | 'water';
+
   /** The lowest supply at which it gives its share, or all that the surface limit allows; null without loops. */
   neededSupplyC: number | null;
 }

@@ -17,7 +17,7 @@ import { AIR_WH_M3K, LEAK_SHARE } from '@/core/formulas/roomLoss';
 import { sumOf } from '@/core/lists';
 import type { EmitterSettings } from '@/core/project/rooms';
 import { q } from '@/core/units';
-import { step, type Step } from '@/core/working';
+import { step, sumFormula, type Step } from '@/core/working';
 
 import { buildUpOf, floorsOf, ratedFor9070Wm } from './basis';
 import { maxSurfaceC } from './floor';
@@ -70,8 +70,8 @@ function calculatedLossSteps({ room }: RoomLoad, loss: CalculatedLoss, basis: Lo
     );
   }
   const terms = Object.fromEntries([...parts, ...others].map(({ result }, index) => [`Q${index + 1}`, result]));
-  const sum = Object.keys(terms).map((name) => `{${name}}`);
-  return [...parts, airFlow, ...others, step('roomLoss', sum.join(' + '), terms, q(loss.lossW, 'W'))];
+
+  return [...parts, airFlow, ...others, step('roomLoss', sumFormula(terms), terms, q(loss.lossW, 'W'))];
 }
 
 export function lossSteps({ load, needW }: RoomEmitters, basis: LossBasis): Step<LossStepCode>[] {

@@ -1,6 +1,6 @@
 import { sumOf } from '@/core/lists';
 import { q } from '@/core/units';
-import { step, type Step } from '@/core/working';
+import { step, sumFormula, type Step } from '@/core/working';
 
 import type { Solution } from './circuit';
 import {
@@ -73,12 +73,10 @@ export type NetworkStepCode = PathPart | 'criticalPath' | 'dropToFlat' | 'dropIn
 export function criticalPathSteps(solution: Solution): Step<NetworkStepCode>[] {
   const { parts } = criticalPath(solution);
   const terms = Object.fromEntries(parts.map(({ dropKpa }, index) => [`Δp${index + 1}`, q(dropKpa, 'kPa')]));
-  const formula = Object.keys(terms)
-    .map((name) => `{${name}}`)
-    .join(' + ');
+
   return [
     ...parts.map(({ part, dropKpa }) => step(part, null, {}, q(dropKpa, 'kPa'))),
-    step('criticalPath', formula, terms, q(solution.dropKpa, 'kPa')),
+    step('criticalPath', sumFormula(terms), terms, q(solution.dropKpa, 'kPa')),
   ];
 }
 

@@ -5,7 +5,7 @@ import { flatPipesOf, typedSizesIn, type Solution } from './circuit';
 import type { ManifoldPipes } from './flatPipes';
 import type { Run } from './runs';
 import { floorAlongRiser } from './trunk';
-import { flatRunKey, PLACES, riserRunKey } from './typedSizes';
+import { flatRunKey, RUN_PLACES, riserRunKey } from './typedSizes';
 import type { CircuitKey } from './types';
 
 /** A run with its place in the building. Risers count from 0, and `flat` is an index into the apartments. */
@@ -57,13 +57,13 @@ export interface FlatBalance {
 
 export function mainSegment({ key, trunk }: Solution, riser: number): Segment | null {
   const run = trunk.mains[riser];
-  return run ? { ...run, key: riserRunKey(key, riser, PLACES.main), place: { kind: 'main', riser } } : null;
+  return run ? { ...run, key: riserRunKey(key, riser, RUN_PLACES.main), place: { kind: 'main', riser } } : null;
 }
 
 export function riserSegment({ key, trunk, placement }: Solution, riser: number, floor: number): Segment | null {
   const run = trunk.risers[riser * placement.floors + floor];
   if (!run) return null;
-  return { ...run, key: riserRunKey(key, riser, PLACES.floor(floor)), place: { kind: 'riser', riser, floor } };
+  return { ...run, key: riserRunKey(key, riser, RUN_PLACES.floor(floor)), place: { kind: 'riser', riser, floor } };
 }
 
 /** In the direction of the supply. */
@@ -115,7 +115,7 @@ export function flatBalance(solution: Solution, flat: number): FlatBalance | nul
     place,
   });
   const leadOf = (terminal: Terminal): Segment => {
-    const name = PLACES.lead(terminal.id);
+    const name = RUN_PLACES.lead(terminal.id);
     const run = rules.lead.run(terminal.flowLh / 1000, terminal.supplyLenM, typed?.get(name));
     return segmentOf(run, name, { kind: 'lead', flat, terminal });
   };
@@ -136,12 +136,12 @@ export function flatBalance(solution: Solution, flat: number): FlatBalance | nul
   return {
     flat,
     ...teeOf(solution, flat),
-    branch: segmentOf(pipes.branch, PLACES.branch, { kind: 'branch', flat }),
+    branch: segmentOf(pipes.branch, RUN_PLACES.branch, { kind: 'branch', flat }),
     heatMeterKpa: rules.heatMeterKpa,
     valve: flatValve(solution, flat),
     manifolds: pipes.manifolds.map((manifold) => ({
       manifold,
-      feed: manifold.feed && segmentOf(manifold.feed, PLACES.feed(manifold.id), { kind: 'feed', flat, manifold }),
+      feed: manifold.feed && segmentOf(manifold.feed, RUN_PLACES.feed(manifold.id), { kind: 'feed', flat, manifold }),
       terminals: manifold.terminals.map(balanceOf),
     })),
   };

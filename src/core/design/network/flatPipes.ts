@@ -6,7 +6,7 @@ import { kvFor, valveDropKpa } from '@/core/formulas/valve';
 import { groupsOf } from '@/core/lists';
 
 import { isOverLimits, pairVolumeL, Sizer, type Run } from './runs';
-import { PLACES, type SizesByPlace } from './typedSizes';
+import { RUN_PLACES, type SizesByPlace } from './typedSizes';
 import type { CircuitKey } from './types';
 
 /** All that a flat's pipes depend on, apart from the flat itself. */
@@ -129,7 +129,7 @@ export function solveFlat(
     let feedKpa = 0;
     if (manifolds.length > 1 || storey > 0) {
       const lengthM = rules.feedLengthM + storey * rules.floorHeightM;
-      const feed = rules.feed.run(manifoldM3h, lengthM, typed?.get(PLACES.feed(manifold.id)));
+      const feed = rules.feed.run(manifoldM3h, lengthM, typed?.get(RUN_PLACES.feed(manifold.id)));
       manifold.feed = feed;
       feedKpa = feed.dropKpa;
       volumeL += pairVolumeL(lengthM, feed.size);
@@ -145,7 +145,7 @@ export function solveFlat(
         pathKpa += (terminal as Loop).dropKpa;
         openValveKpa = valveDropKpa(terminalM3h, rules.loopValveKv, densityKgM3);
       } else {
-        const typedSize = typed?.get(PLACES.lead(terminal.id));
+        const typedSize = typed?.get(RUN_PLACES.lead(terminal.id));
         const size = typedSize ?? rules.lead.suggest(terminalM3h);
         pathKpa += rules.lead.dropKpa(terminalM3h, terminal.supplyLenM, size);
         volumeL += pairVolumeL(terminal.supplyLenM, size);
@@ -171,7 +171,7 @@ export function solveFlat(
     }
   }
 
-  const branch = rules.branch.run(flowM3h, rules.branchLengthM, typed?.get(PLACES.branch));
+  const branch = rules.branch.run(flowM3h, rules.branchLengthM, typed?.get(RUN_PLACES.branch));
   const summary = {
     flowM3h,
     dropKpa: branch.dropKpa + rules.heatMeterKpa + worstKpa,

@@ -6,8 +6,8 @@ import { flatPipesOf, typedSizesIn, type Solution } from './circuit';
 import { terminalLinkId } from './detail';
 import type { FlatSummary } from './flatPipes';
 import type { Run } from './runs';
-import { PLACES } from './typedSizes';
-import { VALVE_KINDS, type NetworkTotals, type Terminal, type ValveKind } from './types';
+import { RUN_PLACES } from './typedSizes';
+import { VALVE_KINDS, type NetworkTotals, type TerminalFlow, type ValveKind } from './types';
 
 export function totalsOf(solutions: readonly Solution[]): NetworkTotals {
   const metres = new Map<PipeSize, number>();
@@ -48,7 +48,7 @@ export function totalsOf(solutions: readonly Solution[]): NetworkTotals {
         if (key !== 'radiators') continue;
         addTo(manifolds, portsFor(terminals.length), times);
         for (const { id, flowLh, supplyLenM } of terminals) {
-          const size = typed?.get(PLACES.lead(id)) ?? solution.rules.lead.suggest(flowLh / 1000);
+          const size = typed?.get(RUN_PLACES.lead(id)) ?? solution.rules.lead.suggest(flowLh / 1000);
           addTo(metres, size, 2 * supplyLenM * times);
         }
       }
@@ -62,7 +62,7 @@ export function totalsOf(solutions: readonly Solution[]): NetworkTotals {
   };
 }
 
-export function terminalsOf(solution: Solution): Terminal[] {
+export function terminalsOf(solution: Solution): TerminalFlow[] {
   return solution.flats.flatMap((_, flat) =>
     (flatPipesOf(solution, flat)?.manifolds ?? [])
       .flatMap(({ terminals }) => terminals)

@@ -3,7 +3,7 @@ import { networkValue, type NetworkSettings } from '@/core/project/network';
 
 import { groupOf, mainCountOf, type Placement } from './placement';
 import { isOverLimits, pairVolumeL, Sizer, type Run, type RunKind } from './runs';
-import { PLACES, type TypedSizes } from './typedSizes';
+import { RUN_PLACES, type TypedSizes } from './typedSizes';
 
 /** The mains and risers of one circuit. */
 export interface Trunk {
@@ -78,14 +78,14 @@ export function solveTrunk(
       riserM3h += teeFlowM3h[tee]!;
       if (riserM3h === 0) continue;
       const sizer = passed === 0 ? riserFoot : riserOn;
-      trunk.risers[tee] = counted(sizer.run(riserM3h, floorHeightM, typedHere?.get(PLACES.floor(floor))));
+      trunk.risers[tee] = counted(sizer.run(riserM3h, floorHeightM, typedHere?.get(RUN_PLACES.floor(floor))));
     }
     trunk.riserFlowsM3h[riser] = riserM3h;
     mainM3h += riserM3h;
     const first = startsMain(riser, riserCount, mainCount);
     if (mainM3h > 0) {
       const lengthM = networkValue(settings, first ? 'mainLengthM' : 'riserSpacingM');
-      trunk.mains[riser] = counted((first ? mainStart : main).run(mainM3h, lengthM, typedHere?.get(PLACES.main)));
+      trunk.mains[riser] = counted((first ? mainStart : main).run(mainM3h, lengthM, typedHere?.get(RUN_PLACES.main)));
     }
     if (first) mainM3h = 0;
   }

@@ -4,7 +4,7 @@ import { memoByIdentity } from '@/core/memo';
 import type { CircuitKey } from './types';
 
 /** A run's place among those of its riser or its flat. */
-export const PLACES = {
+export const RUN_PLACES = {
   /** The stretch of main that leads to the riser. */
   main: 'main',
   floor: (floor: number): string => `floor-${floor}`,

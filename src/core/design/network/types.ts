@@ -74,7 +74,7 @@ export interface NetworkTotals {
 }
 
 /** A loop or a radiator. Its id is its link in the EPANET file. */
-export interface Terminal {
+export interface TerminalFlow {
   id: string;
   flowLh: number;
 }
@@ -93,5 +93,5 @@ export interface Network {
   /** Of both circuits. */
   findings: NetworkFinding[];
   totals: () => NetworkTotals;
-  terminals: () => Terminal[];
+  terminals: () => TerminalFlow[];
 }

@@ -8,13 +8,13 @@ import { mixerFlows, mixingSteps } from '@/core/formulas/mixing';
 import { kvFor, KVS_SERIES, kvStep, valveDropKpa, valveDropStep } from '@/core/formulas/valve';
 import { editPlant, plantValue } from '@/core/project/plant';
 import { setting, type Project, type ProjectEdit } from '@/core/project/project';
-import { atLeast, exceeds, smallestCovering } from '@/core/tolerance';
+import { atLeast, exceeds, sameNumber, smallestCovering } from '@/core/tolerance';
 import { KPA_PER_MWC, q } from '@/core/units';
 import { step, type Step } from '@/core/working';
 
 import type { EquipmentStepCode, PlantFinding, PlantMissing } from './codes';
 import type { Equipment, Figures } from './equipment';
-import { commonDrops, pump, sumStep, totalOf, type PumpDuty } from './pumps';
+import { addedUp, commonDrops, pump, sumStep, type PumpDuty } from './pumps';
 import { assign, checkCapacity, disabled, installed, plantField, roundUp, type PlantInputs } from './sizing';
 import { radiatorsAlwaysMixed, type Water } from './water';
 import type { WaterFaults } from './waterChecks';
@@ -52,10 +52,10 @@ interface Circuit {
 function flowSteps({ emitters, glycolFactor }: Circuit): Step<EquipmentStepCode>[] {
   const { heatKw, flowM3h, supplyC, returnC } = emitters;
   const plain = flowStep(heatKw, supplyC - returnC, glycolFactor);
-  const holds = atLeast(plain.result.value, flowM3h) && atLeast(flowM3h, plain.result.value);
+
   return [
     step('circuitHeat', null, {}, q(heatKw, 'kW')),
-    holds ? plain : step('circuitFlow', null, {}, q(flowM3h, 'm3h')),
+    sameNumber(plain.result.value, flowM3h) ? plain : step('circuitFlow', null, {}, q(flowM3h, 'm3h')),
   ];
 }
 
@@ -101,7 +101,7 @@ function designMixer(project: Project, circuit: Circuit, headerC: number): { mix
 function designPump(project: Project, circuit: Circuit, mixerKpa: number | null): [CircuitPlant, Equipment] {
   const { flowM3h, dropKpa: pathKpa, mainSize, findings } = circuit.network;
   const drops = { ...commonDrops(project), ...(mixerKpa !== null && { Δpm: mixerKpa }) };
-  const plantDropKpa = totalOf(drops);
+  const plantDropKpa = addedUp(drops);
   const dropKpa = pathKpa + plantDropKpa;
   const duty = { flowM3h, headM: dropKpa / KPA_PER_MWC, dropKpa };
   const terms = { Δpn: q(pathKpa, 'kPa'), Δpp: q(plantDropKpa, 'kPa') };

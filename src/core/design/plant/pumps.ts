@@ -8,7 +8,7 @@ import { plantValue } from '@/core/project/plant';
 import type { Project } from '@/core/project/project';
 import { mapValues } from '@/core/records';
 import { q, type Quantity, type Unit } from '@/core/units';
-import { step, type Step } from '@/core/working';
+import { step, sumFormula, type Step } from '@/core/working';
 
 import type { EquipmentStepCode } from './codes';
 import type { Equipment, EquipmentKind } from './equipment';
@@ -35,13 +35,13 @@ export function pump(project: Project, kind: EquipmentKind, duty: PumpDuty, sizi
 /** Amounts that are added up, each under the symbol that the working gives it. */
 export type Addends = Record<string, number>;
 
-export const totalOf = (addends: Addends): number => sumOf(Object.values(addends), (value) => value);
+export const addedUp = (addends: Addends): number => sumOf(Object.values(addends), (value) => value);
 
 export function sumStep(code: EquipmentStepCode, addends: Addends, unit: Unit): Step<EquipmentStepCode> {
   const terms = mapValues(addends, (value) => q(value, unit));
-  const formula = Object.keys(addends).map((symbol) => `{${symbol}}`);
-  const total = q(totalOf(addends), unit);
-  return formula.length > 1 ? step(code, formula.join(' + '), terms, total) : step(code, null, {}, total);
+
+  const total = q(addedUp(addends), unit);
+  return Object.keys(terms).length > 1 ? step(code, sumFormula(terms), terms, total) : step(code, null, {}, total);
 }
 
 /** The drops that every heating pump meets in the plant room, in kPa. A separator's is too small to count. */
@@ -56,7 +56,7 @@ export function estimatedHead(
   dropsKpa: Addends,
   dropsCode: EquipmentStepCode,
 ): { headM: number; steps: () => Step<EquipmentStepCode>[] } {
-  const componentsKpa = totalOf(dropsKpa);
+  const componentsKpa = addedUp(dropsKpa);
   return {
     headM: pumpHeadM({ lengthM }, componentsKpa),
     steps: () => [sumStep(dropsCode, dropsKpa, 'kPa'), ...pumpHeadSteps({ lengthM }, componentsKpa)],

@@ -6,7 +6,7 @@ import { step } from '@/core/working';
 
 import type { PlantFinding } from './codes';
 import type { Equipment } from './equipment';
-import { sumStep, totalOf, type Addends } from './pumps';
+import { addedUp, sumStep, type Addends } from './pumps';
 import { disabled, installed, type PlantInputs } from './sizing';
 import { checkBoilerRating, checkPartsRating, designPressure, safetyValve } from './valves';
 import { heatingVessel, type Content } from './vessels';
@@ -36,7 +36,7 @@ function buildingContent({ project, draft, emitters, network }: PlantInputs, boi
   };
   const present: Addends = Object.fromEntries(Object.entries(all).filter(([, volumeL]) => volumeL > 0));
   return {
-    volumeL: totalOf(present),
+    volumeL: addedUp(present),
     steps: () =>
       [
         step('pipeWater', null, {}, q(all.Vp, 'L')),

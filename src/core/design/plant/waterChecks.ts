@@ -1,7 +1,7 @@
 import { heatingFluid } from '@/core/design/heatingFluid';
 import { cure, warning, type Cure } from '@/core/design/results';
 import { freezingPointC } from '@/core/formulas/fluid';
-import { emitterSetting } from '@/core/project/emitterSettings';
+import { resetRadiatorWater } from '@/core/project/emitterSettings';
 import { editPlant, PLANT_RULES, type PlantSettings } from '@/core/project/plant';
 import type { ProjectEdit } from '@/core/project/project';
 import { exceeds } from '@/core/tolerance';
@@ -65,8 +65,7 @@ export function temperatureCure(inputs: PlantInputs): Cure<PlantCureCode> | null
     if (params) return cure(code, params, editPlant(changes));
   }
   // Only radiators can ask for more than the boilers' highest supply gives.
-  const usualRadiators = emitterSetting({ radiatorSupplyC: null, radiatorReturnC: null });
-  const apply: ProjectEdit = (project) => usualRadiators(editPlant(suggested)(project));
+  const apply: ProjectEdit = (project) => resetRadiatorWater(editPlant(suggested)(project));
   return cure('usualRadiatorWater', {}, apply);
 }
 
