@@ -1,5 +1,5 @@
 import { sumOf } from '@/core/lists';
-import { memoByIdentity } from '@/core/memo';
+import { memoByIdentity, memoLast } from '@/core/memo';
 import { floorCount, type Apartment } from '@/core/project/building';
 import type { Project } from '@/core/project/project';
 import type { Layout } from '@/core/project/rooms';
@@ -34,24 +34,42 @@ export function placeOfFlat({ kind, areaM2, storeys, floor }: Apartment, floors:
 
 const internBasis = interner<LossBasis>(5);
 
-/** Solves each layout once for each size of flat, and for each exposure where a room is calculated from its envelope. */
-const solverFor = memoByIdentity((basis: LossBasis) => {
-  const casesOf = memoByIdentity((layout: Layout) => ({
-    exposed: layout.rooms.some((room) => lossSourceOf(room) === 'calculated'),
-    solved: new Map<string, FlatLoad>(),
-  }));
-  const lastOf = new WeakMap<Apartment, { floors: number; load: FlatLoad }>();
-  return (unit: Apartment, layout: Layout, floors: number): FlatLoad => {
-    const last = lastOf.get(unit);
-    if (last?.load.layout === layout && last.floors === floors) return last.load;
-    const { exposed, solved } = casesOf(layout);
+/** All that a flat's load depends on, with the keys under which like ones are found. */
+interface FlatCase {
+  floors: number;
+  layoutId: string | null;
+  place: FlatPlace;
+  /** Equal for one layout, kind and size. */
+  sizeKey: string;
+  /** Equal where roof and floor are alike too. */
+  key: string;
+}
+
+const knownCases = new WeakMap<Apartment, FlatCase>();
+
+function caseOf(unit: Apartment, floors: number): FlatCase {
+  let known = knownCases.get(unit);
+  if (known?.floors !== floors) {
     const place = placeOfFlat(unit, floors);
-    const key = `${place.kind} ${place.areaM2} ${place.storeys} ${exposed && place.lowest} ${exposed && place.highest}`;
-    const load = solved.get(key) ?? solveFlatLoad(layout, place, basis);
-    solved.set(key, load);
-    lastOf.set(unit, { floors, load });
-    return load;
-  };
+    const sizeKey = `${unit.layoutId ?? ''} ${place.kind} ${place.areaM2} ${place.storeys}`;
+    known = { floors, layoutId: unit.layoutId, place, sizeKey, key: `${sizeKey} ${place.lowest} ${place.highest}` };
+    knownCases.set(unit, known);
+  }
+  return known;
+}
+
+/** The building's different cases, and which of them each flat is. An edit to rooms or climate leaves this as it is. */
+const casesOf = memoByIdentity((apartments: readonly Apartment[]) => {
+  const floors = floorCount(apartments);
+  const cases: FlatCase[] = [];
+  const indexByKey = new Map<string, number>();
+  const caseOfFlat = apartments.map((unit) => {
+    const flatCase = caseOf(unit, floors);
+    let index = indexByKey.get(flatCase.key);
+    if (index === undefined) indexByKey.set(flatCase.key, (index = cases.push(flatCase) - 1));
+    return index;
+  });
+  return { cases, caseOfFlat };
 });
 
 const layoutsById = memoByIdentity((layouts: readonly Layout[]) => {
@@ -65,14 +83,39 @@ export function layoutOf({ layouts }: Project, { layoutId }: Apartment): Layout 
   return layoutsById(layouts).get(layoutId) ?? NO_ROOMS;
 }
 
+/** Solves each layout once for each size of flat, and for each exposure where a room is calculated from its envelope. */
+const solverFor = memoByIdentity((basis: LossBasis) => {
+  const solvedFor = memoByIdentity((layout: Layout) => ({
+    exposed: layout.rooms.some((room) => lossSourceOf(room) === 'calculated'),
+    solved: new Map<string, FlatLoad>(),
+  }));
+  const solve = (flatCase: FlatCase, layout: Layout): FlatLoad => {
+    const { exposed, solved } = solvedFor(layout);
+    const key = exposed ? flatCase.key : flatCase.sizeKey;
+    let load = solved.get(key);
+    if (!load) solved.set(key, (load = solveFlatLoad(layout, flatCase.place, basis)));
+    return load;
+  };
+  let last = { cases: [] as FlatCase[], loads: [] as FlatLoad[] };
+  return memoLast((apartments: readonly Apartment[], layouts: readonly Layout[]) => {
+    const { cases, caseOfFlat } = casesOf(apartments);
+    const byId = layoutsById(layouts);
+    const loads = cases.map((flatCase, index) => {
+      const layout = byId.get(flatCase.layoutId) ?? NO_ROOMS;
+      const before = last.loads[index];
+      return flatCase === last.cases[index] && before?.layout === layout ? before : solve(flatCase, layout);
+    });
+    last = { cases, loads };
+    const flats = caseOfFlat.map((index) => loads[index]!);
+    const flatsW = flats.map((flat) => flat.loadW);
+    return { flats, flatsW, totalW: flatsW.reduce((sum, loadW) => sum + loadW, 0) };
+  });
+});
+
+/** No flat is visited again while flats, layouts and basis are those of the last call. */
 export function designLoads(project: Project, climate: Climate): Loads {
   const basis = internBasis(lossBasisOf(project, climate));
-  const solve = solverFor(basis);
-  const floors = floorCount(project.apartments);
-  const byId = layoutsById(project.layouts);
-  const flats = project.apartments.map((unit) => solve(unit, byId.get(unit.layoutId) ?? NO_ROOMS, floors));
-  const flatsW = flats.map((flat) => flat.loadW);
-  const totalW = flatsW.reduce((sum, loadW) => sum + loadW, 0);
+  const { flats, flatsW, totalW } = solverFor(basis)(project.apartments, project.layouts);
   return { flatsW, flats, loadKw: overridable(Math.max(totalW / 1000, LEAST_LOAD_KW), project.loadOverrideKw), basis };
 }
 

@@ -79,6 +79,14 @@ test('150 m² in Ankara are 11.2 kW, or about 9,630 kcal/h', () => {
   expect(plain(quantity(q(loadKw.value, 'kW')))).toBe('9,632 kcal/h');
 });
 
+test('an edit that no flat depends on reuses every flat’s load, emitters and pipes', () => {
+  const project = { ...ankaraBlock(), loadOverrideKw: 200 };
+  const [before, after] = [designOf(project), designOf({ ...project, client: 'Işık', boilerKwOverride: 45 })];
+  expect(after.loads.flatsW).toBe(before.loads.flatsW);
+  expect(after.emitters).toBe(before.emitters);
+  expect(after.network.ufh).toBe(before.network.ufh);
+});
+
 test('going between projects, their earlier states and "what if" never gives another state’s numbers', () => {
   const edits = [
     setting({ loadOverrideKw: 90 }),

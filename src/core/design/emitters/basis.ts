@@ -113,6 +113,7 @@ function radiatorBasisOf(project: Project): RadiatorBasis {
 /** So many different flats are solved again within an edit's time. */
 const MOST_FLATS_SCALED_EXACTLY = 200;
 const SCALE_STEP = 1.001;
+const distinctCount = memoByIdentity((flats: Loads['flats']) => new Set(flats).size);
 
 /**
  * Any room's edit moves the exact scale, and with it every flat. Where many flats differ it therefore goes up to the
@@ -120,7 +121,7 @@ const SCALE_STEP = 1.001;
  */
 function loadScaleOf({ loadKw, flats }: Loads): number {
   const exact = loadKw.value / loadKw.calculated;
-  if (exact === 1 || new Set(flats).size <= MOST_FLATS_SCALED_EXACTLY) return exact;
+  if (exact === 1 || distinctCount(flats) <= MOST_FLATS_SCALED_EXACTLY) return exact;
   return SCALE_STEP ** Math.ceil(Math.log(exact) / Math.log(SCALE_STEP));
 }
 

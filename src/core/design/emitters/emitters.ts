@@ -1,7 +1,8 @@
 import { interner } from '@/core/design/interner';
 import type { FlatLoad, Loads } from '@/core/design/loads';
 import { overridable } from '@/core/design/results';
-import { memoByIdentity } from '@/core/memo';
+import { memoByIdentity, memoLast } from '@/core/memo';
+import type { Apartment } from '@/core/project/building';
 import type { Project } from '@/core/project/project';
 import { EMITTER_RULES } from '@/core/project/rooms';
 import { ceilTolerant } from '@/core/tolerance';
@@ -94,16 +95,27 @@ function ufhCircuitOf(
   return circuit && { ...circuit, supply, neededSupplyC, manifolds, pipe: basis.pipe, frictionC: basis.frictionC };
 }
 
-export function designEmitters(project: Project, loads: Loads): Emitters {
-  const basis = internBasis(emitterBasisOf(project, loads));
-  const flats = solveFlats(loads.flats, basis);
+function solveEmitters(
+  apartments: readonly Apartment[],
+  loads: readonly FlatLoad[],
+  basis: EmitterBasis,
+  typedSupplyC: number | null,
+): Emitters {
+  const flats = solveFlats(loads, basis);
   if (!flats) {
     const bare = { ...basis, floor: null, radiators: null };
     const findings = [tooManyTerminals(MAX_DISTINCT_TERMINALS)];
-    return { flats: solveFlats(loads.flats, bare)!, basis: bare, ufh: null, radiators: null, findings };
+    return { flats: solveFlats(loads, bare)!, basis: bare, ufh: null, radiators: null, findings };
   }
-  const ufh = basis.floor && ufhCircuitOf(flats, basis.floor, project.emitters.floorSupplyC);
+  const ufh = basis.floor && ufhCircuitOf(flats, basis.floor, typedSupplyC);
   const radiators =
     basis.radiators && circuitOf(flats, 'radiatorTotals', basis.radiators.supplyC, basis.radiators.returnC);
-  return { flats, basis, ufh, radiators, findings: buildingFindings(project, flats, { ufh, radiators }) };
+  return { flats, basis, ufh, radiators, findings: buildingFindings(apartments, { flats, basis, ufh, radiators }) };
+}
+
+const lastEmitters = memoLast(solveEmitters);
+
+export function designEmitters(project: Project, loads: Loads): Emitters {
+  const basis = internBasis(emitterBasisOf(project, loads));
+  return lastEmitters(project.apartments, loads.flats, basis, project.emitters.floorSupplyC);
 }

@@ -134,24 +134,23 @@ function offerRadiatorsAlone(finding: EmitterFinding, flats: readonly FlatEmitte
 }
 
 export function buildingFindings(
-  project: Project,
-  flats: readonly FlatEmitters[],
-  circuits: Pick<Emitters, 'ufh' | 'radiators'>,
+  apartments: readonly Apartment[],
+  { flats, basis, ufh, radiators }: Omit<Emitters, 'findings'>,
 ): EmitterFinding[] {
-  const findings = issueFindings(project.apartments, flats).map((finding) => offerRadiatorsAlone(finding, flats));
-  if (!project.ufhEnabled && !project.radiatorsEnabled) {
+  const findings = issueFindings(apartments, flats).map((finding) => offerRadiatorsAlone(finding, flats));
+  if (!basis.floor && !basis.radiators) {
     const cures = [toggle('enableFloor', { ufhEnabled: true }), toggle('enableRadiators', { radiatorsEnabled: true })];
     return [{ ...warning('noEmitters', {}, cures), concerns: 'rooms' }, ...findings];
   }
-  if (!project.ufhEnabled || !project.radiatorsEnabled || findings.some(({ severity }) => severity === 'warning')) {
+  if (!basis.floor || !basis.radiators || findings.some(({ severity }) => severity === 'warning')) {
     return findings;
   }
   const at = { screen: 'rooms', field: 'bathroomRadiators' } as const;
-  if (circuits.ufh && !circuits.radiators) {
+  if (ufh && !radiators) {
     const cures = [toggle('disableRadiators', { radiatorsEnabled: false })];
     findings.push({ ...note('radiatorsUnused', {}, cures, at), concerns: 'radiators' });
   }
-  if (circuits.radiators && !circuits.ufh) {
+  if (radiators && !ufh) {
     findings.push({ ...note('floorUnused', {}, [toggle('disableFloor', { ufhEnabled: false })], at), concerns: 'ufh' });
   }
   return findings;
