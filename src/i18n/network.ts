@@ -5,7 +5,7 @@ import type { Segment } from '@/core/design/network/detail';
 import type { ManifoldPipes } from '@/core/design/network/flatPipes';
 import { gradientPaM, velocityMs } from '@/core/formulas/friction';
 import type { Run } from '@/core/design/network/runs';
-import { q } from '@/core/units';
+import { convert, q } from '@/core/units';
 
 import type { Locale } from './locale';
 import { floorName } from './names';
@@ -54,4 +54,9 @@ export function runLoadText({ flowM3h, sizer, size: own }: Run, { quantity, unco
 
 export function kvText(kv: number, { t }: Locale): string {
   return t(networkText.kv, { kv: Number(kv.toPrecision(3)) });
+}
+
+/** Flowmeters are marked in L/min, whatever units the user prefers. */
+export function flowmeterSetting(flowLh: number, { unconverted }: Locale): string {
+  return unconverted(q(convert(flowLh, 'Lh', 'Lmin'), 'Lmin'));
 }

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -21,6 +21,9 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
+/** Tells the sheet around that another lies on it. */
+const Cover = createContext<(covered: boolean) => void>(() => undefined);
+
 /**
  * Shown while mounted: from the bottom on a phone, centred on a tablet.
  * iOS presents a second sheet only from inside the first, so nest it there.
@@ -30,6 +33,12 @@ export function Sheet({ title, subtitle, onClose, pinned, footer, scroll = true,
   const { words } = useLook();
   const insets = useSafeAreaInsets();
   const tablet = useIsTablet();
+  const cover = useContext(Cover);
+  const [covered, setCovered] = useState(false);
+  useEffect(() => {
+    cover(true);
+    return () => cover(false);
+  }, [cover]);
   const shape = tablet ? styles.centred : [styles.fromBottom, { paddingBottom: insets.bottom }];
   return (
     <Modal
@@ -39,34 +48,38 @@ export function Sheet({ title, subtitle, onClose, pinned, footer, scroll = true,
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
+      // A browser's covered sheet stays `aria-modal` but is no dialog. On a phone the upper one is its child.
+      aria-hidden={Platform.OS === 'web' && covered}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior={Platform.OS === 'web' ? undefined : 'padding'}
-        style={[screenStyles.fill, { backgroundColor: palette.scrim }]}
-      >
-        <View style={[styles.stage, { paddingTop: insets.top + SPACE.xl }, tablet && styles.tabletStage]}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-          <View style={[styles.sheet, shape, !scroll && screenStyles.fill, { backgroundColor: palette.ground }]}>
-            <Row paddingLeft="$l" paddingRight="$xs" paddingVertical="$s">
-              <Column flex={1}>
-                <Text kind="title" role="heading" numberOfLines={3}>
-                  {title}
-                </Text>
-                {!!subtitle && <Text kind="caption">{subtitle}</Text>}
-              </Column>
-              <IconButton label={words.close} icon={X} colour="muted" onPress={onClose} />
-            </Row>
-            {pinned && <Pinned>{pinned}</Pinned>}
-            {scroll ? (
-              <Scroller contentContainerStyle={[screenStyles.column, styles.content]}>{children}</Scroller>
-            ) : (
-              children
-            )}
-            {footer && <View style={[screenStyles.column, screenStyles.footer]}>{footer}</View>}
+      <Cover value={setCovered}>
+        <KeyboardAvoidingView
+          behavior={Platform.OS === 'web' ? undefined : 'padding'}
+          style={[screenStyles.fill, { backgroundColor: palette.scrim }]}
+        >
+          <View style={[styles.stage, { paddingTop: insets.top + SPACE.xl }, tablet && styles.tabletStage]}>
+            <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+            <View style={[styles.sheet, shape, !scroll && screenStyles.fill, { backgroundColor: palette.ground }]}>
+              <Row paddingLeft="$l" paddingRight="$xs" paddingVertical="$s">
+                <Column flex={1}>
+                  <Text kind="title" role="heading" numberOfLines={3}>
+                    {title}
+                  </Text>
+                  {!!subtitle && <Text kind="caption">{subtitle}</Text>}
+                </Column>
+                <IconButton label={words.close} icon={X} colour="muted" onPress={onClose} />
+              </Row>
+              {pinned && <Pinned>{pinned}</Pinned>}
+              {scroll ? (
+                <Scroller contentContainerStyle={[screenStyles.column, styles.content]}>{children}</Scroller>
+              ) : (
+                children
+              )}
+              {footer && <View style={[screenStyles.column, screenStyles.footer]}>{footer}</View>}
+            </View>
           </View>
-        </View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </Cover>
     </Modal>
   );
 }

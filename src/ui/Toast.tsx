@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 export interface Toast {
   message: string;
   action?: { label: string; onPress: () => void };
+  /** An effect for as long as it shows, which may withdraw it early. Gives its own clean-up. */
+  whileShown?: (withdraw: () => void) => () => void;
 }
 
 const SHOWN_MS = 6000;
@@ -30,6 +32,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
     const timer = toast && setTimeout(() => setToast(null), SHOWN_MS);
     return () => clearTimeout(timer ?? undefined);
   }, [toast]);
+  useEffect(() => toast?.whileShown?.(() => setToast((shown) => (shown === toast ? null : shown))), [toast]);
   const act = (): void => {
     toast?.action?.onPress();
     setToast(null);

@@ -4,6 +4,7 @@ import { updateById } from '@/core/lists';
 
 import { block } from '../support/projects';
 import { renderApp } from './support/renderApp';
+import { type } from './support/user';
 
 const openSheet = async (key) => {
   fireEvent.press(await screen.findByTestId(`equipment-${key}`));
@@ -17,7 +18,7 @@ test('a vessel shows its reason and working, and warns of a typed volume that is
   fireEvent.press(sheet.getByRole('button', { name: 'How was this calculated?' }));
   expect(sheet.getByText(/System water volume/)).toBeOnTheScreen();
   expect(sheet.getByTestId('picture-pressureWindow')).toBeOnTheScreen();
-  fireEvent.changeText(sheet.getByLabelText('Volume'), '8');
+  await type('Volume', '8');
   expect(sheet.queryByTestId('picture-pressureWindow')).toBeNull();
   expect(sheet.getByText(/^GT1: the assigned 8.L is/)).toBeOnTheScreen();
 });

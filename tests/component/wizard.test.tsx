@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { startApp } from '../support/app';
 import { block } from '../support/projects';
@@ -31,4 +31,12 @@ test('the draft follows an override, warns, and undoes it', async () => {
   expect(screen.getByText(/10.kW short/)).toBeOnTheScreen();
   await press('Undo');
   expect(screen.queryByText(/10.kW short/)).toBeNull();
+});
+
+test('choosing the same place again keeps its typed temperature', async () => {
+  await renderApp({ url: '/project/p1/building', projects: [block({ outdoorOverrideC: -15 })] });
+  await press(/Province or district/);
+  await type('Name or plate code', '06');
+  fireEvent(screen.getByLabelText('Name or plate code'), 'submitEditing');
+  expect(await screen.findByLabelText('Design outdoor temperature')).toHaveDisplayValue('-15');
 });

@@ -1,5 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 
+import { productText } from '@/i18n/text/products';
+
 import { BOOK, fullJob } from '../support/fullJob';
 import { importProject } from './support/files';
 import { expect, TABLET, test } from './support/fixtures';
@@ -54,6 +56,9 @@ async function everyScreen(app, check) {
   }
   await app.tap(BOOK.products[0].name);
   await look('product');
+  await app.tap(productText.editProduct);
+  await app.tap(productText.category);
+  await look('a sheet on a sheet');
   return faults;
 }
 

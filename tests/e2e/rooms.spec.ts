@@ -86,6 +86,35 @@ test('a floor that falls short is cured in one tap, and a deleted room comes bac
   await expect(roomRow(app, 'Bedroom 1')).toContainText(/20.m²/);
 });
 
+test('a deletion’s Undo works after the project was left, and is withdrawn by the next edit', async ({ app, page }) => {
+  // The toast stays until the test is done with it.
+  await page.addInitScript(() => {
+    const later = setTimeout;
+    globalThis.setTimeout = (work, ms, ...args) => later(work, ms > 5000 ? 600_000 : ms, ...args);
+  });
+  await page.reload();
+  const deleteKitchenAndReopen = async () => {
+    await app.tap('Kitchen');
+    await app.tap('Delete the room');
+    await expect(roomRow(app, 'Living room')).toBeVisible();
+    await app.section('overview');
+    await app.back();
+    await app.tap('Işık Sitesi');
+    await app.section('rooms');
+  };
+  await openFurnished(app);
+  await deleteKitchenAndReopen();
+  await page.getByRole('status').getByRole('button').click();
+  await expect(app.byId('flats-row')).toContainText('7 rooms');
+
+  await app.byId('flats-row').click();
+  await deleteKitchenAndReopen();
+  await app.section('draft');
+  await expect(page.getByRole('status')).toContainText('Deleted: Kitchen');
+  await app.type('Heat load', 70);
+  await expect(page.getByRole('status')).toHaveCount(0);
+});
+
 test('top-floor flats of one layout get their roof, and typical walls are said to be assumed', async ({ app }) => {
   await openFurnished(app);
   await app.tap('Calculate from walls and windows');
@@ -104,7 +133,8 @@ test.describe('on a tablet', () => {
   test('circuits and manifolds are edited, and nothing edited is re-split without asking', async ({ app }) => {
     await openFurnished(app);
     await app.radio('Manifolds').click();
-    await expect(app.byId('manifold-port').first()).toContainText(/Living room.*72\.2.m.*1\.4.L\/min/);
+    // 28 m² × 74.67 W/m² in three loops, at 7 K, is 85.6 L/h each.
+    await expect(app.byId('manifold-port').first()).toContainText(/Living room.*72\.2.m.*1\.43.L\/min/);
     await app.tap('Add a manifold');
     await app.byId('manifold-port').first().click();
     await app.type('Circuit length', 8);

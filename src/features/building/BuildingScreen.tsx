@@ -33,7 +33,10 @@ function UnitsSection(): ReactElement {
   const first = dwellings[0]?.occupants ?? null;
   const alike = dwellings.every(({ occupants }) => occupants === first);
   return (
-    <Section title={t(editorText.units)}>
+    <Section
+      title={t(editorText.units)}
+      footnote={project.loadOverrideKw === null ? undefined : t(editorText.unscaled)}
+    >
       <ListRow
         icon={WandSparkles}
         title={t(editorText.reshape)}

@@ -111,7 +111,8 @@ export function PlaceField({ place, insist, indoorC, onChange }: PlaceFieldProps
   const [open, setOpen] = useState(false);
   const choose = (choice: PlaceChoice): void => {
     setOpen(false);
-    onChange(choice);
+    const same = choice.provinceCode === place?.provinceCode && choice.district === place.district;
+    if (!same || choice.outdoorOverrideC !== null) onChange(choice);
   };
   return (
     <Column>

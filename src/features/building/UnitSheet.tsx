@@ -49,7 +49,7 @@ export function UnitSheet({ unit, index, focusOccupants, onClose }: UnitSheetPro
       pinned={<UnitPlate index={index} />}
       footer={<Button fill kind="primary" label={t(commonText.done)} onPress={onClose} />}
     >
-      <Section>
+      <Section footnote={project.loadOverrideKw === null ? undefined : t(editorText.unscaled)}>
         <NumberField
           label={t(buildingText.netArea)}
           rule={BUILDING_RULES.areaM2}

@@ -15,6 +15,7 @@ import {
 } from '@/core/project/calculations';
 import { useProject } from '@/features/project/ProjectContext';
 import { ProjectScreen } from '@/features/project/ProjectScreen';
+import { useUndoToast } from '@/features/project/useUndoToast';
 import { useLocale } from '@/features/shared/contexts';
 import { CalculatorWords } from '@/i18n/calculation';
 import { calculatorScreenText as text } from '@/i18n/text/calculators/screens';
@@ -26,7 +27,6 @@ import { List } from '@/ui/List';
 import { Notice } from '@/ui/Notice';
 import { ListRow } from '@/ui/rows';
 import { Sheet } from '@/ui/Sheet';
-import { useToast } from '@/ui/Toast';
 
 import { CALCULATOR_ICONS, CalculatorList } from './CalculatorList';
 
@@ -64,15 +64,13 @@ function RecordRow({ record }: { record: CalcRecord }): ReactElement {
   const { project, edit } = useProject();
   const locale = useLocale();
   const { t } = locale;
-  const toast = useToast();
+  const offerUndo = useUndoToast();
   const stale = useStaleNotice(record);
   const words = new CalculatorWords(record.calcType, locale);
   const name = record.name || words.title;
   const remove = (): void => {
     edit(deletingCalculation(record.id));
-    // Under a new id, since another record may have taken its own by then.
-    const bringBack = (): void => edit(savingCalculation({ ...record, id: undefined }));
-    toast({ message: t(commonText.deleted, { name }), action: { label: t(commonText.undo), onPress: bringBack } });
+    offerUndo(t(commonText.deleted, { name }));
   };
   return (
     <Column testID="calculation-row">

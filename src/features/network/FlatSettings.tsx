@@ -9,7 +9,7 @@ import { q } from '@/core/units';
 import { useLocale } from '@/features/shared/contexts';
 import { Working } from '@/features/shared/Working';
 import { floorName, unitName } from '@/i18n/names';
-import { kvText, pipedManifoldName, terminalName } from '@/i18n/network';
+import { flowmeterSetting, kvText, pipedManifoldName, terminalName } from '@/i18n/network';
 import { networkCircuitNames, networkText, segmentText } from '@/i18n/text/network';
 import { networkStepTitles } from '@/i18n/text/networkDesign';
 import { pipeStepTitles } from '@/i18n/text/pipes';
@@ -71,7 +71,7 @@ function TerminalRow({ solution, balance, onSegment, item }: PartProps & { item:
     <ListRow
       title={terminalName(solution, balance.flat, terminal, locale)}
       subtitle={facts.filter(Boolean).join(' · ')}
-      value={lead ? kvText(valve.kv, locale) : locale.unconverted(q(terminal.flowLh / 60, 'Lmin'), 2)}
+      value={lead ? kvText(valve.kv, locale) : flowmeterSetting(terminal.flowLh, locale)}
       onPress={lead ? () => onSegment(lead) : undefined}
     />
   );

@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
 
 import { editPricing } from '@/core/purchasing/edits';
 import type { PricedJob } from '@/core/purchasing/job';
@@ -24,6 +25,7 @@ export const JobRates = observer(function JobRates({ job: { comparison } }: { jo
   const { preferences, settings } = useApp();
   const { project, edit } = useProject();
   const { rates, labour } = project.purchasing.pricing;
+  const [rememberedAtFirst] = useState(() => preferences.get(EXCHANGE_RATES));
   const home = comparison.currency;
   const inUse = new Set([home, labour?.currency]);
   for (const { quotes } of comparison.offers) for (const { currency } of quotes.values()) inUse.add(currency);
@@ -35,7 +37,9 @@ export const JobRates = observer(function JobRates({ job: { comparison } }: { jo
   const lacking = foreign.filter((currency) => !rateBetween(rates, currency, home));
   const change = (currency: Currency, next: ExchangeRate[], options?: EditOptions): void => {
     edit(editPricing({ rates: next }, home), options);
-    preferences.set(EXCHANGE_RATES, withRate(remembered, [currency, home], rateBetween(next, currency, home)));
+    // Compare uses the remembered rate, so clearing the project's puts that back as it was.
+    const rate = rateBetween(next, currency, home) ?? rateBetween(rememberedAtFirst, currency, home);
+    preferences.set(EXCHANGE_RATES, withRate(remembered, [currency, home], rate));
   };
   const takeOver = lacking.flatMap((currency) => {
     const known = rateBetween(remembered, currency, home);

@@ -43,7 +43,7 @@ import {
 } from './offerDraft';
 import { OfferTotal } from './OfferTotal';
 import { PriceRow, rowLabel, type PriceRowProps } from './PriceRow';
-import { unfinishedOfferIn, useKeptOffer } from './unfinishedOffer';
+import { unfinishedOffersIn, useKeptOffer } from './unfinishedOffer';
 
 const isReadable = ({ unitPrice, stockQty }: { unitPrice: number | null; stockQty: number | null }): boolean =>
   !Number.isNaN(unitPrice) && !Number.isNaN(stockQty);
@@ -208,17 +208,22 @@ const Offer = observer(function Offer() {
   const { services, settings, preferences } = useApp();
   const { project, design } = useProject();
   const { book } = usePriceBook();
-  const [kept] = useState(() => preferences.get(unfinishedOfferIn(project.id)));
+  const [unfinished] = useState(() => preferences.get(unfinishedOffersIn(project.id)));
   const [rows] = useState(() =>
-    offerRows(partsOf(project, design), design, book, locale, services.newId, kept?.products),
+    offerRows(
+      partsOf(project, design),
+      design,
+      book,
+      locale,
+      services.newId,
+      unfinished.flatMap(({ products }) => products),
+    ),
   );
   const currency = project.purchasing.pricing.currency ?? settings.currency;
   const offerOf = (name: string): StoredOffer => storedOffer(rows, book, name, currency, locale);
   const [stored, setStored] = useState(() => offerOf(supplier));
-  const resumed =
-    kept && supplierKey(kept.supplier) === supplierKey(stored.terms.supplier)
-      ? { ...kept.draft, prices: { ...stored.draft.prices, ...kept.draft.prices } }
-      : undefined;
+  const kept = unfinished.find((offer) => supplierKey(offer.supplier) === supplierKey(stored.terms.supplier));
+  const resumed = kept && { ...kept.draft, prices: { ...stored.draft.prices, ...kept.draft.prices } };
   return <OfferForm key={stored.terms.supplier} {...{ rows, stored, resumed, offerOf }} onSwitch={setStored} />;
 });
 

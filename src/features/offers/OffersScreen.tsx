@@ -49,7 +49,13 @@ const PricePlate = observer(function PricePlate() {
     !offer.labour && t(offersText.labourLeftOut),
     ...offer.rates.map((rate) => rateText(rate, locale)),
   );
-  return <MoneyPlate label={totalLabel(offersText.clientPrice, plan, locale)} amount={offer.total} note={note} />;
+  return (
+    <MoneyPlate
+      label={totalLabel(offersText.clientPrice, plan, locale, !offer.labour)}
+      amount={offer.total}
+      note={note}
+    />
+  );
 });
 
 /** Whatever would make the total mislead. */

@@ -2,19 +2,20 @@ import { observer } from 'mobx-react-lite';
 import { useEffect } from 'react';
 
 import type { Product } from '@/core/purchasing/product';
+import { supplierKey } from '@/core/purchasing/quote';
 import { useProject } from '@/features/project/ProjectContext';
 import { useApp, useLocale } from '@/features/shared/contexts';
 import { dotted } from '@/i18n/strings';
 import { commonText } from '@/i18n/text/common';
 import { offerText } from '@/i18n/text/offers';
-import type { Preference } from '@/state/preferences';
+import type { Preference, Preferences } from '@/state/preferences';
 import { Notice } from '@/ui/Notice';
 
 import type { OfferDraft, OfferRow } from './offerDraft';
 import { openOffer } from './offerRoute';
 
 /** Prices are copied from a PDF or a chat, and a phone may close the app while the user is there. */
-export interface UnfinishedOffer {
+interface UnfinishedOffer {
   /** Whose stored offer was being edited; empty for a new one. */
   supplier: string;
   draft: OfferDraft;
@@ -22,8 +23,15 @@ export interface UnfinishedOffer {
   products: Product[];
 }
 
-export function unfinishedOfferIn(projectId: string): Preference<UnfinishedOffer | null> {
-  return { key: `unfinishedOffer:${projectId}`, initial: null };
+/** At most one for each supplier. */
+export function unfinishedOffersIn(projectId: string): Preference<UnfinishedOffer[]> {
+  return { key: `unfinishedOffers:${projectId}`, initial: [] };
+}
+
+function keep(preferences: Preferences, projectId: string, supplier: string, ...offers: UnfinishedOffer[]): void {
+  const kept = unfinishedOffersIn(projectId);
+  const others = preferences.get(kept).filter((other) => supplierKey(other.supplier) !== supplierKey(supplier));
+  preferences.set(kept, [...others, ...offers]);
 }
 
 /** Keeps the draft on disk while there is one. Leaving the screen, saved or discarded, forgets it. */
@@ -33,8 +41,8 @@ export function useKeptOffer(supplier: string, draft: OfferDraft | null, rows: r
   useEffect(() => {
     if (!draft) return;
     const products = rows.map(({ product }) => product).filter((product) => draft.prices[product.id]);
-    preferences.set(unfinishedOfferIn(id), { supplier, draft, products });
-    return () => preferences.set(unfinishedOfferIn(id), null);
+    keep(preferences, id, supplier, { supplier, draft, products });
+    return () => keep(preferences, id, supplier);
   }, [preferences, id, supplier, draft, rows]);
 }
 
@@ -42,16 +50,15 @@ export const UnfinishedOfferNotice = observer(function UnfinishedOfferNotice() {
   const { t } = useLocale();
   const { preferences } = useApp();
   const { id } = useProject().project;
-  const kept = preferences.get(unfinishedOfferIn(id));
-  if (!kept) return null;
-  return (
+  return preferences.get(unfinishedOffersIn(id)).map(({ supplier, draft }) => (
     <Notice
+      key={supplier}
       tone="note"
-      message={dotted(t(offerText.unfinished), kept.draft.supplier)}
+      message={dotted(t(offerText.unfinished), draft.supplier)}
       actions={[
-        { label: t(commonText.delete), onPress: () => preferences.set(unfinishedOfferIn(id), null) },
-        { label: t(offerText.resume), onPress: () => openOffer(id, kept.supplier) },
+        { label: t(commonText.delete), onPress: () => keep(preferences, id, supplier) },
+        { label: t(offerText.resume), onPress: () => openOffer(id, supplier) },
       ]}
     />
-  );
+  ));
 });

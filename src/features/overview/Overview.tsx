@@ -7,6 +7,7 @@ import { LoadPlate } from '@/features/building/LoadPlate';
 import { useProject } from '@/features/project/ProjectContext';
 import { ProjectScreen } from '@/features/project/ProjectScreen';
 import { useLocale } from '@/features/shared/contexts';
+import { editorText } from '@/i18n/text/buildingEditor';
 import { commonText } from '@/i18n/text/common';
 import { insulatedText } from '@/i18n/text/overview';
 import { projectsText } from '@/i18n/text/projects';
@@ -39,7 +40,7 @@ export function Overview({ withMenu }: { withMenu: boolean }): ReactElement {
           actions={[{ label: t(projectsText.understood), onPress: acceptDisclaimer }]}
         />
       )}
-      <Section>
+      <Section footnote={project.loadOverrideKw === null ? undefined : t(editorText.unscaled)}>
         <Inset>
           <BuildingStack apartments={project.apartments} flatsW={design.loads.flatsW} />
         </Inset>

@@ -4,13 +4,14 @@ import { useState, type ReactElement } from 'react';
 
 import { findEquipment } from '@/core/design/plant/equipment';
 import type { OwnLine } from '@/core/project/purchasing';
-import { addOwnLine, editLine, updateOwnLine, removeOwnLine } from '@/core/purchasing/edits';
+import { editLine, updateOwnLine, removeOwnLine } from '@/core/purchasing/edits';
 import type { PartLine } from '@/core/purchasing/partLine';
 import { ownLineKey } from '@/core/purchasing/parts';
 import { COUNT_RULE, QUANTITY_RULE } from '@/core/purchasing/terms';
 import { Findings } from '@/features/project/Findings';
 import { useProject } from '@/features/project/ProjectContext';
-import { useApp, useLocale } from '@/features/shared/contexts';
+import { useUndoToast } from '@/features/project/useUndoToast';
+import { useLocale } from '@/features/shared/contexts';
 import { NumberField } from '@/features/shared/NumberField';
 import { partText } from '@/i18n/parts';
 import { dotted } from '@/i18n/strings';
@@ -21,7 +22,6 @@ import { ToggleRow } from '@/ui/choices';
 import { ListRow } from '@/ui/rows';
 import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
-import { useToast } from '@/ui/Toast';
 
 import { LineProduct } from './LineProduct';
 import { OwnLineSheet } from './OwnLineSheet';
@@ -31,20 +31,16 @@ export function LineSheet({ line, onClose }: { line: PartLine; onClose: () => vo
   const locale = useLocale();
   const { t } = locale;
   const { project, design, edit } = useProject();
-  const { projects } = useApp();
-  const toast = useToast();
+  const offerUndo = useUndoToast();
   const [renaming, setRenaming] = useState(false);
   const text = partText(line, locale);
   const own = project.purchasing.ownLines.find((candidate) => ownLineKey(candidate) === line.key);
   const equipment = line.equipmentKey === null ? null : findEquipment(design.equipment, line.equipmentKey);
   const quantity = { label: t(partsText.quantityIn, { unit: text.unit }), rule: QUANTITY_RULE };
   const remove = (removed: OwnLine): void => {
-    const { struck, productId } = line;
     edit(removeOwnLine(removed));
     onClose();
-    // The toast may outlive the project's screens.
-    const onPress = (): void => void projects.edit(project.id, addOwnLine(removed, { struck, productId }));
-    toast({ message: t(partsText.lineDeleted), action: { label: t(commonText.undo), onPress } });
+    offerUndo(t(partsText.lineDeleted));
   };
 
   return (

@@ -21,7 +21,7 @@ export function coverageText({ plan, comparison: { lines } }: PricedJob, { t }: 
     : t(partsText.allPriced, { count: lines.length });
 }
 
-/** The label itself says that lines are missing, since a plate drops its note when the screen is low. */
-export function totalLabel(label: Phrase, plan: Plan, { t }: Locale): string {
-  return plan.unpriced.length > 0 ? t(partsText.incomplete, { label: t(label) }) : t(label);
+/** The label itself says that something is left out, since the note beside it is easily missed. */
+export function totalLabel(label: Phrase, plan: Plan, { t }: Locale, lacksMore = false): string {
+  return plan.unpriced.length > 0 || lacksMore ? t(partsText.incomplete, { label: t(label) }) : t(label);
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { rateBetween, withRate } from '@/core/purchasing/rates';
 import { RATE_RULE, type ExchangeRate } from '@/core/purchasing/terms';
@@ -24,15 +24,19 @@ export function RateField({ foreign, home, rates, onChange }: RateFieldProps): R
   const typed = rateBetween(rates, foreign, home);
   // People know the price of a euro in lira, never the reverse.
   const { from, to } = typed ?? (foreign === 'TRY' ? { from: home, to: foreign } : { from: foreign, to: home });
+  const [first] = useState(typed);
+  const change = (rate: number | null, options: EditOptions): void => {
+    // A refused entry brings the old rate back, which is no newer for that.
+    const dated = options.abandon && rate === first?.rate ? first.date : today;
+    onChange(withRate(rates, [from, to], rate === null ? null : { from, to, rate, date: dated }), options);
+  };
   return (
     <NumberField
       label={t(compareText.rate, { from, to })}
       hint={typed ? t(compareText.rateTypedOn, { date: date(typed.date) }) : t(compareText.rateHint)}
       rule={RATE_RULE}
       value={typed?.rate ?? null}
-      onChange={(rate, options) =>
-        onChange(withRate(rates, [from, to], rate === null ? null : { from, to, rate, date: today }), options)
-      }
+      onChange={change}
     />
   );
 }

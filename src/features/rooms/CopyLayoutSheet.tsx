@@ -6,10 +6,10 @@ import type { Apartment } from '@/core/project/building';
 import { assignLayout } from '@/core/project/layoutEdits';
 import { q } from '@/core/units';
 import { useProject } from '@/features/project/ProjectContext';
+import { useUndoToast } from '@/features/project/useUndoToast';
 import { useLocale } from '@/features/shared/contexts';
 import { floorName, unitName } from '@/i18n/names';
 import { buildingText } from '@/i18n/text/building';
-import { commonText } from '@/i18n/text/common';
 import { roomsText } from '@/i18n/text/rooms';
 import { Button } from '@/ui/Button';
 import { CheckRow } from '@/ui/choices';
@@ -17,7 +17,6 @@ import { Column } from '@/ui/layout';
 import { List } from '@/ui/List';
 import { Question } from '@/ui/Question';
 import { Sheet } from '@/ui/Sheet';
-import { useToast } from '@/ui/Toast';
 
 import { useFlat } from './FlatContext';
 import { joined } from './summaries';
@@ -45,11 +44,11 @@ function targetsFor(source: Apartment, apartments: readonly Apartment[]): Target
 }
 
 export function CopyLayoutSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { project, edit, undo } = useProject();
+  const { project, edit } = useProject();
   const { unit } = useFlat();
   const locale = useLocale();
   const { t } = locale;
-  const toast = useToast();
+  const offerUndo = useUndoToast();
   const [chosen, setChosen] = useState<ReadonlySet<Apartment>>(new Set());
   const [asking, setAsking] = useState(false);
   const targets = useMemo(() => targetsFor(unit, project.apartments), [unit, project.apartments]);
@@ -64,7 +63,7 @@ export function CopyLayoutSheet({ onClose }: { onClose: () => void }): ReactElem
         [...chosen].map(({ id }) => id),
       ),
     );
-    toast({ message: t(roomsText.copied, { count }), action: { label: t(commonText.undo), onPress: undo } });
+    offerUndo(t(roomsText.copied, { count }));
     onClose();
   };
   const row = ({ level, units }: Target): ReactElement => {

@@ -7,6 +7,7 @@ import type { Apartment } from '@/core/project/building';
 import { editLayout, likeFlats, type EditScope, type LayoutEdit } from '@/core/project/layoutEdits';
 import { useProject } from '@/features/project/ProjectContext';
 import { ProjectScreen } from '@/features/project/ProjectScreen';
+import { useUndoToast } from '@/features/project/useUndoToast';
 import { useLocale } from '@/features/shared/contexts';
 import { commonText, sectionText } from '@/i18n/text/common';
 import { roomsText } from '@/i18n/text/rooms';
@@ -15,7 +16,6 @@ import { SegmentedField } from '@/ui/choices';
 import { EmptyState } from '@/ui/EmptyState';
 import { Panel } from '@/ui/layout';
 import { Question } from '@/ui/Question';
-import { useToast } from '@/ui/Toast';
 
 export interface FlatView {
   unit: Apartment;
@@ -54,9 +54,9 @@ export function Gone(): ReactElement {
 /** Opens the flat that the route names. The answer about scope is kept in the route too, so it survives a reload. */
 export function FlatProvider({ children }: { children: ReactNode }): ReactElement {
   const params = useLocalSearchParams<{ apartmentId?: string; scope?: string }>();
-  const { project, design, edit, undo } = useProject();
+  const { project, design, edit } = useProject();
   const { t } = useLocale();
-  const toast = useToast();
+  const offerUndo = useUndoToast();
   const [waiting, setWaiting] = useState<{ action: (scope: EditScope) => void } | null>(null);
   const { apartments } = project;
   const { index, likeCount } = useMemo(() => {
@@ -80,7 +80,7 @@ export function FlatProvider({ children }: { children: ReactNode }): ReactElemen
     remove: (layoutEdit, name, onDone) =>
       withScope((chosen) => {
         edit(editLayout(unit.id, chosen, layoutEdit));
-        toast({ message: t(commonText.deleted, { name }), action: { label: t(commonText.undo), onPress: undo } });
+        offerUndo(t(commonText.deleted, { name }));
         onDone?.();
       }),
   };

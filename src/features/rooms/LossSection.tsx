@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { typicalWalls } from '@/core/data/typicalWalls';
 import type { RoomEmitters } from '@/core/design/emitters/types';
@@ -110,12 +110,19 @@ export function LossSection({ room: emitters }: { room: RoomEmitters }): ReactEl
   const { load } = emitters;
   const { room, source } = load;
   const envelopeRows = useEnvelopeRows(load);
-  const switchTo = (next: LossSource): Partial<Room> =>
-    ({
+  // A room holds only what its source needs, but comparing the sources must not lose what was entered.
+  const [entered, setEntered] = useState<Pick<Room, 'envelope' | 'heatLossW'>>(room);
+  const switchTo = (next: LossSource): void => {
+    const envelope = room.envelope ?? entered.envelope;
+    const heatLossW = room.heatLossW ?? entered.heatLossW;
+    setEntered({ envelope, heatLossW });
+    const changes = {
       estimated: { heatLossW: null, envelope: null },
-      calculated: { heatLossW: null, envelope: room.envelope ?? NEW_ENVELOPE },
-      typed: { heatLossW: Math.min(Math.round(load.lossW), ROOM_RULES.heatLossW.max) },
-    })[next];
+      calculated: { heatLossW: null, envelope: envelope ?? NEW_ENVELOPE },
+      typed: { heatLossW: heatLossW ?? Math.min(Math.round(load.lossW), ROOM_RULES.heatLossW.max) },
+    };
+    change(withRoom(room.id, changes[next]));
+  };
   return (
     <Section title={t(roomsText.heatLoss)}>
       {!load.isRest && (
@@ -131,7 +138,7 @@ export function LossSection({ room: emitters }: { room: RoomEmitters }): ReactEl
             hint={
               source === 'estimated' ? t(roomsText.estimateHint, { rate: q(climate.effectiveWm2, 'Wm2') }) : undefined
             }
-            onChange={(next) => next !== source && change(withRoom(room.id, switchTo(next)))}
+            onChange={(next) => next !== source && switchTo(next)}
           />
           {source === 'typed' && (
             <RoomNumberField room={room} field="heatLossW" label={t(roomsText.heatLoss)} required />

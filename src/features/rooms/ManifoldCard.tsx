@@ -6,6 +6,7 @@ import type { Loop, ManifoldGroup } from '@/core/design/emitters/types';
 import { q } from '@/core/units';
 import { useLocale } from '@/features/shared/contexts';
 import { floorName } from '@/i18n/names';
+import { flowmeterSetting } from '@/i18n/network';
 import { manifoldName, terminalRoomName } from '@/i18n/roomNames';
 import { roomsText } from '@/i18n/text/rooms';
 import { IconButton } from '@/ui/Button';
@@ -17,7 +18,7 @@ import { Touchable } from '@/ui/Touchable';
 
 import { useFlat } from './FlatContext';
 import { PortDrawing } from './PortDrawing';
-import { flowmeterSetting, joined, pipeLength } from './summaries';
+import { joined, pipeLength } from './summaries';
 import { WarningMark } from './WarningMark';
 
 /** An overfull manifold shows this many of its circuits; the rest are reached through their rooms. */

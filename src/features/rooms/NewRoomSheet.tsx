@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
 
+import { designDraft } from '@/core/design/draft';
 import { heatingOf, designRoom } from '@/core/design/emitters/room';
 import { solveFlatLoad } from '@/core/design/flatLoad';
 import { placeOfFlat } from '@/core/design/loads';
 import { sumOf } from '@/core/lists';
 import { floorCount } from '@/core/project/building';
-import { addRoom, nextRoomId } from '@/core/project/layoutEdits';
+import { addRoom, editLayout, nextRoomId } from '@/core/project/layoutEdits';
 import { newRoom, usualCovering } from '@/core/project/newRoom';
 import { ROOM_RULES, type Room } from '@/core/project/rooms';
 import { MAX_NAME_LENGTH } from '@/core/schemas';
@@ -29,7 +30,7 @@ import { useNumberDraft } from './useNumberDraft';
 
 export function NewRoomSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { project, design } = useProject();
-  const { unit, flat, change } = useFlat();
+  const { unit, flat, scope = 'thisFlat', change } = useFlat();
   const locale = useLocale();
   const { t } = locale;
   const { layout } = flat.load;
@@ -42,12 +43,23 @@ export function NewRoomSheet({ onClose }: { onClose: () => void }): ReactElement
   const loss = useNumberDraft(ROOM_RULES.heatLossW, null);
   const choose = (changes: Partial<Room>): void => setChoices({ ...choices, ...changes });
 
+  const chooseKind = (kind: Room['kind']): void =>
+    choose({
+      kind,
+      covering: choices.covering === usualCovering(choices.kind) ? usualCovering(kind) : choices.covering,
+    });
   const room =
     area.value && loss.value !== undefined ? { ...choices, areaM2: area.value, heatLossW: loss.value } : null;
   const place = placeOfFlat(unit, floorCount(project.apartments));
   const load = room && solveFlatLoad({ ...layout, rooms: [room] }, place, design.loads.basis).rooms[0]!;
-  const preview = load && designRoom(load, design.emitters.basis);
-  const heating = heatingOf(choices, design.emitters.basis);
+  const { basis } = design.emitters;
+  // Under a typed project load, the room itself moves the scale.
+  const loadKw =
+    room &&
+    project.loadOverrideKw !== null &&
+    designDraft(editLayout(unit.id, scope, addRoom(room))(project)).loads.loadKw;
+  const preview = load && designRoom(load, loadKw ? { ...basis, loadScale: loadKw.value / loadKw.calculated } : basis);
+  const heating = heatingOf(choices, basis);
   const leftM2 = sumOf(flat.load.rooms, ({ isRest, room: { areaM2 } }) => (isRest ? areaM2 : 0));
   const save = (): void => {
     setTried(true);
@@ -68,6 +80,7 @@ export function NewRoomSheet({ onClose }: { onClose: () => void }): ReactElement
           note={
             preview
               ? joined([
+                  !!loadKw && t(roomsText.scaled),
                   terminalsSummary(preview, locale),
                   heating && preview.shortW > 0 && t(roomsText.shortBy, { heat: q(preview.shortW, 'W') }),
                 ])
@@ -84,7 +97,7 @@ export function NewRoomSheet({ onClose }: { onClose: () => void }): ReactElement
           required
           insist={tried}
         />
-        <KindChoice value={choices.kind} onChange={(kind) => choose({ kind, covering: usualCovering(kind) })} />
+        <KindChoice value={choices.kind} onChange={chooseKind} />
         {unit.storeys > 1 && (
           <StoreyChoice storeys={unit.storeys} value={choices.storey} onChange={(storey) => choose({ storey })} />
         )}

@@ -38,16 +38,18 @@ import { TypicalRooms } from './TypicalRooms';
 import { WarningMark } from './WarningMark';
 
 function RoomRow({ room }: { room: RoomEmitters }): ReactElement {
-  const { project } = useProject();
+  const { project, design } = useProject();
   const { unit, flat, scope, withScope } = useFlat();
   const locale = useLocale();
   const { t, quantity } = locale;
   const { load, needW, shortW } = room;
   const open = (chosen = scope): void => openRoom(project.id, unit.id, load.room.id, chosen);
   const onStorey = unit.storeys > 1 && !load.isRest && floorName(load.storey, locale);
+  const scaled = design.emitters.basis.loadScale !== 1;
+  const source = restsOnTypicalWalls(load) ? roomsText.typicalWalls : lossSourceNames[load.source];
   const figure = (
     <Column alignItems="flex-end">
-      <Text kind="figure" colour={load.source === 'typed' ? 'accent' : undefined}>
+      <Text kind="figure" colour={load.source === 'typed' && !scaled ? 'accent' : undefined}>
         {quantity(q(needW, 'W'))}
       </Text>
       {shortW > 0 && room.heating ? (
@@ -55,9 +57,7 @@ function RoomRow({ room }: { room: RoomEmitters }): ReactElement {
           {t(roomsText.shortBy, { heat: q(shortW, 'W') })}
         </Text>
       ) : (
-        <Text kind="caption">
-          {t(restsOnTypicalWalls(load) ? roomsText.typicalWalls : lossSourceNames[load.source])}
-        </Text>
+        <Text kind="caption">{joined([t(source), scaled && t(roomsText.scaledShort)])}</Text>
       )}
     </Column>
   );

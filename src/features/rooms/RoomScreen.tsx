@@ -17,6 +17,7 @@ import { useLocale } from '@/features/shared/contexts';
 import { goBack } from '@/features/shared/navigation';
 import { TextEntry } from '@/features/shared/TextEntry';
 import { unitName } from '@/i18n/names';
+import { flowmeterSetting } from '@/i18n/network';
 import { manifoldName, roomName } from '@/i18n/roomNames';
 import { commonText } from '@/i18n/text/common';
 import { heatingNames, lossSourceNames, roomKindNames } from '@/i18n/text/roomNames';
@@ -38,7 +39,7 @@ import { LossSection } from './LossSection';
 import { RadiatorSection } from './RadiatorSection';
 import { KindChoice, StoreyChoice } from './roomChoices';
 import { RoomNumberField } from './RoomNumberField';
-import { flowmeterSetting, joined, loopFigures, pipeLength } from './summaries';
+import { joined, loopFigures, pipeLength } from './summaries';
 
 function RoomPlate({ roomId }: { roomId: string }): ReactElement | null {
   const { unit, index } = useFlat();

@@ -48,6 +48,7 @@ function FlatsRow({ indexes }: { indexes: number[] }): ReactElement {
       ? t(roomsText.andAlike, { name: unitName(unit, locale) })
       : unit.kind !== 'house' && floorName(unit.floor, locale),
     sameArea && locale.quantity(q(unit.areaM2, 'm2')),
+    design.emitters.basis.loadScale !== 1 && t(roomsText.scaledShort),
   ]);
   return (
     <ListRow

@@ -1,5 +1,5 @@
 import type { EmitterCircuit, FlatEmitters, Loop, RoomEmitters } from '@/core/design/emitters/types';
-import { convert, q } from '@/core/units';
+import { q } from '@/core/units';
 import type { Locale } from '@/i18n/locale';
 import { coveringNames } from '@/i18n/text/roomNames';
 import { roomsText } from '@/i18n/text/rooms';
@@ -10,11 +10,6 @@ export const joined = (parts: readonly (string | false | null | undefined)[]): s
 /** "46/39 °C" */
 export function regime({ supplyC, returnC }: Pick<EmitterCircuit, 'supplyC' | 'returnC'>, locale: Locale): string {
   return `${locale.number(supplyC, 1)}/${locale.quantity(q(returnC, 'C'))}`;
-}
-
-/** Flowmeters are marked in L/min, whatever units the user prefers. */
-export function flowmeterSetting(flowLh: number, locale: Locale): string {
-  return locale.unconverted(q(convert(flowLh, 'Lh', 'Lmin'), 'Lmin'), flowLh < 6 ? 2 : 1);
 }
 
 export function pipeLength(lengthM: number, locale: Locale): string {

@@ -20,6 +20,10 @@ export const editorText = {
     'Dış hesap sıcaklığından ({outdoor}) yüksek olmalıdır.',
   ),
   units: phrase('Flats and shops', 'Daireler ve dükkânlar'),
+  unscaled: phrase(
+    'Flats show their calculated loads. Rooms and pipes scale these to the typed project load.',
+    'Dairelerde hesaplanan yük gösterilir. Oda ve boru hesapları bunu elle girilen proje yüküne oranlar.',
+  ),
   reshape: phrase('Change floors and flats', 'Katları ve daireleri değiştir'),
   occupantsOfAll: phrase('Occupants of every flat', 'Her dairedeki kişi sayısı'),
   occupantsDiffer: phrase('They differ now', 'Şu an daireler farklı'),

@@ -20,6 +20,7 @@ export const roomsText = {
   circuitsOfLength: phrase('{count} circuits of {length}', '{count} devre × {length}', '1 circuit of {length}'),
   radiatorsOfLength: phrase('{count} radiators of {length}', '{count} radyatör × {length}', '1 radiator of {length}'),
   noRooms: phrase('No rooms yet', 'Henüz oda yok'),
+  scaledShort: phrase('Scaled', 'Oranlandı'),
   scaled: phrase('Scaled to the typed project load', 'Elle girilen proje yüküne oranlandı'),
 
   show: phrase('Show', 'Göster'),
