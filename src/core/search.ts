@@ -13,4 +13,10 @@ export function searchFor(query: string): (foldedText: string) => boolean {
   return (foldedText) => words.every((word) => foldedText.includes(word));
 }
 
-export const compareTurkish: (a: string, b: string) => number = new Intl.Collator('tr', { numeric: true }).compare;
+let collator: Intl.Collator | undefined;
+
+export function compareTurkish(a: string, b: string): number {
+  // Made on first use, since making it slows the app's start.
+  collator ??= new Intl.Collator('tr', { numeric: true });
+  return collator.compare(a, b);
+}

@@ -5,12 +5,13 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonProps } from './Button';
 import { Icon, type Glyph } from './Icon';
-import { Column, Row } from './layout';
 import type { Colour } from './palette';
 import { Text } from './Text';
+import { RADIUS, SPACE, usePalette } from './theme';
 
 /** Each tone has its own icon, so that colour never speaks alone. */
 export const TONES = {
@@ -34,50 +35,56 @@ export interface NoticeProps {
 
 export function Notice({ tone, title, message, actions = [], testID }: NoticeProps): ReactElement {
   const { glyph, ink, fill } = TONES[tone];
+  const palette = usePalette();
   return (
-    <Column
+    <View
       testID={testID}
       role={tone === 'error' ? 'alert' : undefined}
-      backgroundColor={`$${fill}`}
-      borderColor={`$${ink}`}
-      borderWidth={1}
-      borderRadius="$s"
-      padding="$m"
-      gap="$s"
+      style={[styles.notice, { backgroundColor: palette[fill], borderColor: palette[ink] }]}
     >
-      <Row alignItems="flex-start">
+      <View style={styles.message}>
         <Icon glyph={glyph} colour={ink} size={22} />
-        <Column flex={1}>
+        <View style={styles.words}>
           {!!title && <Text kind="strong">{title}</Text>}
           <Text>{message}</Text>
-        </Column>
-      </Row>
+        </View>
+      </View>
       {actions.length > 0 && (
-        <Row flexWrap="wrap" justifyContent="flex-end">
+        <View style={styles.actions}>
           {actions.map((action) => (
             <Button key={action.label} fill={actions.length > 1} {...action} />
           ))}
-        </Row>
+        </View>
       )}
-    </Column>
+    </View>
   );
 }
 
 export function Badge({ tone, label }: { tone: Tone; label: string }): ReactElement {
   const { glyph, ink, fill } = TONES[tone];
+  const palette = usePalette();
   return (
-    <Row
-      gap="$xs"
-      backgroundColor={`$${fill}`}
-      borderRadius="$s"
-      paddingHorizontal="$s"
-      paddingVertical={2}
-      flexShrink={1}
-    >
+    <View style={[styles.badge, { backgroundColor: palette[fill] }]}>
       <Icon glyph={glyph} colour={ink} size={15} />
       <Text kind="label" colour={ink}>
         {label}
       </Text>
-    </Row>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { borderWidth: 1, borderRadius: RADIUS.s, padding: SPACE.m, gap: SPACE.s },
+  message: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.s },
+  words: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', gap: SPACE.s },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    gap: SPACE.xs,
+    borderRadius: RADIUS.s,
+    paddingHorizontal: SPACE.s,
+    paddingVertical: 2,
+  },
+});

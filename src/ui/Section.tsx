@@ -1,11 +1,13 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { Children, Fragment, isValidElement, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, type Glyph } from './Icon';
-import { Column, Divider, Panel, Row } from './layout';
+import { Divider, Row } from './layout';
 import { ListRow } from './rows';
 import { Text } from './Text';
+import { RADIUS, SPACE, usePalette } from './theme';
 
 /** One element for all, which React then never renders twice. */
 const HAIRLINE = <Divider />;
@@ -45,16 +47,17 @@ export interface SectionProps {
 }
 
 export function Section({ title, action, footnote, children, testID }: SectionProps): ReactElement {
+  const { panel, line } = usePalette();
   return (
-    <Column gap="$s" testID={testID}>
+    <View testID={testID} style={styles.section}>
       {!!title && <SectionTitle title={title} action={action} />}
-      <Panel>{ruled(children)}</Panel>
+      <View style={[styles.panel, { backgroundColor: panel, borderColor: line }]}>{ruled(children)}</View>
       {!!footnote && (
-        <Column paddingHorizontal="$xs">
-          <Text kind="caption">{footnote}</Text>
-        </Column>
+        <Text kind="caption" style={styles.footnote}>
+          {footnote}
+        </Text>
       )}
-    </Column>
+    </View>
   );
 }
 
@@ -72,10 +75,16 @@ export function Disclosure({ initiallyOpen = false, children, ...row }: Disclosu
   const [open, setOpen] = useState(initiallyOpen);
   const chevron = <Icon glyph={open ? ChevronUp : ChevronDown} />;
   return (
-    <Column>
+    <View>
       <ListRow {...row} expanded={open} onPress={() => setOpen(!open)} end={chevron} />
       {open && <Divider />}
       {open && ruled(children)}
-    </Column>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { gap: SPACE.s },
+  panel: { borderWidth: 1, borderRadius: RADIUS.s, overflow: 'hidden' },
+  footnote: { paddingHorizontal: SPACE.xs },
+});

@@ -13,6 +13,8 @@ import { BoilerPlate } from './BoilerPlate';
 import { BoilerSection } from './BoilerSection';
 import { TankSection } from './TankSection';
 
+const switching = (part: (typeof SYSTEM_PARTS)[number], on: boolean) => setting({ [`${part}Enabled`]: on });
+
 function SystemToggles(): ReactElement {
   const { project, edit } = useProject();
   const { t } = useLocale();
@@ -24,7 +26,7 @@ function SystemToggles(): ReactElement {
           label={t(draftText[part])}
           description={part === 'cascade' && !project.cascadeEnabled ? t(draftText.cascadeOff) : undefined}
           value={project[`${part}Enabled`]}
-          onChange={(enabled) => edit(setting({ [`${part}Enabled`]: enabled }))}
+          onChange={(enabled) => edit(switching(part, enabled))}
         />
       ))}
     </Section>

@@ -71,7 +71,7 @@ export function WhatIfScreen(): ReactElement {
         />
       </Section>
       <Section>
-        <InsulationField label={t(draftText.useInProject)} />
+        <InsulationField label={t(draftText.takeForProject)} />
       </Section>
     </ProjectScreen>
   );

@@ -1,9 +1,10 @@
+import { isZero } from 'dinero.js/bigint';
 import type { ReactElement } from 'react';
 
 import { PURCHASING_RULES, type Pricing } from '@/core/project/purchasing';
 import { editPricing } from '@/core/purchasing/edits';
 import type { PricedJob } from '@/core/purchasing/job';
-import { minorOf, type Money } from '@/core/purchasing/money';
+import type { Money } from '@/core/purchasing/money';
 import { CHARGE_RULE } from '@/core/purchasing/terms';
 import type { Currency } from '@/core/settings';
 import { q } from '@/core/units';
@@ -93,7 +94,7 @@ export function ClientPrice({ job }: { job: PricedJob }): ReactElement {
         {row(t(partsText.materials), costing.materials, t(offersText.withoutVat))}
         {row(t(offersText.labour), costing.labour, offer.labour ? undefined : t(offersText.noRate))}
         {row(t(offersText.margin), costing.margin)}
-        {minorOf(costing.rounding) !== 0n && row(t(offersText.rounding), costing.rounding)}
+        {!isZero(costing.rounding) && row(t(offersText.rounding), costing.rounding)}
         {row(t(offersText.subtotal), offer.subtotal)}
         {row(t(offersText.vatAt, { pct: q(offer.vatPct, 'pct') }), offer.vat)}
         {row(t(offersText.grandTotal), offer.total, coverageText(job, locale))}

@@ -12,6 +12,7 @@ import { Chip } from '@/ui/choices';
 import { InputBox } from '@/ui/InputBox';
 import { Row } from '@/ui/layout';
 import { rowStyles } from '@/ui/rows';
+import { steady } from '@/ui/steady';
 import { Text, TYPE } from '@/ui/Text';
 import { FieldError } from '@/ui/TextField';
 import { TEXT_SCALE } from '@/ui/textScale';
@@ -77,8 +78,7 @@ function useHasStood(text: string | null): boolean {
   return stood === text;
 }
 
-/** The app's one number field, as a row of a section. The caller keeps the text; `NumberField` keeps it for a value. */
-export function NumberInput({ inputRef, ...props }: NumberInputProps): ReactElement {
+function PlainNumberInput({ inputRef, ...props }: NumberInputProps): ReactElement {
   const { label, rule, text, onText, fallback = assumptionOf(rule), custom } = props;
   const locale = useLocale();
   const { t } = locale;
@@ -171,6 +171,9 @@ export function NumberInput({ inputRef, ...props }: NumberInputProps): ReactElem
     </View>
   );
 }
+
+/** The app's one number field, as a row of a section. The caller keeps the text; `NumberField` keeps it for a value. */
+export const NumberInput = steady(PlainNumberInput);
 
 function flipSign(text: string): string {
   return /^[-−]/.test(text) ? text.slice(1) : `-${text}`;

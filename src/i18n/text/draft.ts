@@ -41,7 +41,7 @@ export const draftText = {
   whatIfNote: phrase('{share} of the heat load', 'Isı yükünde {share} azalma'),
   change: phrase('Change', 'Fark'),
   installed: phrase('Installed', 'Kurulu güç'),
-  useInProject: phrase('Insulation in this project', 'Projede kullanılan yalıtım'),
+  takeForProject: phrase('Insulation in this project', 'Projede kullanılan yalıtım'),
   whatIfOverrides: phrase(
     'A typed load or boiler is set aside here. Typed room losses and U-values count for the project’s own level, and follow the insulation in the other two.',
     'Elle girilen yük ve kazan burada dikkate alınmaz. Elle girilen oda kayıpları ve U değerleri projenin kendi düzeyi için geçerlidir; diğer iki düzeyde yalıtıma göre değişir.',
