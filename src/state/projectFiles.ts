@@ -13,7 +13,7 @@ export async function exportProject(app: App, project: Project, withPrices: bool
 }
 
 /** The name itself while no project has it, and otherwise with the first free number. */
-export function freeName(app: App, name: string): string {
+function freeName(app: App, name: string): string {
   const taken = new Set(app.projects.list.map((summary) => summary.name));
   let candidate = name;
   for (let number = 2; taken.has(candidate); number++) {

@@ -150,24 +150,23 @@ export function CheckRow({ label, description, value, onChange }: Omit<TogglePro
 
 export interface ChipProps {
   label: string;
-  onPress?: () => void;
+  onPress: () => void;
   /** What the tap does, where the label does not say. */
   action?: string;
   icon?: Glyph;
 }
 
-/** A small value or suggestion in a wrapping row. Without `onPress` it only shows. */
+/** A small value or suggestion in a wrapping row. */
 export function Chip({ label, onPress, action, icon }: ChipProps): ReactElement {
-  const style = [styles.chip, { backgroundColor: usePalette().accentSoft }];
-  const text = (
-    <Text kind="label" colour="accent">
-      {label}
-    </Text>
-  );
-  if (!onPress) return <View style={style}>{text}</View>;
   return (
-    <Touchable aria-label={action} onPress={onPress} style={style}>
-      {text}
+    <Touchable
+      aria-label={action}
+      onPress={onPress}
+      style={[styles.chip, { backgroundColor: usePalette().accentSoft }]}
+    >
+      <Text kind="label" colour="accent">
+        {label}
+      </Text>
       {icon && <Icon glyph={icon} colour="accent" size={16} />}
     </Touchable>
   );
@@ -190,7 +189,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.s,
-    minHeight: 44,
     maxWidth: '100%',
     paddingHorizontal: SPACE.m,
     borderRadius: RADIUS.s,

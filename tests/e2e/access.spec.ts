@@ -6,6 +6,15 @@ import { BOOK, fullJob } from '../support/fullJob';
 import { importProject } from './support/files';
 import { expect, TABLET, test } from './support/fixtures';
 
+/** As the browser's Back and Forward do, which spares loading the app for every screen. */
+function goWithoutReload(page, path) {
+  return page.evaluate(async (to) => {
+    history.pushState(null, '', to);
+    dispatchEvent(new PopStateEvent('popstate'));
+    await new Promise((resolve) => requestIdleCallback(resolve));
+  }, path);
+}
+
 async function settled(page) {
   await page.locator('button').filter({ visible: true }).first().waitFor();
   await expect(page.locator('[role=progressbar]').filter({ visible: true })).toHaveCount(0);
@@ -20,7 +29,7 @@ async function everyScreen(app, check) {
     faults.push(...(await check()).map((fault) => `${name}: ${fault}`));
   };
   const visit = async (path) => {
-    await page.goto(path);
+    await goWithoutReload(page, path);
     await look(path.replace(/\/project\/[^/]+/, 'project'));
   };
   await look('empty');

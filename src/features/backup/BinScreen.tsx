@@ -7,16 +7,15 @@ import { useCallback, useEffect, useState, type ReactElement } from 'react';
 
 import { useApp, useLocale } from '@/features/shared/contexts';
 import { goBack } from '@/features/shared/navigation';
+import { ReadFailure } from '@/features/shared/ReadFailure';
 import { useTask } from '@/features/shared/useTask';
-import { StartFailure } from '@/features/shell/StartFailure';
+import { WriteFailure } from '@/features/shared/WriteFailure';
 import type { Locale } from '@/i18n/locale';
-import { commonText } from '@/i18n/text/common';
 import { binText } from '@/i18n/text/files';
 import { bringBack, deleteForGood, listBin, type BinItem } from '@/state/bin';
 import { Button, IconButton } from '@/ui/Button';
 import { EmptyState, Loading } from '@/ui/EmptyState';
 import { List } from '@/ui/List';
-import { Notice } from '@/ui/Notice';
 import { Question } from '@/ui/Question';
 import { ListRow } from '@/ui/rows';
 import { Screen } from '@/ui/Screen';
@@ -65,7 +64,7 @@ export function BinScreen(): ReactElement {
   const [doomed, setDoomed] = useState<BinItem[] | null>(null);
   const load = useCallback(() => listBin(app).then(setItems, setItems), [app]);
   useEffect(() => void load(), [load]);
-  if (items instanceof Error) return <StartFailure error={items} onRetry={load} />;
+  if (items instanceof Error) return <ReadFailure error={items} onRetry={load} />;
 
   const recover = (item: BinItem): void =>
     task.run(async () => {
@@ -85,7 +84,7 @@ export function BinScreen(): ReactElement {
       title={t(binText.title)}
       onBack={() => goBack('/settings')}
       scroll={items?.length === 0}
-      pinned={task.failed ? <Notice tone="error" message={t(commonText.writeFailed)} /> : undefined}
+      pinned={task.failed ? <WriteFailure /> : undefined}
       footer={
         filled ? <Button fill kind="danger" label={t(binText.emptyBin)} onPress={() => setDoomed(items)} /> : undefined
       }

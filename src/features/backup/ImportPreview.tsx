@@ -6,12 +6,12 @@ import type { ProjectFile } from '@/core/files/projectFile';
 import { q } from '@/core/units';
 import { useApp, useLocale } from '@/features/shared/contexts';
 import { useTask } from '@/features/shared/useTask';
-import { commonText, sectionText, tabText } from '@/i18n/text/common';
+import { WriteFailure } from '@/features/shared/WriteFailure';
+import { sectionText, tabText } from '@/i18n/text/common';
 import { fileText } from '@/i18n/text/files';
 import { importProject } from '@/state/projectFiles';
 import { summaryOf } from '@/state/projects';
 import { Button } from '@/ui/Button';
-import { Notice } from '@/ui/Notice';
 import { Plate } from '@/ui/Plate';
 import { ValueRow } from '@/ui/rows';
 import { Section } from '@/ui/Section';
@@ -44,7 +44,7 @@ export function ImportPreview({ file, onDone }: { file: ProjectFile; onDone: () 
         ))}
         <ValueRow label={t(fileText.lastEdited)} value={date(project.updatedAt)} />
       </Section>
-      {task.failed && <Notice tone="error" message={t(commonText.writeFailed)} />}
+      {task.failed && <WriteFailure />}
       <Button
         kind="primary"
         label={t(task.busy ? fileText.importing : fileText.import)}

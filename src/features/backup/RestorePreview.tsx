@@ -3,8 +3,9 @@ import { useState, type ReactElement } from 'react';
 import type { Backup } from '@/core/files/backup';
 import { useApp, useLocale } from '@/features/shared/contexts';
 import { useTask } from '@/features/shared/useTask';
+import { WriteFailure } from '@/features/shared/WriteFailure';
 import type { Phrase } from '@/i18n/phrase';
-import { commonText, tabText } from '@/i18n/text/common';
+import { tabText } from '@/i18n/text/common';
 import { backupText, fileText } from '@/i18n/text/files';
 import { restoreBackup } from '@/state/backups';
 import { Progress } from '@/ui/Bars';
@@ -43,7 +44,7 @@ export function RestorePreview({ backup, onDone }: { backup: Backup; onDone: () 
         ]}
       />
       <Notice tone="warning" message={t(backupText.replaces)} />
-      {task.failed && <Notice tone="error" message={t(commonText.writeFailed)} />}
+      {task.failed && <WriteFailure />}
       {task.busy && <Progress label={t(backupText.restoring)} share={share} />}
       <Button kind="primary" label={t(backupText.restore)} busy={task.busy} onPress={restore} />
     </>

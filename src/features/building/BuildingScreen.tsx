@@ -11,6 +11,7 @@ import { useLocale } from '@/features/shared/contexts';
 import { useLinkTarget } from '@/features/shared/fieldLinks';
 import { NumberField } from '@/features/shared/NumberField';
 import { buildingSummary, floorName, unitName } from '@/i18n/names';
+import { dotted } from '@/i18n/strings';
 import { buildingText } from '@/i18n/text/building';
 import { editorText } from '@/i18n/text/buildingEditor';
 import { List } from '@/ui/List';
@@ -73,14 +74,12 @@ export function BuildingScreen(): ReactElement {
   const openIndex = openId === null ? -1 : project.apartments.findIndex(({ id }) => id === openId);
   const openUnit = project.apartments[openIndex];
   const facts = ({ floor, areaM2, kind, occupants }: Apartment): string =>
-    [
+    dotted(
       floorName(floor, locale),
       quantity(q(areaM2, 'm2')),
       kind !== 'shop' &&
         (occupants === null ? t(editorText.occupantsMissing) : t(buildingText.people, { count: occupants })),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    );
   return (
     <ProjectScreen section="building" scroll={false} pinned={<BuildingPlate />}>
       <List

@@ -5,7 +5,7 @@ import { isCalculatorId } from '@/core/calculators/registry';
 import type { CalculatorId } from '@/core/project/calculations';
 import { useLocale } from '@/features/shared/contexts';
 import { goBack } from '@/features/shared/navigation';
-import { NotFound } from '@/features/shell/NotFound';
+import { NotFound } from '@/features/shared/NotFound';
 import { calculatorScreenText } from '@/i18n/text/calculators/screens';
 import { tabText } from '@/i18n/text/common';
 import { useIsTablet } from '@/ui/layout';

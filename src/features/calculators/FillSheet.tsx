@@ -43,7 +43,7 @@ export function filledDraft(
   };
 }
 
-export function sourceName({ about }: ProjectSource, locale: Locale): string {
+function sourceName({ about }: ProjectSource, locale: Locale): string {
   if ('part' in about) return locale.t(sourcePartNames[about.part]);
   if ('equipment' in about) return equipmentName({ kind: about.equipment }, locale);
   return `${unitName(about.apartment, locale)} · ${roomName(about.room, about.flat, locale)}`;

@@ -10,7 +10,7 @@ import { sectionPath } from '@/features/project/sections';
 import { useApp, useLocale } from '@/features/shared/contexts';
 import { LeaveGuard } from '@/features/shared/LeaveGuard';
 import { goBack } from '@/features/shared/navigation';
-import { NotFound } from '@/features/shell/NotFound';
+import { NotFound } from '@/features/shared/NotFound';
 import { calculatorScreenText as text } from '@/i18n/text/calculators/screens';
 import { Button } from '@/ui/Button';
 

@@ -5,8 +5,8 @@ import { useState, type ReactNode } from 'react';
 
 import { placeName, placeOf } from '@/core/data/places';
 import type { ProjectSummary } from '@/core/project/summary';
-import { foldText, searchFor } from '@/core/search';
 import { q } from '@/core/units';
+import { searchProjects } from '@/features/projects/searchProjects';
 import { useApp, useLocale } from '@/features/shared/contexts';
 import { calculatorScreenText as text } from '@/i18n/text/calculators/screens';
 import { commonText } from '@/i18n/text/common';
@@ -45,10 +45,9 @@ export const ProjectPicker = observer(function ProjectPicker({ header, onPick, o
       </EmptyState>
     );
   }
-  const matches = searchFor(query);
   return (
     <List
-      items={query ? all.filter(({ name, client }) => matches(foldText(`${name} ${client}`))) : all}
+      items={searchProjects(all, query)}
       keyOf={({ id }) => id}
       empty={<Text colour="muted">{t(commonText.noMatches)}</Text>}
       header={

@@ -80,7 +80,7 @@ function PictureSection({ form: { words }, picture }: { form: CalculatorForm; pi
   return (
     <Section title={t(pictureText[picture.kind])}>
       {picture.kind === 'bars' ? (
-        <Inset testID="picture-bars">
+        <Inset>
           <Bars
             bars={picture.bars.map((bar) => ({
               label: words.label(bar.name),
@@ -107,7 +107,7 @@ export function Results({ form }: { form: CalculatorForm }): ReactElement {
       <Notices form={form} />
       {mode === 'pro' && calculation.picture && <PictureSection form={form} picture={calculation.picture} />}
       {table && (
-        <Section testID="result-table">
+        <Section>
           <Table
             header={table.header}
             rows={table.rows}
@@ -119,7 +119,7 @@ export function Results({ form }: { form: CalculatorForm }): ReactElement {
       {results.length > 0 && (
         <Section title={words.locale.t(calculationText.results)} testID="results">
           {results.map(({ name, label, value }) => (
-            <ValueRow key={name} testID={`result-${name}`} label={label} value={value} />
+            <ValueRow key={name} label={label} value={value} />
           ))}
         </Section>
       )}

@@ -70,7 +70,7 @@ export function ShareSheet({
       <Section>
         <ToggleRow label={t(text.withWorking)} value={withSteps} onChange={setWithSteps} />
         <Inset>
-          <Text selectable kind="caption" colour="ink" testID="shared-text">
+          <Text selectable kind="caption" colour="ink">
             {message}
           </Text>
         </Inset>

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { boilerSteps } from '@/core/design/boilers';
 import { loadSteps } from '@/core/design/loads';
 import { findEquipment } from '@/core/design/plant/equipment';
-import { q } from '@/core/units';
 import { Findings } from '@/features/project/Findings';
 import { useProject } from '@/features/project/ProjectContext';
 import { ProjectNumberField } from '@/features/project/ProjectNumberField';
 import { useLocale } from '@/features/shared/contexts';
+import { QuantityBars } from '@/features/shared/QuantityBars';
 import { StatusBadge } from '@/features/shared/StatusBadge';
 import { Working } from '@/features/shared/Working';
 import { buildingText } from '@/i18n/text/building';
@@ -15,7 +15,6 @@ import { draftText } from '@/i18n/text/draft';
 import { draftStepTitles } from '@/i18n/text/draftDesign';
 import { loadStepTitles } from '@/i18n/text/loadSteps';
 import { describeSteps } from '@/i18n/working';
-import { Bars } from '@/ui/Bars';
 import { Inset } from '@/ui/layout';
 import { Section } from '@/ui/Section';
 
@@ -25,9 +24,8 @@ export function BoilerSection(): ReactElement {
   const { project, design } = useProject();
   const { boilers, loads, climate } = design;
   const locale = useLocale();
-  const { t, quantity } = locale;
+  const { t } = locale;
   const { status, findings } = findEquipment(design.equipment, 'boiler:1')!;
-  const bar = (label: string, powerKw: number) => ({ label, value: powerKw, text: quantity(q(powerKw, 'kW')) });
   const steps = () => [
     ...describeSteps(loads.loadKw.override === null ? loadSteps(climate, loads) : [], loadStepTitles, locale),
     ...describeSteps(boilerSteps(project, boilers), draftStepTitles, locale),
@@ -35,10 +33,15 @@ export function BoilerSection(): ReactElement {
   return (
     <Section title={t(buildingText.boilers)} action={<StatusBadge status={status} />} testID="boilers">
       <Inset>
-        <Bars
+        <QuantityBars
+          unit="kW"
           bars={[
-            { ...bar(t(draftText.need), boilers.needKw), colour: 'edge' },
-            { ...bar(t(draftText.capacity), boilers.totalKw), colour: status === 'warning' ? 'warning' : 'accent' },
+            { label: t(draftText.need), value: boilers.needKw, colour: 'edge' },
+            {
+              label: t(draftText.capacity),
+              value: boilers.totalKw,
+              colour: status === 'warning' ? 'warning' : 'accent',
+            },
           ]}
         />
       </Inset>

@@ -7,10 +7,10 @@ import { InsulationField } from '@/features/building/ClimateSection';
 import { useProject } from '@/features/project/ProjectContext';
 import { ProjectScreen } from '@/features/project/ProjectScreen';
 import { useLocale } from '@/features/shared/contexts';
+import { QuantityBars } from '@/features/shared/QuantityBars';
 import { boilersText, tanksText } from '@/i18n/names';
 import { buildingText, insulationText } from '@/i18n/text/building';
 import { draftText } from '@/i18n/text/draft';
-import { Bars } from '@/ui/Bars';
 import { Inset } from '@/ui/layout';
 import { Plate } from '@/ui/Plate';
 import { Section } from '@/ui/Section';
@@ -45,11 +45,11 @@ export function WhatIfScreen(): ReactElement {
     >
       <Section footnote={t(draftText.whatIfOverrides)}>
         <Inset>
-          <Bars
+          <QuantityBars
+            unit="kW"
             bars={levels.map(({ insulation }, index) => ({
               label: t(insulationText[insulation]),
               value: loadKw(index),
-              text: quantity(q(loadKw(index), 'kW')),
               colour: index === chosen ? 'accent' : 'edge',
             }))}
           />

@@ -5,24 +5,22 @@ import type { ReactElement } from 'react';
 import type { Capacity, Equipment } from '@/core/design/plant/equipment';
 import { PART_CATEGORIES } from '@/core/purchasing/partLine';
 import { exceeds } from '@/core/tolerance';
-import { q } from '@/core/units';
 import { useProject } from '@/features/project/ProjectContext';
 import { useLocale } from '@/features/shared/contexts';
 import { NumberField } from '@/features/shared/NumberField';
+import { QuantityBars } from '@/features/shared/QuantityBars';
 import { figureNames } from '@/i18n/text/equipment';
 import { equipmentText } from '@/i18n/text/plantSettings';
-import { Bars } from '@/ui/Bars';
 import { Column, Inset } from '@/ui/layout';
 import { ListRow } from '@/ui/rows';
 import { Section } from '@/ui/Section';
 
 function CapacityField({ capacity }: { capacity: Capacity }): ReactElement {
   const { edit } = useProject();
-  const { t, quantity } = useLocale();
+  const { t } = useLocale();
   const { code, need, value, calculated, override, rule, set } = capacity;
-  const bar = (label: string, amount: number) => ({ label, value: amount, text: quantity(q(amount, rule.unit)) });
   return (
-    <Column testID={`capacity-${code}`}>
+    <Column>
       <NumberField
         label={t(figureNames[code])}
         rule={rule}
@@ -32,10 +30,15 @@ function CapacityField({ capacity }: { capacity: Capacity }): ReactElement {
       />
       {need !== null && (
         <Inset paddingTop={0}>
-          <Bars
+          <QuantityBars
+            unit={rule.unit}
             bars={[
-              { ...bar(t(equipmentText.need), need), colour: 'edge' },
-              { ...bar(t(equipmentText.assignedBar), value), colour: exceeds(need, value) ? 'warning' : 'accent' },
+              { label: t(equipmentText.need), value: need, colour: 'edge' },
+              {
+                label: t(equipmentText.assignedBar),
+                value: value,
+                colour: exceeds(need, value) ? 'warning' : 'accent',
+              },
             ]}
           />
         </Inset>

@@ -60,7 +60,7 @@ function DesignData({ equipment, here, onLeave }: { equipment: Equipment } & Lea
   return (
     <Section title={t(equipmentText.data)}>
       {rows.map(({ code, name, value }) => (
-        <ValueRow key={code} testID={`figure-${code}`} label={name} value={value} />
+        <ValueRow key={code} label={name} value={value} />
       ))}
       {hasWorking && <Working steps={() => equipmentSteps(equipment, locale)} />}
       {assumptions.length > 0 && (

@@ -15,6 +15,7 @@ import {
 } from '@/core/project/network';
 import { q } from '@/core/units';
 import { useProject } from '@/features/project/ProjectContext';
+import { regime } from '@/features/rooms/summaries';
 import { useLocale } from '@/features/shared/contexts';
 import { goToField } from '@/features/shared/fieldLinks';
 import { NumberField, type NumberFieldProps } from '@/features/shared/NumberField';
@@ -106,7 +107,8 @@ const SUPPLY_FIELDS = { ufh: 'floorSupplyC', radiators: 'radiatorSupplyC' };
 
 function WaterSection(): ReactElement {
   const { project, design } = useProject();
-  const { t, number, symbol, quantity } = useLocale();
+  const locale = useLocale();
+  const { t, quantity } = locale;
   const fluid = heatingFluid(project);
   return (
     <Section title={t(networkText.heatingWater)}>
@@ -117,7 +119,7 @@ function WaterSection(): ReactElement {
             <ListRow
               key={key}
               title={t(networkCircuitNames[key])}
-              value={`${number(water.supplyC, 1)}/${number(water.returnC, 1)}\u00a0${symbol('C')}`}
+              value={regime(water, locale)}
               onPress={() => goToField(project.id, { screen: 'rooms', field: SUPPLY_FIELDS[key] })}
             />
           )

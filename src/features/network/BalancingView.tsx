@@ -6,6 +6,7 @@ import { q } from '@/core/units';
 import { useLocale } from '@/features/shared/contexts';
 import { floorName, unitName } from '@/i18n/names';
 import { kvText } from '@/i18n/network';
+import { dotted } from '@/i18n/strings';
 import { commonText } from '@/i18n/text/common';
 import { networkText } from '@/i18n/text/network';
 import { Column, Inset } from '@/ui/layout';
@@ -43,7 +44,7 @@ function FlatValves({ circuit, header, onFlat }: CircuitViewProps): ReactElement
     return (
       <ListRow
         title={unitName(unit, locale)}
-        subtitle={facts.filter(Boolean).join(' · ')}
+        subtitle={dotted(...facts)}
         value={kvText(valve.kv, locale)}
         onPress={() => onFlat(flat)}
       />

@@ -10,6 +10,7 @@ import { useLocale } from '@/features/shared/contexts';
 import { Working } from '@/features/shared/Working';
 import { floorName, unitName } from '@/i18n/names';
 import { flowmeterSetting, kvText, pipedManifoldName, terminalName } from '@/i18n/network';
+import { dotted } from '@/i18n/strings';
 import { networkCircuitNames, networkText, segmentText } from '@/i18n/text/network';
 import { networkStepTitles } from '@/i18n/text/networkDesign';
 import { pipeStepTitles } from '@/i18n/text/pipes';
@@ -70,7 +71,7 @@ function TerminalRow({ solution, balance, onSegment, item }: PartProps & { item:
   return (
     <ListRow
       title={terminalName(solution, balance.flat, terminal, locale)}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={dotted(...facts)}
       value={lead ? kvText(valve.kv, locale) : flowmeterSetting(terminal.flowLh, locale)}
       onPress={lead ? () => onSegment(lead) : undefined}
     />

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { criticalPathSteps } from '@/core/design/network/criticalPath';
-import { q } from '@/core/units';
 import { useLocale } from '@/features/shared/contexts';
+import { QuantityBars } from '@/features/shared/QuantityBars';
 import { Working } from '@/features/shared/Working';
 import { networkText, pathEndTitles } from '@/i18n/text/network';
 import { networkStepTitles } from '@/i18n/text/networkDesign';
 import { describeSteps } from '@/i18n/working';
-import { Bars } from '@/ui/Bars';
 import { Inset } from '@/ui/layout';
 import { List } from '@/ui/List';
 import { Section, SectionTitle } from '@/ui/Section';
@@ -17,13 +16,9 @@ import { SegmentRow } from './SegmentRow';
 
 export function PathView({ circuit: { solution }, path, header, onSegment }: CircuitViewProps): ReactElement {
   const locale = useLocale();
-  const { t, quantity } = locale;
+  const { t } = locale;
   const titles = { ...networkStepTitles, ...pathEndTitles[solution.key] };
-  const bars = path.parts.map(({ part, dropKpa }) => ({
-    label: t(titles[part]),
-    value: dropKpa,
-    text: quantity(q(dropKpa, 'kPa')),
-  }));
+  const bars = path.parts.map(({ part, dropKpa }) => ({ label: t(titles[part]), value: dropKpa }));
   return (
     <List
       items={path.segments}
@@ -34,7 +29,7 @@ export function PathView({ circuit: { solution }, path, header, onSegment }: Cir
           {header}
           <Section title={t(networkText.whereLost)} footnote={t(networkText.pathNote)}>
             <Inset>
-              <Bars bars={bars} />
+              <QuantityBars unit="kPa" bars={bars} />
             </Inset>
             <Working steps={() => describeSteps(criticalPathSteps(solution), titles, locale)} />
           </Section>

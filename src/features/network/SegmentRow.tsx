@@ -7,6 +7,7 @@ import { isOverLimits } from '@/core/design/network/runs';
 import { q } from '@/core/units';
 import { useLocale } from '@/features/shared/contexts';
 import { segmentName } from '@/i18n/network';
+import { dotted } from '@/i18n/strings';
 import { commonText } from '@/i18n/text/common';
 import { networkText } from '@/i18n/text/network';
 import { Icon } from '@/ui/Icon';
@@ -50,7 +51,7 @@ export function SegmentRow({ solution, segment, onPress }: SegmentRowProps): Rea
   return (
     <ListRow
       title={segmentName(solution, segment, locale)}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={dotted(...facts)}
       value={quantity(q(segment.dropKpa, 'kPa'))}
       icon={over ? TONES.warning.glyph : undefined}
       colour={over ? 'warning' : segment.typed ? 'accent' : undefined}

@@ -15,6 +15,7 @@ import { useLocale } from '@/features/shared/contexts';
 import { Working } from '@/features/shared/Working';
 import { unitName } from '@/i18n/names';
 import { runLoadText, segmentName } from '@/i18n/network';
+import { dotted } from '@/i18n/strings';
 import { commonText } from '@/i18n/text/common';
 import { networkCircuitNames, networkText } from '@/i18n/text/network';
 import { pipeSeriesNames, pipeStepTitles } from '@/i18n/text/pipes';
@@ -47,13 +48,11 @@ function SizeChoice({ solution, segment }: { solution: Solution; segment: Segmen
   const optionOf = (other: PipeSize): Option<PipeSize> => ({
     value: other,
     label: other.label,
-    description: [
+    description: dotted(
       runLoadText(segment, locale, other),
       other === suggested && t(commonText.calculated),
       sizer.isOverLimits(flowM3h, other, true) && t(networkText.overLimits),
-    ]
-      .filter(Boolean)
-      .join(' · '),
+    ),
   });
   const reset = (): void => {
     setSeriesId(suggested.series);

@@ -17,7 +17,7 @@ export const CRITICAL: Colour = 'warningSoft';
 /** The column that the riser runs in, and the centres of its two pipes. */
 export const GUTTER = { width: 52, supplyX: 19, returnX: 33 };
 /** The strip above a row of flats, and the heights of its two pipes. */
-export const TEE = { height: 26, supplyY: 9, returnY: 17 };
+const TEE = { height: 26, supplyY: 9, returnY: 17 };
 const THIN = 2;
 
 /** Grows with the bore, so that a riser is seen to taper. */

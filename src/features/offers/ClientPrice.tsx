@@ -86,11 +86,7 @@ export function ClientPrice({ job }: { job: PricedJob }): ReactElement {
           onChange={(vatPct, options) => change({ vatPct }, options)}
         />
       </Section>
-      <Section
-        title={t(offersText.breakdown)}
-        footnote={vatUnstated ? t(offersText.unstatedVat) : undefined}
-        testID="breakdown"
-      >
+      <Section title={t(offersText.breakdown)} footnote={vatUnstated ? t(offersText.unstatedVat) : undefined}>
         {row(t(partsText.materials), costing.materials, t(offersText.withoutVat))}
         {row(t(offersText.labour), costing.labour, offer.labour ? undefined : t(offersText.noRate))}
         {row(t(offersText.margin), costing.margin)}

@@ -79,7 +79,6 @@ const Cautions = observer(function Cautions({ job: { plan, comparison } }: { job
       {plan.orders.length > 0 && plan.unpriced.length > 0 && (
         <Notice
           tone="missing"
-          testID="unpriced"
           message={t(offersText.noPriceFor, { names: lineNames(plan.unpriced, locale) })}
           actions={toParts}
         />

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import type { Order } from '@/core/purchasing/offers';
 import { isExpired } from '@/core/purchasing/quote';
-import { DetailRow } from '@/features/purchasing/DetailRow';
 import { useToday } from '@/features/purchasing/useBook';
 import { ExpiredBadge, StockBadge } from '@/features/quotes/QuoteRow';
 import { useLocale } from '@/features/shared/contexts';
@@ -13,6 +12,7 @@ import { dotted } from '@/i18n/strings';
 import { commonText } from '@/i18n/text/common';
 import { offersText } from '@/i18n/text/offers';
 import { quoteText } from '@/i18n/text/quotes';
+import { DetailRow } from '@/ui/DetailRow';
 import { List } from '@/ui/List';
 import { ValueRow } from '@/ui/rows';
 import { Section } from '@/ui/Section';

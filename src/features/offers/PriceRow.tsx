@@ -4,13 +4,13 @@ import type { TextInput } from 'react-native';
 import { QUOTE_RULES } from '@/core/purchasing/quote';
 import type { Currency } from '@/core/settings';
 import { AmountInput } from '@/features/purchasing/AmountInput';
-import { MarkedTitle } from '@/features/purchasing/DetailRow';
 import { useLocale } from '@/features/shared/contexts';
 import { NumberInput } from '@/features/shared/NumberInput';
 import type { Locale } from '@/i18n/locale';
 import { partText, productMake, productRating } from '@/i18n/parts';
 import { dotted } from '@/i18n/strings';
 import { quoteText } from '@/i18n/text/quotes';
+import { MarkedTitle } from '@/ui/DetailRow';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 

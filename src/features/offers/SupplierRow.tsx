@@ -4,7 +4,6 @@ import type { Comparison, Purchase, SupplierOffer } from '@/core/purchasing/offe
 import type { PartLine } from '@/core/purchasing/partLine';
 import { isExpired } from '@/core/purchasing/quote';
 import type { CalendarDate } from '@/core/purchasing/terms';
-import { DetailRow } from '@/features/purchasing/DetailRow';
 import { differenceBar } from '@/features/purchasing/differenceBar';
 import { useToday } from '@/features/purchasing/useBook';
 import { useLocale } from '@/features/shared/contexts';
@@ -14,6 +13,7 @@ import { partText } from '@/i18n/parts';
 import { shippingText } from '@/i18n/quotes';
 import { dotted } from '@/i18n/strings';
 import { offersText } from '@/i18n/text/offers';
+import { DetailRow } from '@/ui/DetailRow';
 import { Badge } from '@/ui/Notice';
 
 import { openOffer } from './offerRoute';

@@ -6,9 +6,9 @@ import { WORK_STEPS, nextStep, type WorkStep } from '@/core/project/progress';
 import { SYSTEM_PARTS, type Project } from '@/core/project/project';
 import { useProject } from '@/features/project/ProjectContext';
 import { openSection, SECTIONS } from '@/features/project/sections';
-import { joined } from '@/features/rooms/summaries';
 import { useLocale } from '@/features/shared/contexts';
 import type { Locale } from '@/i18n/locale';
+import { dotted } from '@/i18n/strings';
 import { sectionText } from '@/i18n/text/common';
 import { draftText } from '@/i18n/text/draft';
 import { stepText } from '@/i18n/text/overview';
@@ -25,19 +25,19 @@ const SUMMARIES: Record<WorkStep, Summary> = {
   draft: (project, { boilers }, { t }) =>
     nextStep(project) === 'draft'
       ? t(stepText.chooseSystem)
-      : joined(
-          SYSTEM_PARTS.filter((part) => part !== 'cascade' || boilers.count.value > 1).map(
+      : dotted(
+          ...SYSTEM_PARTS.filter((part) => part !== 'cascade' || boilers.count.value > 1).map(
             (part) => project[`${part}Enabled`] && t(draftText[part]),
           ),
         ),
   rooms: (_project, { emitters: { flats, ufh, radiators } }, { t }) => {
     const count = sumOf(flats, ({ load }) => load.layout.rooms.length);
     if (count === 0) return t(stepText.addRooms);
-    return joined([
+    return dotted(
       t(roomsText.roomCount, { count }),
       ufh && t(roomsText.circuitCount, { count: ufh.terminals }),
       radiators && t(roomsText.radiatorCount, { count: radiators.terminals }),
-    ]);
+    );
   },
   share: (_project, _design, { t }) => t(stepText.share),
   offers: (_project, _design, { t }) => t(stepText.offers),

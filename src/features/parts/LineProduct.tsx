@@ -20,9 +20,9 @@ import { usePriceBook } from '@/features/purchasing/useBook';
 import { QuoteSheet } from '@/features/quotes/QuoteSheet';
 import { useApp, useLocale } from '@/features/shared/contexts';
 import { useTask } from '@/features/shared/useTask';
+import { WriteFailure } from '@/features/shared/WriteFailure';
 import { productRating } from '@/i18n/parts';
 import { dotted } from '@/i18n/strings';
-import { commonText } from '@/i18n/text/common';
 import { partsText } from '@/i18n/text/parts';
 import { productText } from '@/i18n/text/products';
 import { compareText, quoteText } from '@/i18n/text/quotes';
@@ -77,7 +77,7 @@ export const LineProduct = observer(function LineProduct({ line, onLeave }: { li
 
   return (
     <>
-      {task.failed && <Notice tone="error" message={t(commonText.writeFailed)} />}
+      {task.failed && <WriteFailure />}
       {product && <FitNotice line={line} product={product} />}
       {!product && line.productId !== null && <Notice tone="warning" message={t(partsText.productGoneNote)} />}
       <Section title={t(productText.product)} footnote={product ? undefined : t(partsText.tieHint)}>

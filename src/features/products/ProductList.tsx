@@ -5,7 +5,6 @@ import { quotesFor, type Book } from '@/core/purchasing/book';
 import { searchProducts } from '@/core/purchasing/listing';
 import type { Product } from '@/core/purchasing/product';
 import type { Category } from '@/core/purchasing/terms';
-import { GroupHeading, withHeadings } from '@/features/purchasing/GroupHeading';
 import { useCategoryWords } from '@/features/purchasing/useBook';
 import { useLocale } from '@/features/shared/contexts';
 import { productMake, productRating } from '@/i18n/parts';
@@ -13,6 +12,7 @@ import { dotted } from '@/i18n/strings';
 import { commonText } from '@/i18n/text/common';
 import { productText } from '@/i18n/text/products';
 import { EmptyState } from '@/ui/EmptyState';
+import { GroupHeading, withHeadings } from '@/ui/GroupHeading';
 import { List } from '@/ui/List';
 import { ListRow } from '@/ui/rows';
 

@@ -16,9 +16,9 @@ import { designOf, type Design } from '@/core/design/design';
 import type { Project } from '@/core/project/project';
 import { afterAnswer } from '@/features/shared/afterAnswer';
 import { useApp } from '@/features/shared/contexts';
-import { NotFound } from '@/features/shell/NotFound';
+import { NotFound } from '@/features/shared/NotFound';
+import { ReadFailure } from '@/features/shared/ReadFailure';
 import { ScreenBoundary } from '@/features/shell/ScreenBoundary';
-import { StartFailure } from '@/features/shell/StartFailure';
 import type { History, OpenProject } from '@/state/openProject';
 import { Loading } from '@/ui/EmptyState';
 import { screenStyles } from '@/ui/Screen';
@@ -78,7 +78,7 @@ export function ProjectProvider({ id, children }: { id: string; children: ReactN
   if (opened?.id !== id) return <Loading />;
   if (!opened.result) return <NotFound />;
   if (opened.result instanceof Error)
-    return <StartFailure error={opened.result} onRetry={() => setAttempt(attempt + 1)} />;
+    return <ReadFailure error={opened.result} onRetry={() => setAttempt(attempt + 1)} />;
   return <OpenProjectContext value={opened.result}>{children}</OpenProjectContext>;
 }
 

@@ -10,11 +10,11 @@ import { MAX_NAME_LENGTH } from '@/core/schemas';
 import { ExportProjectSheet } from '@/features/backup/ExportProjectSheet';
 import { useApp, useLocale } from '@/features/shared/contexts';
 import { useTask } from '@/features/shared/useTask';
+import { WriteFailure } from '@/features/shared/WriteFailure';
 import { commonText } from '@/i18n/text/common';
 import { projectsText } from '@/i18n/text/projects';
 import { dataText } from '@/i18n/text/shell';
 import { Button } from '@/ui/Button';
-import { Notice } from '@/ui/Notice';
 import { ListRow } from '@/ui/rows';
 import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
@@ -51,7 +51,7 @@ export function ProjectActions({ summary, onClose }: { summary: ProjectSummary; 
 
   return (
     <Sheet title={confirming ? t(projectsText.deleteTitle) : name} onClose={onClose}>
-      {task.failed && <Notice tone="error" message={t(commonText.writeFailed)} />}
+      {task.failed && <WriteFailure />}
       {confirming ? (
         <>
           <Text>{t(projectsText.deleteMessage, { name })}</Text>

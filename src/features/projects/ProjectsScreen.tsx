@@ -4,10 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
-import { placeName, placeOf } from '@/core/data/places';
-import { memoByIdentity } from '@/core/memo';
 import type { ProjectSummary } from '@/core/project/summary';
-import { foldText, searchFor } from '@/core/search';
 import { BackupReminder } from '@/features/backup/BackupReminder';
 import { ImportButton } from '@/features/backup/ImportButton';
 import { useApp, useLocale } from '@/features/shared/contexts';
@@ -27,12 +24,9 @@ import { SearchField } from '@/ui/TextField';
 import { ProjectActions } from './ProjectActions';
 import { ProjectRow } from './ProjectRow';
 import { SampleButton } from './SampleButton';
+import { searchProjects } from './searchProjects';
 
 const ProjectPreview = lazyComponent(async () => (await import('./ProjectPreview')).ProjectPreview);
-
-const searchTextOf = memoByIdentity((summary: ProjectSummary) =>
-  foldText(`${summary.name} ${summary.client} ${placeName(placeOf(summary))}`),
-);
 
 const startWizard = (): void => router.push('/wizard');
 
@@ -58,8 +52,7 @@ export const ProjectsScreen = observer(function ProjectsScreen() {
     );
   }
 
-  const matches = searchFor(query);
-  const shown = query ? all.filter((summary) => matches(searchTextOf(summary))) : all;
+  const shown = searchProjects(all, query);
   const previewId = selectedId !== null && all.some(({ id }) => id === selectedId) ? selectedId : all[0]!.id;
   const open = (id: string): void => (tablet ? setSelectedId(id) : router.push(`/project/${id}`));
   const list = (

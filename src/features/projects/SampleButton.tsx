@@ -4,10 +4,9 @@ import type { ReactElement } from 'react';
 
 import { useApp, useLocale } from '@/features/shared/contexts';
 import { useTask } from '@/features/shared/useTask';
-import { commonText } from '@/i18n/text/common';
+import { WriteFailure } from '@/features/shared/WriteFailure';
 import { projectsText } from '@/i18n/text/projects';
 import { Button } from '@/ui/Button';
-import { Notice } from '@/ui/Notice';
 
 const loadSample = async () => (await import('@/core/project/sample')).sampleProject;
 
@@ -26,7 +25,7 @@ export function SampleButton(): ReactElement {
   return (
     <>
       <Button icon={Eye} label={t(projectsText.openSample)} busy={task.busy} onPress={open} />
-      {task.failed && <Notice tone="error" message={t(commonText.writeFailed)} />}
+      {task.failed && <WriteFailure />}
     </>
   );
 }

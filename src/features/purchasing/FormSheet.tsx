@@ -3,10 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useLocale } from '@/features/shared/contexts';
 import { GuardedSheet } from '@/features/shared/LeaveGuard';
 import { useTask } from '@/features/shared/useTask';
+import { WriteFailure } from '@/features/shared/WriteFailure';
 import { commonText } from '@/i18n/text/common';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/layout';
-import { Notice } from '@/ui/Notice';
 import { FieldError } from '@/ui/TextField';
 
 import type { Form } from './form';
@@ -20,7 +20,7 @@ export function SaveProblem({ fields, failed }: { fields: readonly string[]; fai
       {fields.length > 0 ? (
         <FieldError message={t(commonText.check, { fields: fields.slice(0, 3).join(', ') })} />
       ) : (
-        <Notice tone="error" message={t(commonText.writeFailed)} />
+        <WriteFailure />
       )}
     </Column>
   );

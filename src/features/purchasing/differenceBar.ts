@@ -2,8 +2,7 @@ import { minorOf, minus, shareOf, type Money } from '@/core/purchasing/money';
 import type { Locale } from '@/i18n/locale';
 import { moneyText } from '@/i18n/money';
 import { compareText } from '@/i18n/text/quotes';
-
-import type { DetailRowProps } from './DetailRow';
+import type { DetailRowProps } from '@/ui/DetailRow';
 
 /** The difference from the cheapest, on a scale that the dearest fills. */
 export function differenceBar(total: Money, cheapest: Money, dearest: Money, locale: Locale): DetailRowProps['bar'] {

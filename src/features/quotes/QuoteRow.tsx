@@ -7,8 +7,8 @@ import { useLocale } from '@/features/shared/contexts';
 import { noteText, priceTermsText, shippingText, unitPriceText } from '@/i18n/quotes';
 import { dotted } from '@/i18n/strings';
 import { quoteText } from '@/i18n/text/quotes';
+import { DetailRow } from '@/ui/DetailRow';
 import { Badge } from '@/ui/Notice';
-import { DetailRow } from '@/features/purchasing/DetailRow';
 
 export function ExpiredBadge({ quote }: { quote: Quote }): ReactElement | null {
   const { t, date } = useLocale();

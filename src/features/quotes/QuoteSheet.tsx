@@ -145,7 +145,6 @@ export const QuoteSheet = observer(function QuoteSheet({ quote, productId, onSav
         </Disclosure>
         {canTotal && (
           <ValueRow
-            testID="quote-total"
             label={t(quoteText.totalForOne)}
             note={read.vatPct === null ? undefined : t(quoteText.netOfVat, { amount: moneyText(net(), locale) })}
             value={moneyText(quoteTotal(read, 1), locale)}

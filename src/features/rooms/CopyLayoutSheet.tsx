@@ -9,6 +9,7 @@ import { useProject } from '@/features/project/ProjectContext';
 import { useUndoToast } from '@/features/project/useUndoToast';
 import { useLocale } from '@/features/shared/contexts';
 import { floorName, unitName } from '@/i18n/names';
+import { dotted } from '@/i18n/strings';
 import { buildingText } from '@/i18n/text/building';
 import { roomsText } from '@/i18n/text/rooms';
 import { Button } from '@/ui/Button';
@@ -19,7 +20,6 @@ import { Question } from '@/ui/Question';
 import { Sheet } from '@/ui/Sheet';
 
 import { useFlat } from './FlatContext';
-import { joined } from './summaries';
 
 interface Target {
   level: 'building' | 'floor' | 'unit';
@@ -80,10 +80,10 @@ export function CopyLayoutSheet({ onClose }: { onClose: () => void }): ReactElem
     };
     const description =
       level === 'unit'
-        ? joined([
+        ? dotted(
             locale.quantity(q(first.areaM2, 'm2')),
             roomsIn(first) > 0 ? t(roomsText.roomCount, { count: roomsIn(first) }) : t(roomsText.noRooms),
-          ])
+          )
         : t(unit.kind === 'shop' ? buildingText.shops : buildingText.flats, { count: units.length });
     return (
       <Column paddingLeft={level === 'unit' ? '$xl' : 0}>

@@ -4,11 +4,12 @@ import { designOf } from '@/core/design/design';
 import { q } from '@/core/units';
 import { useLatestProject } from '@/features/project/ProjectContext';
 import { useLocale } from '@/features/shared/contexts';
+import { dotted } from '@/i18n/strings';
 import { buildingText } from '@/i18n/text/building';
 import { roomsText } from '@/i18n/text/rooms';
 import { Plate } from '@/ui/Plate';
 
-import { joined, regime } from './summaries';
+import { regime } from './summaries';
 
 /** The whole building: its load, and the water that carries it. */
 export function EmittersPlate(): ReactElement {
@@ -26,11 +27,11 @@ export function EmittersPlate(): ReactElement {
     <Plate
       label={t(buildingText.heatLoad)}
       {...locale.parts(q(loads.loadKw.value, 'kW'))}
-      note={joined([
+      note={dotted(
         ufh && t(roomsText.circuitCount, { count: ufh.terminals }),
         ufh && t(roomsText.manifoldCount, { count: ufh.manifolds }),
         radiators && t(roomsText.radiatorCount, { count: radiators.terminals }),
-      ])}
+      )}
       figures={figures.filter((figure) => !!figure)}
     />
   );

@@ -7,6 +7,7 @@ import { ProjectScreen } from '@/features/project/ProjectScreen';
 import { useLocale } from '@/features/shared/contexts';
 import { useLinkTarget } from '@/features/shared/fieldLinks';
 import { floorName, unitName } from '@/i18n/names';
+import { dotted } from '@/i18n/strings';
 import { buildingText } from '@/i18n/text/building';
 import { roomsText } from '@/i18n/text/rooms';
 import { Segmented } from '@/ui/choices';
@@ -16,7 +17,6 @@ import { FlatProvider, ScopeChoice, useFlat } from './FlatContext';
 import { FlatFindings } from './FlatFindings';
 import { ManifoldList } from './ManifoldList';
 import { RoomList } from './RoomList';
-import { joined } from './summaries';
 import { VariantChoice } from './VariantChoice';
 
 const MANIFOLD_LINKS = ['manifoldOverfull', 'circuitsUnassigned'];
@@ -41,11 +41,11 @@ function FlatPlate(): ReactElement {
     <Plate
       label={t(buildingText.heatLoad)}
       {...locale.parts(q((flat.load.loadW * loadScale) / 1000, 'kW'))}
-      note={joined([
+      note={dotted(
         unit.kind !== 'house' && floorName(unit.floor, locale),
         quantity(q(unit.areaM2, 'm2')),
         loadScale !== 1 && t(roomsText.scaled),
-      ])}
+      )}
       figures={figures.filter((figure) => !!figure)}
     />
   );

@@ -9,11 +9,11 @@ import { exceeds } from '@/core/tolerance';
 import { q } from '@/core/units';
 import { useProject } from '@/features/project/ProjectContext';
 import { useLocale } from '@/features/shared/contexts';
+import { QuantityBars } from '@/features/shared/QuantityBars';
 import { Working } from '@/features/shared/Working';
 import { roomsText } from '@/i18n/text/rooms';
 import { roomStepTitles } from '@/i18n/text/roomSteps';
 import { describeSteps } from '@/i18n/working';
-import { Bars, type Bar } from '@/ui/Bars';
 import { Inset } from '@/ui/layout';
 import { ValueRow } from '@/ui/rows';
 import { Section } from '@/ui/Section';
@@ -31,12 +31,6 @@ export function FloorSection({ room, floor }: { room: RoomEmitters; floor: Floor
   const { emitters } = design;
   const { room: own, isRest } = room.load;
   const duty = floorDuty(room, emitters);
-  const bar = (label: string, value: number, colour: Bar['colour']): Bar => ({
-    label,
-    value,
-    colour,
-    text: quantity(q(value, 'Wm2')),
-  });
   const verdict = (availableWm2: number) => (exceeds(duty?.neededWm2 ?? 0, availableWm2) ? 'warning' : 'ok');
   return (
     <Section title={t(roomsText.underfloor)}>
@@ -73,15 +67,16 @@ export function FloorSection({ room, floor }: { room: RoomEmitters; floor: Floor
       {duty && emitters.ufh && (
         <>
           <Inset>
-            <Bars
+            <QuantityBars
+              unit="Wm2"
               bars={[
-                bar(t(roomsText.floorNeeded), duty.neededWm2, 'accent'),
-                bar(
-                  t(roomsText.floorGives, { water: regime(emitters.ufh, locale) }),
-                  duty.outputWm2,
-                  verdict(duty.outputWm2),
-                ),
-                bar(t(roomsText.floorLimit), duty.limitWm2, verdict(duty.limitWm2)),
+                { label: t(roomsText.floorNeeded), value: duty.neededWm2, colour: 'accent' },
+                {
+                  label: t(roomsText.floorGives, { water: regime(emitters.ufh, locale) }),
+                  value: duty.outputWm2,
+                  colour: verdict(duty.outputWm2),
+                },
+                { label: t(roomsText.floorLimit), value: duty.limitWm2, colour: verdict(duty.limitWm2) },
               ]}
             />
           </Inset>

@@ -8,6 +8,7 @@ import { useLocale } from '@/features/shared/contexts';
 import { floorName } from '@/i18n/names';
 import { flowmeterSetting } from '@/i18n/network';
 import { manifoldName, terminalRoomName } from '@/i18n/roomNames';
+import { dotted } from '@/i18n/strings';
 import { roomsText } from '@/i18n/text/rooms';
 import { IconButton } from '@/ui/Button';
 import { Divider, Panel } from '@/ui/layout';
@@ -18,7 +19,7 @@ import { Touchable } from '@/ui/Touchable';
 
 import { useFlat } from './FlatContext';
 import { PortDrawing } from './PortDrawing';
-import { joined, pipeLength } from './summaries';
+import { pipeLength } from './summaries';
 import { WarningMark } from './WarningMark';
 
 /** An overfull manifold shows this many of its circuits; the rest are reached through their rooms. */
@@ -76,12 +77,12 @@ export function ManifoldCard({ manifold, onEdit, onCircuit }: ManifoldCardProps)
     <Panel testID="manifold">
       <ListRow
         title={name}
-        subtitle={joined([
+        subtitle={dotted(
           unit.storeys > 1 && floorName(manifold.storey, locale),
           !provisional && t(roomsText.portCount, { count: ports }),
           loops.length !== ports && t(roomsText.circuitCount, { count: loops.length }),
           locale.quantity(q(manifold.flowLh, 'Lh')),
-        ])}
+        )}
         end={loops.length > ports && <WarningMark />}
         actions={
           !provisional && <IconButton label={t(roomsText.editManifold, { name })} icon={Pencil} onPress={onEdit} />

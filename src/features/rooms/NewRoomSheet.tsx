@@ -15,6 +15,7 @@ import { useProject } from '@/features/project/ProjectContext';
 import { useLocale } from '@/features/shared/contexts';
 import { GuardedSheet } from '@/features/shared/LeaveGuard';
 import { NumberInput } from '@/features/shared/NumberInput';
+import { dotted } from '@/i18n/strings';
 import { commonText } from '@/i18n/text/common';
 import { roomKindNames } from '@/i18n/text/roomNames';
 import { roomsText } from '@/i18n/text/rooms';
@@ -25,7 +26,7 @@ import { TextField } from '@/ui/TextField';
 
 import { useFlat } from './FlatContext';
 import { CoveringChoice, KindChoice, SpacingChoice, StoreyChoice } from './roomChoices';
-import { joined, terminalsSummary } from './summaries';
+import { terminalsSummary } from './summaries';
 import { useNumberDraft } from './useNumberDraft';
 
 export function NewRoomSheet({ onClose }: { onClose: () => void }): ReactElement {
@@ -79,11 +80,11 @@ export function NewRoomSheet({ onClose }: { onClose: () => void }): ReactElement
           {...(preview ? locale.parts(q(preview.needW, 'W')) : { number: '–' })}
           note={
             preview
-              ? joined([
+              ? dotted(
                   !!loadKw && t(roomsText.scaled),
                   terminalsSummary(preview, locale),
                   heating && preview.shortW > 0 && t(roomsText.shortBy, { heat: q(preview.shortW, 'W') }),
-                ])
+                )
               : t(roomsText.enterArea)
           }
         />

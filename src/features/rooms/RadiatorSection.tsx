@@ -7,12 +7,12 @@ import { roomRadiatorSteps } from '@/core/design/emitters/working';
 import { q } from '@/core/units';
 import { useProject } from '@/features/project/ProjectContext';
 import { useLocale } from '@/features/shared/contexts';
+import { QuantityBars } from '@/features/shared/QuantityBars';
 import { Working } from '@/features/shared/Working';
 import { emitterNumberNames } from '@/i18n/text/emitterSettings';
 import { roomsText } from '@/i18n/text/rooms';
 import { roomStepTitles } from '@/i18n/text/roomSteps';
 import { describeSteps } from '@/i18n/working';
-import { Bars, type Bar } from '@/ui/Bars';
 import { Inset } from '@/ui/layout';
 import { ListRow, ValueRow } from '@/ui/rows';
 import { Section } from '@/ui/Section';
@@ -28,12 +28,6 @@ export function RadiatorSection({ room, basis }: { room: RoomEmitters; basis: Ra
   const { room: own, isRest } = room.load;
   const count = room.radiators.length;
   const each = room.radiators[0];
-  const bar = (label: string, value: number, colour: Bar['colour']): Bar => ({
-    label,
-    value,
-    colour,
-    text: quantity(q(value, 'W')),
-  });
   const calculated = (field: 'radiatorCount' | 'radiatorLengthMm') => {
     const { radiators } = designRoom({ ...room.load, room: { ...own, [field]: null } }, design.emitters.basis);
     const value = radiators[0] && (field === 'radiatorCount' ? radiators.length : radiators[0].lengthMm);
@@ -44,14 +38,15 @@ export function RadiatorSection({ room, basis }: { room: RoomEmitters; basis: Ra
     <Section title={t(roomsText.radiators)} footnote={notNeeded ? t(roomsText.radiatorNotNeeded) : undefined}>
       {each && (
         <Inset>
-          <Bars
+          <QuantityBars
+            unit="W"
             bars={[
-              bar(t(roomsText.radiatorNeeded), each.heatW * count, 'accent'),
-              bar(
-                t(roomsText.floorGives, { water: regime(basis, locale) }),
-                each.outputW * count,
-                room.shortW > 0 ? 'warning' : 'ok',
-              ),
+              { label: t(roomsText.radiatorNeeded), value: each.heatW * count, colour: 'accent' },
+              {
+                label: t(roomsText.floorGives, { water: regime(basis, locale) }),
+                value: each.outputW * count,
+                colour: room.shortW > 0 ? 'warning' : 'ok',
+              },
             ]}
           />
         </Inset>

@@ -17,6 +17,7 @@ import { useProject } from '@/features/project/ProjectContext';
 import { useLocale } from '@/features/shared/contexts';
 import { floorName } from '@/i18n/names';
 import { roomName } from '@/i18n/roomNames';
+import { dotted } from '@/i18n/strings';
 import { lossSourceNames } from '@/i18n/text/roomNames';
 import { roomsText } from '@/i18n/text/rooms';
 import { Button } from '@/ui/Button';
@@ -33,7 +34,7 @@ import { useFlat } from './FlatContext';
 import { LossBars } from './LossBars';
 import { NewRoomSheet } from './NewRoomSheet';
 import { openRoom } from './routes';
-import { joined, roomSummary } from './summaries';
+import { roomSummary } from './summaries';
 import { TypicalRooms } from './TypicalRooms';
 import { WarningMark } from './WarningMark';
 
@@ -57,7 +58,7 @@ function RoomRow({ room }: { room: RoomEmitters }): ReactElement {
           {t(roomsText.shortBy, { heat: q(shortW, 'W') })}
         </Text>
       ) : (
-        <Text kind="caption">{joined([t(source), scaled && t(roomsText.scaledShort)])}</Text>
+        <Text kind="caption">{dotted(t(source), scaled && t(roomsText.scaledShort))}</Text>
       )}
     </Column>
   );
@@ -65,7 +66,7 @@ function RoomRow({ room }: { room: RoomEmitters }): ReactElement {
     <ListRow
       testID="room-row"
       title={roomName(load, flat.load, locale)}
-      subtitle={joined([onStorey, roomSummary(room, locale)])}
+      subtitle={dotted(onStorey, roomSummary(room, locale))}
       end={
         <>
           {figure}

@@ -19,6 +19,7 @@ import { TextEntry } from '@/features/shared/TextEntry';
 import { unitName } from '@/i18n/names';
 import { flowmeterSetting } from '@/i18n/network';
 import { manifoldName, roomName } from '@/i18n/roomNames';
+import { dotted } from '@/i18n/strings';
 import { commonText } from '@/i18n/text/common';
 import { heatingNames, lossSourceNames, roomKindNames } from '@/i18n/text/roomNames';
 import { roomsText } from '@/i18n/text/rooms';
@@ -39,7 +40,7 @@ import { LossSection } from './LossSection';
 import { RadiatorSection } from './RadiatorSection';
 import { KindChoice, StoreyChoice } from './roomChoices';
 import { RoomNumberField } from './RoomNumberField';
-import { joined, loopFigures, pipeLength } from './summaries';
+import { loopFigures, pipeLength } from './summaries';
 
 function RoomPlate({ roomId }: { roomId: string }): ReactElement | null {
   const { unit, index } = useFlat();
@@ -68,11 +69,11 @@ function RoomPlate({ roomId }: { roomId: string }): ReactElement | null {
     <Plate
       label={t(roomsText.heatLoss)}
       {...locale.parts(q(room.needW, 'W'))}
-      note={joined([
+      note={dotted(
         unitName(unit, locale),
         emitters.basis.loadScale === 1 ? t(lossSourceNames[load.source]) : t(roomsText.scaled),
         quantity(q(room.needW / load.room.areaM2, 'Wm2')),
-      ])}
+      )}
       figures={figures.filter((figure) => !!figure)}
     />
   );

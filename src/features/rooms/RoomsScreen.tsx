@@ -13,6 +13,7 @@ import { ProjectScreen } from '@/features/project/ProjectScreen';
 import { useLocale } from '@/features/shared/contexts';
 import { useLinkTarget } from '@/features/shared/fieldLinks';
 import { floorName, unitName } from '@/i18n/names';
+import { dotted } from '@/i18n/strings';
 import { buildingText } from '@/i18n/text/building';
 import { emitterSettingsText } from '@/i18n/text/emitterSettings';
 import { roomsText } from '@/i18n/text/rooms';
@@ -27,7 +28,7 @@ import { EmitterSettingsScreen } from './EmitterSettingsScreen';
 import { EmittersPlate } from './EmittersPlate';
 import { FlatScreen } from './FlatScreen';
 import { openEmitterSettings, openFlat } from './routes';
-import { flatSummary, joined } from './summaries';
+import { flatSummary } from './summaries';
 import { TypicalRooms } from './TypicalRooms';
 import { WarningMark } from './WarningMark';
 
@@ -43,13 +44,13 @@ function FlatsRow({ indexes }: { indexes: number[] }): ReactElement {
   const sameArea = indexes.every((index) => project.apartments[index]!.areaM2 === unit.areaM2);
   const sameLoad = flats.every(({ load }) => load.loadW === flats[0]!.load.loadW);
   const meanKw = (sumOf(flats, ({ load }) => load.loadW) * design.emitters.basis.loadScale) / count / 1000;
-  const where = joined([
+  const where = dotted(
     many
       ? t(roomsText.andAlike, { name: unitName(unit, locale) })
       : unit.kind !== 'house' && floorName(unit.floor, locale),
     sameArea && locale.quantity(q(unit.areaM2, 'm2')),
     design.emitters.basis.loadScale !== 1 && t(roomsText.scaledShort),
-  ]);
+  );
   return (
     <ListRow
       testID="flats-row"

@@ -8,13 +8,13 @@ import { q } from '@/core/units';
 import { useProject } from '@/features/project/ProjectContext';
 import { useLocale } from '@/features/shared/contexts';
 import { floorName, unitName } from '@/i18n/names';
+import { dotted } from '@/i18n/strings';
 import { statusText } from '@/i18n/text/common';
 import { roomsText } from '@/i18n/text/rooms';
 import { Panel } from '@/ui/layout';
 import { SelectRow } from '@/ui/SelectRow';
 
 import { useFlat } from './FlatContext';
-import { joined } from './summaries';
 
 /** With more than this, flats are better found in the building's list. */
 const MAX_VARIANTS = 12;
@@ -38,11 +38,11 @@ export function VariantChoice(): ReactElement | null {
   const options = [...variants].map(([result, { shown, others }]) => ({
     value: shown.id,
     label: floorName(shown.floor, locale),
-    description: joined([
+    description: dotted(
       others > 0 ? t(roomsText.andOthers, { name: unitName(shown, locale), count: others }) : unitName(shown, locale),
       quantity(q(shown.areaM2, 'm2')),
       result.issues.some(isWarning) && t(statusText.warning),
-    ]),
+    ),
     figure: quantity(q((result.load.loadW * basis.loadScale) / 1000, 'kW')),
   }));
   const warnedElsewhere = [...variants.keys()].some((result) => result !== flat && result.issues.some(isWarning));

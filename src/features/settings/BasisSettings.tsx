@@ -5,6 +5,7 @@ import { setting } from '@/core/project/project';
 import { BasisEditor } from '@/features/basis/BasisEditor';
 import { useApp, useLocale } from '@/features/shared/contexts';
 import { useTask } from '@/features/shared/useTask';
+import { WriteFailure } from '@/features/shared/WriteFailure';
 import { commonText } from '@/i18n/text/common';
 import { settingsText } from '@/i18n/text/settings';
 import { Notice } from '@/ui/Notice';
@@ -38,7 +39,7 @@ export const BasisSettings = observer(function BasisSettings() {
           actions={[{ label: t(settingsText.updateProjects), busy: task.busy, onPress: update }]}
         />
       )}
-      {task.failed && <Notice tone="error" message={t(commonText.writeFailed)} />}
+      {task.failed && <WriteFailure />}
       <BasisEditor basis={basis} onChange={change} />
     </>
   );

@@ -3,6 +3,7 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import type { Firm, Logo } from '@/core/firm';
 import { useLocale } from '@/features/shared/contexts';
+import { dotted } from '@/i18n/strings';
 import { firmText } from '@/i18n/text/firm';
 import { PALETTES } from '@/ui/palette';
 import { Text } from '@/ui/Text';
@@ -28,7 +29,7 @@ function LogoImage({ logo }: { logo: Logo }): ReactElement {
 export function Letterhead({ firm }: { firm: Firm }): ReactElement {
   const { t } = useLocale();
   const align = firm.logo ? 'right' : undefined;
-  const lines = [firm.address, [firm.phone, firm.email].filter(Boolean).join(' · ')].filter(Boolean);
+  const lines = [firm.address, dotted(firm.phone, firm.email)].filter(Boolean);
   return (
     <View style={styles.paper}>
       <View style={styles.head}>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useLocale } from '@/features/shared/contexts';
 import { goBack } from '@/features/shared/navigation';
-import { NotFound } from '@/features/shell/NotFound';
+import { NotFound } from '@/features/shared/NotFound';
 import { tabText } from '@/i18n/text/common';
 import { useIsTablet } from '@/ui/layout';
 import { ListRow } from '@/ui/rows';

@@ -8,7 +8,7 @@ import { Sheet, type SheetProps } from '@/ui/Sheet';
 
 import { useLocale } from './contexts';
 
-export function DiscardQuestion(props: { onDiscard: () => void; onCancel: () => void }): ReactElement {
+function DiscardQuestion(props: { onDiscard: () => void; onCancel: () => void }): ReactElement {
   const { t } = useLocale();
   return (
     <Question

@@ -9,7 +9,7 @@ import { Text } from '@/ui/Text';
 
 import { useLocale } from './contexts';
 
-export function WorkedSteps({ steps }: { steps: () => WorkedStep[] }): ReactElement {
+function WorkedSteps({ steps }: { steps: () => WorkedStep[] }): ReactElement {
   return (
     <Inset gap="$l">
       {steps().map(({ title, formula, numbers, terms, result }, index) => (

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { newProject, type BuildingFacts } from '@/core/project/project';
 import { useApp, useLocale } from '@/features/shared/contexts';
 import { useTask } from '@/features/shared/useTask';
-import { commonText } from '@/i18n/text/common';
+import { WriteFailure } from '@/features/shared/WriteFailure';
 import { wizardText } from '@/i18n/text/wizard';
 import type { Preference } from '@/state/preferences';
 import { Notice } from '@/ui/Notice';
@@ -38,7 +38,7 @@ export const NewProjectWizard = observer(function NewProjectWizard() {
 
   const startOver = { label: t(wizardText.startOver), onPress: () => keep(FRESH_ANSWERS) };
   const notice = task.failed
-    ? { step: LAST_STEP, content: <Notice tone="error" message={t(commonText.writeFailed)} /> }
+    ? { step: LAST_STEP, content: <WriteFailure /> }
     : answers === resumedFrom
       ? { step: 1, content: <Notice tone="note" message={t(wizardText.resumed)} actions={[startOver]} /> }
       : undefined;

@@ -24,7 +24,7 @@ export interface Scales {
 }
 
 /** Round values, in steps of 1, 2 or 5, that enclose the axis. */
-export function ticksOf({ from, to }: Axis): number[] {
+function ticksOf({ from, to }: Axis): number[] {
   const rough = (to - from) / WANTED_TICKS;
   const decade = 10 ** Math.floor(Math.log10(rough));
   const gap = decade * ([1, 2, 5].find((multiple) => multiple * decade >= rough) ?? 10);

@@ -2,12 +2,13 @@ import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 
-import { useLocale } from '@/features/shared/contexts';
 import { commonText, tabText } from '@/i18n/text/common';
 import { shellText } from '@/i18n/text/shell';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';
+
+import { useLocale } from './contexts';
 
 export function NotFound(): ReactElement {
   const { t } = useLocale();

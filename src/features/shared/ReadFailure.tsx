@@ -1,7 +1,6 @@
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import type { ReactElement } from 'react';
 
-import { useLocale } from '@/features/shared/contexts';
 import { commonText } from '@/i18n/text/common';
 import { shellText } from '@/i18n/text/shell';
 import { Button } from '@/ui/Button';
@@ -9,7 +8,9 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 
-export function StartFailure({ error, onRetry }: { error: Error; onRetry: () => void }): ReactElement {
+import { useLocale } from './contexts';
+
+export function ReadFailure({ error, onRetry }: { error: Error; onRetry: () => void }): ReactElement {
   const { t } = useLocale();
   return (
     <Screen title={t(commonText.appName)}>

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Meter } from '@/ui/Bars';
-import type { Colour } from '@/ui/palette';
-import { rowStyles } from '@/ui/rows';
-import { Text } from '@/ui/Text';
-import { TEXT_SCALE } from '@/ui/textScale';
-import { RADIUS, SPACE, usePalette } from '@/ui/theme';
-import { Touchable } from '@/ui/Touchable';
+import { Meter } from './Bars';
+import type { Colour } from './palette';
+import { rowStyles } from './rows';
+import { Text } from './Text';
+import { TEXT_SCALE } from './textScale';
+import { RADIUS, SPACE, usePalette } from './theme';
+import { Touchable } from './Touchable';
 
 export interface DetailRowProps {
   /** A rank or a diagram tag, stamped before the title. */

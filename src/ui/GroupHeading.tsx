@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Row } from '@/ui/layout';
-import { Text } from '@/ui/Text';
+import { Row } from './layout';
+import { Text } from './Text';
 
 /** Opens a run of rows inside one long list. */
 export function GroupHeading({ title }: { title: string }): ReactElement {
