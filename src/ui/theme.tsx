@@ -18,6 +18,7 @@ const config = createTamagui({
     color: {},
   }),
   themes: PALETTES,
+  settings: { disableSSR: true },
 });
 
 type Config = typeof config;

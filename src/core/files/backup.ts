@@ -3,7 +3,7 @@ import { array, object } from 'yup';
 
 import { firmSchema } from '@/core/firm';
 import { wholeNumber } from '@/core/numberRule';
-import { basisSchema } from '@/core/project/basis';
+import { basisSchema } from '@/core/project/basisSchema';
 import type { Project } from '@/core/project/project';
 import { FORMAT_VERSION } from '@/core/project/version';
 import type { Book } from '@/core/purchasing/book';

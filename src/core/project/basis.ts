@@ -1,9 +1,6 @@
-import { array, object, tuple, type ObjectSchema } from 'yup';
-
 import defaultBasis from '@/core/data/defaultBasis.json';
 import type { Zone } from '@/core/data/places';
 import type { NumberRule } from '@/core/numberRule';
-import { numberSchema } from '@/core/schemas';
 import { sameNumber } from '@/core/tolerance';
 
 export const INSULATION_LEVELS = ['none', 'old', 'current'] as const;
@@ -59,22 +56,3 @@ export function withoutSize(basis: Basis, list: SizeList, size: number): Basis {
 export function basisKey({ boilerSizesKw, tankSizesL, factorsWm2 }: Basis): string {
   return [boilerSizesKw, tankSizesL, ...INSULATION_LEVELS.map((level) => factorsWm2[level])].join('|');
 }
-
-const sizesSchema = (rule: NumberRule) =>
-  array(numberSchema(rule))
-    .required()
-    .min(1)
-    .max(MAX_LISTED_SIZES)
-    .test({
-      name: 'ascending',
-      skipAbsent: true,
-      test: (sizes) => sizes.every((size, index) => index === 0 || size > sizes[index - 1]!),
-    });
-const factor = numberSchema(BASIS_RULES.factorWm2);
-const factorRow = tuple([factor, factor, factor, factor]).required();
-
-export const basisSchema: ObjectSchema<Basis> = object({
-  boilerSizesKw: sizesSchema(BASIS_RULES.boilerSizesKw),
-  tankSizesL: sizesSchema(BASIS_RULES.tankSizesL),
-  factorsWm2: object({ none: factorRow, old: factorRow, current: factorRow }).required(),
-});

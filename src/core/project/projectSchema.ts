@@ -12,7 +12,8 @@ import {
   timestampSchema,
 } from '@/core/schemas';
 
-import { basisSchema, INSULATION_LEVELS } from './basis';
+import { INSULATION_LEVELS } from './basis';
+import { basisSchema } from './basisSchema';
 import { apartmentSchema, MAX_FLOORS, MAX_UNITS_PER_FLOOR, type Apartment } from './building';
 import { calcRecordSchema } from './calculations';
 import { diagramLayoutSchema } from './diagram';

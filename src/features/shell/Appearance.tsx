@@ -1,4 +1,3 @@
-import { useLocales } from 'expo-localization';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { Platform, useColorScheme } from 'react-native';
@@ -7,11 +6,12 @@ import type { Settings } from '@/core/settings';
 import { LocaleContext } from '@/features/shared/contexts';
 import { createLocale } from '@/i18n/locale';
 import { commonText } from '@/i18n/text/common';
+import { useDeviceLanguage } from '@/platform/deviceLanguage';
 import { LookProvider } from '@/ui/theme';
 
 /** Language, units and theme, following the device until chosen. */
 export function Appearance({ settings, children }: { settings: Settings; children: ReactNode }): ReactElement {
-  const deviceLanguage = useLocales()[0]?.languageCode === 'tr' ? 'tr' : 'en';
+  const deviceLanguage = useDeviceLanguage() === 'tr' ? 'tr' : 'en';
   const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const language = settings.language === 'device' ? deviceLanguage : settings.language;
   const scheme = settings.theme === 'device' ? deviceScheme : settings.theme;
