@@ -22,6 +22,7 @@ export interface PricedJob {
 
 const lastComparison = memoLast(compareOffers);
 const lastPlan = memoLast(planOf);
+const lastPrice = memoLast(priceForClient);
 
 export function priceJob(project: Project, design: Design, book: Book, defaultCurrency: Currency): PricedJob {
   const { pricing } = project.purchasing;
@@ -30,5 +31,5 @@ export function priceJob(project: Project, design: Design, book: Book, defaultCu
   const favouredKey = pricing.supplier === null ? null : supplierKey(pricing.supplier);
   const favoured = comparison.offers.find(({ key, order }) => order && key === favouredKey) ?? null;
   const plan = favoured ? lastPlan(comparison, favoured) : comparison.split;
-  return { comparison, favoured, plan, ...priceForClient(lines, plan, pricing) };
+  return { comparison, favoured, plan, ...lastPrice(lines, plan, pricing) };
 }
