@@ -16,8 +16,16 @@ const LAYERS = {
   cli: ['core', 'i18n', 'documents'],
 };
 const FREE_OF_REACT = ['core', 'i18n', 'documents', 'cli'];
+/** The folders of src/features. Each may import those before it. */
+const FEATURES = [
+  ...['shared', 'pictures', 'backup', 'shell', 'project'],
+  ...['building', 'equipment', 'draft', 'basis', 'rooms', 'network', 'diagram'],
+  ...['overview', 'projects', 'wizard', 'calculators', 'settings'],
+  ...['purchasing', 'quotes', 'products', 'parts', 'offers', 'share'],
+];
 
-const layerRules = Object.entries(LAYERS).map(([layer, allowed]) => {
+function layerPatterns(layer) {
+  const allowed = LAYERS[layer];
   const barred = Object.keys(LAYERS).filter((other) => other !== layer && !allowed.includes(other));
   const patterns = [
     { regex: `^@/(${barred.join('|')})(/|$)`, message: `${layer} may import only: ${allowed.join(', ') || 'itself'}.` },
@@ -25,8 +33,23 @@ const layerRules = Object.entries(LAYERS).map(([layer, allowed]) => {
     { regex: '^lucide-react-native$', message: 'Import lucide-react-native/icons/NAME: Metro bundles a whole index.' },
   ];
   if (FREE_OF_REACT.includes(layer)) patterns.push({ regex: '^(react|expo|mobx)', message: `${layer} runs anywhere.` });
-  return { files: [`src/${layer}/**`], rules: { 'no-restricted-imports': ['error', { patterns }] } };
+  return patterns;
+}
+
+const importRule = (folder, patterns) => ({
+  files: [`src/${folder}/**`],
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
 });
+const layerRules = Object.keys(LAYERS).map((layer) => importRule(layer, layerPatterns(layer)));
+const featureRules = FEATURES.map((feature, index) =>
+  importRule(`features/${feature}`, [
+    ...layerPatterns('features'),
+    {
+      regex: `^(@/features|\\.\\.)/(?!(${FEATURES.slice(0, index).join('|')})/)`,
+      message: `${feature} may import only the folders before it in FEATURES (eslint.config.js).`,
+    },
+  ]),
+);
 
 const MISSING_ON_HERMES = ['toSorted', 'groupBy', 'PluralRules', 'formatToParts'].map((property) => ({
   property,
@@ -55,6 +78,7 @@ module.exports = defineConfig([
     },
   },
   ...layerRules,
+  ...featureRules,
   {
     files: ['src/core/**'],
     rules: {

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { showsTable } from '@/core/calculators/evaluate';
 import type { Picture } from '@/core/calculators/pictures';
 import type { InputCure } from '@/core/calculators/worksheet';
+import { PictureView } from '@/features/pictures/PictureView';
 import { Working } from '@/features/shared/Working';
 import { calculationText } from '@/i18n/text/calculators/catalogue';
 import { pictureText } from '@/i18n/text/calculators/pictures';
@@ -17,7 +18,6 @@ import { Section } from '@/ui/Section';
 import { Table } from '@/ui/Table';
 import { Text } from '@/ui/Text';
 
-import { PictureView } from './pictures/PictureView';
 import type { CalculatorForm } from './useCalculatorForm';
 
 const NO_VALUE = '–';

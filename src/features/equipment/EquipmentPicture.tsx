@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { temperatureProfile, type Picture } from '@/core/calculators/pictures';
 import { interner } from '@/core/design/interner';
 import type { Equipment, FigureCode } from '@/core/design/plant/equipment';
-import { PictureView } from '@/features/calculators/pictures/PictureView';
+import { PictureView } from '@/features/pictures/PictureView';
 import { useLocale } from '@/features/shared/contexts';
 import { pictureText } from '@/i18n/text/calculators/pictures';
 import { Section } from '@/ui/Section';

@@ -15,10 +15,10 @@ import {
 } from '@/core/project/network';
 import { q } from '@/core/units';
 import { useProject } from '@/features/project/ProjectContext';
-import { regime } from '@/features/rooms/summaries';
 import { useLocale } from '@/features/shared/contexts';
 import { goToField } from '@/features/shared/fieldLinks';
 import { NumberField, type NumberFieldProps } from '@/features/shared/NumberField';
+import { regime } from '@/i18n/roomSummaries';
 import {
   networkAssumptionNames,
   networkChoiceNames,

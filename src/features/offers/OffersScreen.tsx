@@ -14,6 +14,7 @@ import { useLatestProject, useProject } from '@/features/project/ProjectContext'
 import { ProjectScreen } from '@/features/project/ProjectScreen';
 import { openSection } from '@/features/project/sections';
 import { MoneyPlate } from '@/features/purchasing/MoneyPlate';
+import { openOffer } from '@/features/purchasing/offerRoute';
 import { BookGate, usePriceBook } from '@/features/purchasing/useBook';
 import { useLocale } from '@/features/shared/contexts';
 import { rateText } from '@/i18n/money';
@@ -31,7 +32,6 @@ import { SectionTitle } from '@/ui/Section';
 import { BuyingPlan } from './BuyingPlan';
 import { ClientPrice } from './ClientPrice';
 import { JobRates } from './JobRates';
-import { openOffer } from './offerRoute';
 import { OrderSheet } from './OrderSheet';
 import { lineNames, SupplierRow } from './SupplierRow';
 import { UnfinishedOfferNotice } from './unfinishedOffer';

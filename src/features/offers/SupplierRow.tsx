@@ -5,6 +5,7 @@ import type { PartLine } from '@/core/purchasing/partLine';
 import { isExpired } from '@/core/purchasing/quote';
 import type { CalendarDate } from '@/core/purchasing/terms';
 import { differenceBar } from '@/features/purchasing/differenceBar';
+import { openOffer } from '@/features/purchasing/offerRoute';
 import { useToday } from '@/features/purchasing/useBook';
 import { useLocale } from '@/features/shared/contexts';
 import type { Locale } from '@/i18n/locale';
@@ -15,8 +16,6 @@ import { dotted } from '@/i18n/strings';
 import { offersText } from '@/i18n/text/offers';
 import { DetailRow } from '@/ui/DetailRow';
 import { Badge } from '@/ui/Notice';
-
-import { openOffer } from './offerRoute';
 
 const MAX_NAMED_LINES = 3;
 

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import type { Product } from '@/core/purchasing/product';
 import { supplierKey } from '@/core/purchasing/quote';
 import { useProject } from '@/features/project/ProjectContext';
+import { openOffer } from '@/features/purchasing/offerRoute';
 import { useApp, useLocale } from '@/features/shared/contexts';
 import { dotted } from '@/i18n/strings';
 import { commonText } from '@/i18n/text/common';
@@ -12,7 +13,6 @@ import type { Preference, Preferences } from '@/state/preferences';
 import { Notice } from '@/ui/Notice';
 
 import type { OfferDraft, OfferRow } from './offerDraft';
-import { openOffer } from './offerRoute';
 
 /** Prices are copied from a PDF or a chat, and a phone may close the app while the user is there. */
 interface UnfinishedOffer {

@@ -13,6 +13,7 @@ import { capacityOf, type Product } from '@/core/purchasing/product';
 import type { Quote } from '@/core/purchasing/quote';
 import { q } from '@/core/units';
 import { openSection } from '@/features/project/sections';
+import { ProductSheet } from '@/features/purchasing/ProductSheet';
 import { BookGate, useCategoryWords, usePriceBook } from '@/features/purchasing/useBook';
 import { QuoteRow } from '@/features/quotes/QuoteRow';
 import { QuoteSheet } from '@/features/quotes/QuoteSheet';
@@ -35,7 +36,6 @@ import { Section, SectionTitle } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 
 import { DeleteProduct } from './DeleteProduct';
-import { ProductSheet } from './ProductSheet';
 
 function RatingPlate({ product }: { product: Product }): ReactElement {
   const { t, number, symbol, quantity } = useLocale();

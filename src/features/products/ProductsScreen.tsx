@@ -6,6 +6,8 @@ import { useCallback, useDeferredValue, useState, type ReactElement } from 'reac
 
 import { findProduct } from '@/core/purchasing/book';
 import { blankProduct, type Product } from '@/core/purchasing/product';
+import { ProductList } from '@/features/purchasing/ProductList';
+import { ProductSheet } from '@/features/purchasing/ProductSheet';
 import { BookGate, usePriceBook } from '@/features/purchasing/useBook';
 import { useApp, useLocale } from '@/features/shared/contexts';
 import { commonText, tabText } from '@/i18n/text/common';
@@ -18,8 +20,6 @@ import { SplitView } from '@/ui/SplitView';
 import { SearchField } from '@/ui/TextField';
 
 import { ProductDetail } from './ProductDetail';
-import { ProductList } from './ProductList';
-import { ProductSheet } from './ProductSheet';
 
 const Products = observer(function Products() {
   const { t } = useLocale();

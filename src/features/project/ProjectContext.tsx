@@ -18,7 +18,7 @@ import { afterAnswer } from '@/features/shared/afterAnswer';
 import { useApp } from '@/features/shared/contexts';
 import { NotFound } from '@/features/shared/NotFound';
 import { ReadFailure } from '@/features/shared/ReadFailure';
-import { ScreenBoundary } from '@/features/shell/ScreenBoundary';
+import { ScreenBoundary } from '@/features/shared/ScreenBoundary';
 import type { History, OpenProject } from '@/state/openProject';
 import { Loading } from '@/ui/EmptyState';
 import { screenStyles } from '@/ui/Screen';

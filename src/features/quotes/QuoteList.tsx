@@ -6,7 +6,7 @@ import type { Book } from '@/core/purchasing/book';
 import { searchQuotes } from '@/core/purchasing/listing';
 import type { Product } from '@/core/purchasing/product';
 import type { Quote } from '@/core/purchasing/quote';
-import { NoMatches } from '@/features/products/ProductList';
+import { NoMatches } from '@/features/purchasing/ProductList';
 import { useCategoryWords } from '@/features/purchasing/useBook';
 import { useLocale } from '@/features/shared/contexts';
 import { productMake, productRating } from '@/i18n/parts';

@@ -4,12 +4,11 @@ import { designOf } from '@/core/design/design';
 import { q } from '@/core/units';
 import { useLatestProject } from '@/features/project/ProjectContext';
 import { useLocale } from '@/features/shared/contexts';
+import { regime } from '@/i18n/roomSummaries';
 import { dotted } from '@/i18n/strings';
 import { buildingText } from '@/i18n/text/building';
 import { roomsText } from '@/i18n/text/rooms';
 import { Plate } from '@/ui/Plate';
-
-import { regime } from './summaries';
 
 /** The whole building: its load, and the water that carries it. */
 export function EmittersPlate(): ReactElement {

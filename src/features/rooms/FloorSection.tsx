@@ -11,6 +11,7 @@ import { useProject } from '@/features/project/ProjectContext';
 import { useLocale } from '@/features/shared/contexts';
 import { QuantityBars } from '@/features/shared/QuantityBars';
 import { Working } from '@/features/shared/Working';
+import { regime } from '@/i18n/roomSummaries';
 import { roomsText } from '@/i18n/text/rooms';
 import { roomStepTitles } from '@/i18n/text/roomSteps';
 import { describeSteps } from '@/i18n/working';
@@ -21,7 +22,6 @@ import { Section } from '@/ui/Section';
 import { useFlat } from './FlatContext';
 import { CoveringChoice, SpacingChoice } from './roomChoices';
 import { RoomNumberField } from './RoomNumberField';
-import { regime } from './summaries';
 
 export function FloorSection({ room, floor }: { room: RoomEmitters; floor: FloorDesign }): ReactElement {
   const { design, edit } = useProject();

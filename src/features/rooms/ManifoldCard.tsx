@@ -8,6 +8,7 @@ import { useLocale } from '@/features/shared/contexts';
 import { floorName } from '@/i18n/names';
 import { flowmeterSetting } from '@/i18n/network';
 import { manifoldName, terminalRoomName } from '@/i18n/roomNames';
+import { pipeLength } from '@/i18n/roomSummaries';
 import { dotted } from '@/i18n/strings';
 import { roomsText } from '@/i18n/text/rooms';
 import { IconButton } from '@/ui/Button';
@@ -19,7 +20,6 @@ import { Touchable } from '@/ui/Touchable';
 
 import { useFlat } from './FlatContext';
 import { PortDrawing } from './PortDrawing';
-import { pipeLength } from './summaries';
 import { WarningMark } from './WarningMark';
 
 /** An overfull manifold shows this many of its circuits; the rest are reached through their rooms. */

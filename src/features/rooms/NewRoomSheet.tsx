@@ -15,6 +15,7 @@ import { useProject } from '@/features/project/ProjectContext';
 import { useLocale } from '@/features/shared/contexts';
 import { GuardedSheet } from '@/features/shared/LeaveGuard';
 import { NumberInput } from '@/features/shared/NumberInput';
+import { terminalsSummary } from '@/i18n/roomSummaries';
 import { dotted } from '@/i18n/strings';
 import { commonText } from '@/i18n/text/common';
 import { roomKindNames } from '@/i18n/text/roomNames';
@@ -26,7 +27,6 @@ import { TextField } from '@/ui/TextField';
 
 import { useFlat } from './FlatContext';
 import { CoveringChoice, KindChoice, SpacingChoice, StoreyChoice } from './roomChoices';
-import { terminalsSummary } from './summaries';
 import { useNumberDraft } from './useNumberDraft';
 
 export function NewRoomSheet({ onClose }: { onClose: () => void }): ReactElement {

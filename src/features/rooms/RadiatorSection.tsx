@@ -9,6 +9,7 @@ import { useProject } from '@/features/project/ProjectContext';
 import { useLocale } from '@/features/shared/contexts';
 import { QuantityBars } from '@/features/shared/QuantityBars';
 import { Working } from '@/features/shared/Working';
+import { regime } from '@/i18n/roomSummaries';
 import { emitterNumberNames } from '@/i18n/text/emitterSettings';
 import { roomsText } from '@/i18n/text/rooms';
 import { roomStepTitles } from '@/i18n/text/roomSteps';
@@ -19,7 +20,6 @@ import { Section } from '@/ui/Section';
 
 import { RoomNumberField } from './RoomNumberField';
 import { openEmitterSettings } from './routes';
-import { regime } from './summaries';
 
 export function RadiatorSection({ room, basis }: { room: RoomEmitters; basis: RadiatorBasis }): ReactElement {
   const { project, design } = useProject();

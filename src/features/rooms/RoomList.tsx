@@ -17,6 +17,7 @@ import { useProject } from '@/features/project/ProjectContext';
 import { useLocale } from '@/features/shared/contexts';
 import { floorName } from '@/i18n/names';
 import { roomName } from '@/i18n/roomNames';
+import { roomSummary } from '@/i18n/roomSummaries';
 import { dotted } from '@/i18n/strings';
 import { lossSourceNames } from '@/i18n/text/roomNames';
 import { roomsText } from '@/i18n/text/rooms';
@@ -34,7 +35,6 @@ import { useFlat } from './FlatContext';
 import { LossBars } from './LossBars';
 import { NewRoomSheet } from './NewRoomSheet';
 import { openRoom } from './routes';
-import { roomSummary } from './summaries';
 import { TypicalRooms } from './TypicalRooms';
 import { WarningMark } from './WarningMark';
 

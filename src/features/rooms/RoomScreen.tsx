@@ -19,6 +19,7 @@ import { TextEntry } from '@/features/shared/TextEntry';
 import { unitName } from '@/i18n/names';
 import { flowmeterSetting } from '@/i18n/network';
 import { manifoldName, roomName } from '@/i18n/roomNames';
+import { loopFigures, pipeLength } from '@/i18n/roomSummaries';
 import { dotted } from '@/i18n/strings';
 import { commonText } from '@/i18n/text/common';
 import { heatingNames, lossSourceNames, roomKindNames } from '@/i18n/text/roomNames';
@@ -40,7 +41,6 @@ import { LossSection } from './LossSection';
 import { RadiatorSection } from './RadiatorSection';
 import { KindChoice, StoreyChoice } from './roomChoices';
 import { RoomNumberField } from './RoomNumberField';
-import { loopFigures, pipeLength } from './summaries';
 
 function RoomPlate({ roomId }: { roomId: string }): ReactElement | null {
   const { unit, index } = useFlat();

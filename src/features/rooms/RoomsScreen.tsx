@@ -13,6 +13,7 @@ import { ProjectScreen } from '@/features/project/ProjectScreen';
 import { useLocale } from '@/features/shared/contexts';
 import { useLinkTarget } from '@/features/shared/fieldLinks';
 import { floorName, unitName } from '@/i18n/names';
+import { flatSummary } from '@/i18n/roomSummaries';
 import { dotted } from '@/i18n/strings';
 import { buildingText } from '@/i18n/text/building';
 import { emitterSettingsText } from '@/i18n/text/emitterSettings';
@@ -28,7 +29,6 @@ import { EmitterSettingsScreen } from './EmitterSettingsScreen';
 import { EmittersPlate } from './EmittersPlate';
 import { FlatScreen } from './FlatScreen';
 import { openEmitterSettings, openFlat } from './routes';
-import { flatSummary } from './summaries';
 import { TypicalRooms } from './TypicalRooms';
 import { WarningMark } from './WarningMark';
 

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { DEFAULT_SETTINGS } from '@/core/settings';
 import { AppContext, useApp } from '@/features/shared/contexts';
+import { guardedScreen } from '@/features/shared/ScreenBoundary';
 import { askForLastingStorage, guardEdits, startAgain } from '@/platform/session';
 import type { App } from '@/state/app';
 import { Loading } from '@/ui/EmptyState';
@@ -19,7 +20,6 @@ import { Banners } from './Banners';
 import { DatabaseFailure } from './DatabaseFailure';
 import { takeLaunch } from './launch';
 import { OtherTab } from './OtherTab';
-import { guardedScreen } from './ScreenBoundary';
 
 void SplashScreen.preventAutoHideAsync();
 

@@ -7,12 +7,11 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 
 import { useLocale } from '@/features/shared/contexts';
+import { guardedScreen } from '@/features/shared/ScreenBoundary';
 import { tabText } from '@/i18n/text/common';
 import { useIsTablet } from '@/ui/layout';
 import { AboveTabBar } from '@/ui/Screen';
 import { TabBar } from '@/ui/TabBar';
-
-import { guardedScreen } from './ScreenBoundary';
 
 const TABS = [
   { route: 'index', text: tabText.projects, icon: Building2 },

@@ -4,7 +4,6 @@ import { useDeferredValue, useState } from 'react';
 
 import { blankProduct, type Product } from '@/core/purchasing/product';
 import type { Category } from '@/core/purchasing/terms';
-import { usePriceBook } from '@/features/purchasing/useBook';
 import { useApp, useLocale } from '@/features/shared/contexts';
 import { productText } from '@/i18n/text/products';
 import { Button } from '@/ui/Button';
@@ -13,6 +12,7 @@ import { SearchField } from '@/ui/TextField';
 
 import { ProductList } from './ProductList';
 import { ProductSheet } from './ProductSheet';
+import { usePriceBook } from './useBook';
 
 export interface ProductPickerProps {
   category?: Category;

@@ -1,9 +1,10 @@
 import type { EmitterCircuit, FlatEmitters, Loop, RoomEmitters } from '@/core/design/emitters/types';
 import { q } from '@/core/units';
-import type { Locale } from '@/i18n/locale';
-import { dotted } from '@/i18n/strings';
 import { coveringNames } from '@/i18n/text/roomNames';
 import { roomsText } from '@/i18n/text/rooms';
+
+import type { Locale } from './locale';
+import { dotted } from './strings';
 
 /** "46/39 °C" */
 export function regime({ supplyC, returnC }: Pick<EmitterCircuit, 'supplyC' | 'returnC'>, locale: Locale): string {

@@ -2,8 +2,6 @@ import { router } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type ReactElement, type ReactNode } from 'react';
 
-import { useLocale } from '@/features/shared/contexts';
-import { goBack } from '@/features/shared/navigation';
 import { commonText, tabText } from '@/i18n/text/common';
 import { shellText } from '@/i18n/text/shell';
 import { startAgain } from '@/platform/session';
@@ -11,6 +9,9 @@ import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+
+import { useLocale } from './contexts';
+import { goBack } from './navigation';
 
 export interface ScreenBoundaryProps {
   /** The open project, whose last edit may be the cause. */

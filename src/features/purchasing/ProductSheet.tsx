@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { findProduct } from '@/core/purchasing/book';
 import {
   PRODUCT_RULES,
   PRODUCT_UNITS,
@@ -8,11 +9,7 @@ import {
   type Product,
   type ProductUnit,
 } from '@/core/purchasing/product';
-import { findProduct } from '@/core/purchasing/book';
 import { CATEGORIES, type Category } from '@/core/purchasing/terms';
-import { faultyLabels, numberText, problemsOf, typedNumber, useForm } from '@/features/purchasing/form';
-import { FormSheet } from '@/features/purchasing/FormSheet';
-import { useCategoryWords, usePriceBook } from '@/features/purchasing/useBook';
 import { useLocale } from '@/features/shared/contexts';
 import { NumberInput } from '@/features/shared/NumberInput';
 import type { Locale } from '@/i18n/locale';
@@ -21,6 +18,10 @@ import { productText } from '@/i18n/text/products';
 import { Section } from '@/ui/Section';
 import { SelectRow } from '@/ui/SelectRow';
 import { TextField } from '@/ui/TextField';
+
+import { faultyLabels, numberText, problemsOf, typedNumber, useForm } from './form';
+import { FormSheet } from './FormSheet';
+import { useCategoryWords, usePriceBook } from './useBook';
 
 const LABELS = {
   name: commonText.name,

@@ -5,7 +5,6 @@ import { quotesFor, type Book } from '@/core/purchasing/book';
 import { searchProducts } from '@/core/purchasing/listing';
 import type { Product } from '@/core/purchasing/product';
 import type { Category } from '@/core/purchasing/terms';
-import { useCategoryWords } from '@/features/purchasing/useBook';
 import { useLocale } from '@/features/shared/contexts';
 import { productMake, productRating } from '@/i18n/parts';
 import { dotted } from '@/i18n/strings';
@@ -15,6 +14,8 @@ import { EmptyState } from '@/ui/EmptyState';
 import { GroupHeading, withHeadings } from '@/ui/GroupHeading';
 import { List } from '@/ui/List';
 import { ListRow } from '@/ui/rows';
+
+import { useCategoryWords } from './useBook';
 
 interface ProductRowProps {
   product: Product;
