@@ -72,8 +72,20 @@ export function readField(text: string, rule: NumberRule, { units }: Locale): En
   return readEntry(text, rule, shownUnit(rule.unit, units));
 }
 
+/** Null for empty text. Text that cannot be taken is NaN, which no schema takes; its field says why. */
+export function numberOf(entry: Entry): number | null {
+  return entry.kind === 'value' ? entry.value : entry.kind === 'empty' ? null : NaN;
+}
+
+/** A field's `numberOf`. Text that still shows `stored` is not read back from the user's unit, so it cannot drift. */
+export function typedNumber(text: string, rule: NumberRule, locale: Locale, stored?: number | null): number | null {
+  if (stored !== undefined && text === fieldText(stored, rule.unit, locale)) return stored;
+  return numberOf(readField(text, rule, locale));
+}
+
 /** A stored value as a field shows it: in the user's unit, ungrouped. A `rounded` one has a result's few digits. */
-export function fieldText(value: number, unit: Unit, locale: Locale, rounded = false): string {
+export function fieldText(value: number | null, unit: Unit, locale: Locale, rounded = false): string {
+  if (value === null) return '';
   const to = shownUnit(unit, locale.units);
   const shown = convert(value, unit, to);
   const decimals = rounded ? shownDecimals({ value: shown, unit: to }) : decimalsFor(shown, to === unit ? 9 : 5);

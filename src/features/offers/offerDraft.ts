@@ -8,10 +8,11 @@ import type { CalendarDate } from '@/core/purchasing/terms';
 import { productLikeness, type Tie } from '@/core/purchasing/ties';
 import type { Currency } from '@/core/settings';
 import { productLike } from '@/features/parts/productLike';
-import { numberText, typedAmount, typedNumber } from '@/features/purchasing/form';
+import { typedAmount } from '@/features/purchasing/form';
 import { draftOfTerms, plainTerms, readTerms, type Terms, type TermsDraft } from '@/features/quotes/termsDraft';
 import type { Locale } from '@/i18n/locale';
 import { amountFieldText } from '@/i18n/money';
+import { fieldText, typedNumber } from '@/i18n/numberEntry';
 
 /** A line with the product that its price is for. That product is stored only once it has a price. */
 export interface OfferRow {
@@ -78,7 +79,7 @@ export function storedOffer(
   const byProduct = (text: (quote: Quote) => string) =>
     Object.fromEntries(current.map((quote) => [quote.productId, text(quote)]));
   const prices = byProduct(({ unitPrice }) => amountFieldText(unitPrice, locale));
-  const stocks = byProduct(({ stockQty }) => numberText(stockQty, QUOTE_RULES.stockQty, locale));
+  const stocks = byProduct(({ stockQty }) => fieldText(stockQty, QUOTE_RULES.stockQty.unit, locale));
   return { quotes, terms: readTerms(typed, locale), draft: { ...typed, prices, stocks } };
 }
 

@@ -4,11 +4,13 @@ import { ownLineSchema, PART_UNITS, type OwnLine } from '@/core/project/purchasi
 import { addOwnLine, updateOwnLine } from '@/core/purchasing/edits';
 import { QUANTITY_RULE } from '@/core/purchasing/terms';
 import { useProject } from '@/features/project/ProjectContext';
-import { faultyLabels, numberText, problemsOf, typedNumber, useForm } from '@/features/purchasing/form';
-import { FormSheet } from '@/features/purchasing/FormSheet';
+import { problemsOf } from '@/features/purchasing/form';
 import { CategoryRow } from '@/features/purchasing/ProductSheet';
 import { useLocale } from '@/features/shared/contexts';
+import { FormSheet } from '@/features/shared/FormSheet';
 import { NumberInput } from '@/features/shared/NumberInput';
+import { faultyLabels, useForm } from '@/features/shared/useForm';
+import { fieldText, typedNumber } from '@/i18n/numberEntry';
 import { commonText } from '@/i18n/text/common';
 import { partUnitNames } from '@/i18n/text/partNames';
 import { partsText } from '@/i18n/text/parts';
@@ -26,7 +28,7 @@ export function OwnLineSheet({ line, onClose }: { line?: OwnLine; onClose: () =>
   const { edit } = useProject();
   const form = useForm(() => {
     const start: OwnLine = line ?? { id: 'new', name: '', category: 'other', quantity: 1, unit: 'piece' };
-    return { ...start, quantity: numberText(start.quantity, QUANTITY_RULE, locale) };
+    return { ...start, quantity: fieldText(start.quantity, QUANTITY_RULE.unit, locale) };
   });
   const { draft, change, tried } = form;
   const read = {

@@ -11,16 +11,18 @@ import {
 } from '@/core/purchasing/product';
 import { CATEGORIES, type Category } from '@/core/purchasing/terms';
 import { useLocale } from '@/features/shared/contexts';
+import { FormSheet } from '@/features/shared/FormSheet';
 import { NumberInput } from '@/features/shared/NumberInput';
+import { faultyLabels, useForm } from '@/features/shared/useForm';
 import type { Locale } from '@/i18n/locale';
+import { fieldText, typedNumber } from '@/i18n/numberEntry';
 import { commonText } from '@/i18n/text/common';
 import { productText } from '@/i18n/text/products';
 import { Section } from '@/ui/Section';
 import { SelectRow } from '@/ui/SelectRow';
 import { TextField } from '@/ui/TextField';
 
-import { faultyLabels, numberText, problemsOf, typedNumber, useForm } from './form';
-import { FormSheet } from './FormSheet';
+import { problemsOf } from './form';
 import { useCategoryWords, usePriceBook } from './useBook';
 
 const LABELS = {
@@ -34,7 +36,7 @@ const LABELS = {
 
 const hasHead = (category: Category): boolean => category === 'pump' || category === 'booster';
 
-function unitName(unit: ProductUnit, { t, symbol }: Locale): string {
+function productUnitName(unit: ProductUnit, { t, symbol }: Locale): string {
   return unit === 'none' ? t(productText.noUnit) : unit === 'kv' ? t(productText.kvUnit) : symbol(unit);
 }
 
@@ -55,24 +57,21 @@ export function ProductSheet({ product, onSaved, onClose }: ProductSheetProps): 
   const locale = useLocale();
   const { t } = locale;
   const priceBook = usePriceBook();
-  const storedHead = numberText(product.headM, PRODUCT_RULES.headM, locale);
   const form = useForm(() => ({
     ...product,
-    nominalValue: numberText(product.nominalValue, PRODUCT_RULES.nominalValue, locale),
-    headM: storedHead,
+    nominalValue: fieldText(product.nominalValue, PRODUCT_RULES.nominalValue.unit, locale),
+    headM: fieldText(product.headM, PRODUCT_RULES.headM.unit, locale),
     isNew: !findProduct(priceBook.book, product.id),
   }));
   const { isNew, ...draft } = form.draft;
   const { change } = form;
-  // An untouched head is not read back from the user's unit, so that it cannot drift.
-  const headM = draft.headM === storedHead ? product.headM : typedNumber(draft.headM, PRODUCT_RULES.headM, locale);
   const read: Product = {
     ...draft,
     name: draft.name.trim(),
     brandText: draft.brandText.trim(),
     modelText: draft.modelText.trim(),
     nominalValue: typedNumber(draft.nominalValue, PRODUCT_RULES.nominalValue, locale),
-    headM: hasHead(draft.category) ? headM : null,
+    headM: hasHead(draft.category) ? typedNumber(draft.headM, PRODUCT_RULES.headM, locale, product.headM) : null,
   };
   const problems = problemsOf(productSchema, read, locale);
   const textField = (field: 'name' | 'brandText' | 'modelText' | 'notes') => ({
@@ -101,14 +100,14 @@ export function ProductSheet({ product, onSaved, onClose }: ProductSheetProps): 
         <TextField {...textField('name')} autoFocus={isNew && !product.name} />
         <NumberInput
           label={t(productText.nominal)}
-          hint={draft.unit === 'none' ? undefined : unitName(draft.unit, locale)}
+          hint={draft.unit === 'none' ? undefined : productUnitName(draft.unit, locale)}
           rule={PRODUCT_RULES.nominalValue}
           text={draft.nominalValue}
           onText={(nominalValue) => change({ nominalValue })}
         />
         <SelectRow
           label={t(productText.unit)}
-          options={PRODUCT_UNITS.map((value) => ({ value, label: unitName(value, locale) }))}
+          options={PRODUCT_UNITS.map((value) => ({ value, label: productUnitName(value, locale) }))}
           value={draft.unit}
           onChange={(unit) => change({ unit })}
         />

@@ -9,14 +9,16 @@ import { plus } from '@/core/purchasing/money';
 import { QUOTE_RULES, quoteSchema, type Quote } from '@/core/purchasing/quote';
 import { AmountInput, CurrencyField } from '@/features/purchasing/AmountInput';
 import { DateField } from '@/features/purchasing/DateField';
-import { faultyLabels, numberText, problemsOf, typedAmount, typedNumber, useForm } from '@/features/purchasing/form';
-import { FormSheet } from '@/features/purchasing/FormSheet';
+import { problemsOf, typedAmount } from '@/features/purchasing/form';
 import { ProductPicker } from '@/features/purchasing/ProductPicker';
 import { usePriceBook, useToday } from '@/features/purchasing/useBook';
 import { useUndoableChange } from '@/features/purchasing/useUndoableChange';
 import { useApp, useLocale } from '@/features/shared/contexts';
+import { FormSheet } from '@/features/shared/FormSheet';
 import { NumberInput } from '@/features/shared/NumberInput';
+import { faultyLabels, useForm } from '@/features/shared/useForm';
 import { amountFieldText, moneyText } from '@/i18n/money';
+import { fieldText, typedNumber } from '@/i18n/numberEntry';
 import { productMake, productRating } from '@/i18n/parts';
 import { dotted } from '@/i18n/strings';
 import { commonText } from '@/i18n/text/common';
@@ -61,7 +63,7 @@ export const QuoteSheet = observer(function QuoteSheet({ quote, productId, onSav
     createdAt: quote?.createdAt ?? app.services.now(),
     productId: quote?.productId ?? productId ?? '',
     unitPrice: quote ? amountFieldText(quote.unitPrice, locale) : '',
-    stockQty: numberText(quote?.stockQty ?? null, QUOTE_RULES.stockQty, locale),
+    stockQty: fieldText(quote?.stockQty ?? null, QUOTE_RULES.stockQty.unit, locale),
     stockDate: quote?.stockDate ?? null,
     notes: quote?.notes ?? '',
   }));

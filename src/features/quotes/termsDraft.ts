@@ -1,9 +1,10 @@
 import { QUOTE_RULES, quoteSchema, type Quote } from '@/core/purchasing/quote';
 import { STANDARD_VAT_PCT, type CalendarDate } from '@/core/purchasing/terms';
 import type { Currency } from '@/core/settings';
-import { numberText, typedAmount, typedNumber } from '@/features/purchasing/form';
+import { typedAmount } from '@/features/purchasing/form';
 import type { Locale } from '@/i18n/locale';
 import { amountFieldText, discountChainText, readDiscountChain } from '@/i18n/money';
+import { fieldText, typedNumber } from '@/i18n/numberEntry';
 import { quoteText } from '@/i18n/text/quotes';
 
 /** What a single quote and a supplier's whole offer both state. */
@@ -58,9 +59,9 @@ export function draftOfTerms(terms: Terms, locale: Locale): TermsDraft {
     shipping: shipping === 0 ? '' : amountFieldText(shipping, locale),
     discounts: discountChainText(discountsPct, locale),
     vat: vatPct === null ? 'unstated' : vatIncluded ? 'included' : 'onTop',
-    vatPct: vatPct === STANDARD_VAT_PCT ? '' : numberText(vatPct, QUOTE_RULES.vatPct, locale),
+    vatPct: vatPct === STANDARD_VAT_PCT ? '' : fieldText(vatPct, QUOTE_RULES.vatPct.unit, locale),
     validUntil,
-    leadDays: numberText(leadDays, QUOTE_RULES.leadDays, locale),
+    leadDays: fieldText(leadDays, QUOTE_RULES.leadDays.unit, locale),
   };
 }
 

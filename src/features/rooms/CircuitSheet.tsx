@@ -15,10 +15,11 @@ import { CIRCUIT_RULES, circuitId } from '@/core/project/rooms';
 import { q } from '@/core/units';
 import { useProject } from '@/features/project/ProjectContext';
 import { useLocale } from '@/features/shared/contexts';
-import { GuardedSheet } from '@/features/shared/LeaveGuard';
+import { FormSheet } from '@/features/shared/FormSheet';
 import { NumberInput } from '@/features/shared/NumberInput';
+import { faultyLabels, useForm } from '@/features/shared/useForm';
+import { fieldText, typedNumber } from '@/i18n/numberEntry';
 import { manifoldName, roomName } from '@/i18n/roomNames';
-import { commonText } from '@/i18n/text/common';
 import { roomNameText } from '@/i18n/text/roomNames';
 import { roomsText } from '@/i18n/text/rooms';
 import { Button } from '@/ui/Button';
@@ -26,7 +27,9 @@ import { Section } from '@/ui/Section';
 import { SelectRow } from '@/ui/SelectRow';
 
 import { useFlat } from './FlatContext';
-import { useNumberDraft } from './useNumberDraft';
+
+const LABELS = { lengthM: roomsText.circuitLength, supplyLenM: roomsText.supplyLength, flowLh: roomsText.flow };
+type Field = keyof typeof LABELS;
 
 export interface CircuitSheetProps {
   room: RoomEmitters;
@@ -48,56 +51,68 @@ export function CircuitSheet({ room, number, onClose }: CircuitSheetProps): Reac
     loops.some((other) => (loop ? other === loop : other.roomId === load.room.id)),
   );
   const [manifoldId, setManifoldId] = useState(holder?.id ?? null);
-  const [tried, setTried] = useState(false);
-  const length = useNumberDraft(CIRCUIT_RULES.lengthM, circuit?.lengthM ?? null);
-  const supply = useNumberDraft(
-    CIRCUIT_RULES.supplyLenM,
-    circuit?.supplyLenM ?? load.room.supplyLenM ?? basis.supplyLenM,
-  );
-  const flow = useNumberDraft(CIRCUIT_RULES.flowLh, circuit?.flowLh ?? null);
+  const stored = {
+    lengthM: circuit?.lengthM ?? null,
+    supplyLenM: circuit?.supplyLenM ?? load.room.supplyLenM ?? basis.supplyLenM,
+    flowLh: circuit?.flowLh ?? null,
+  };
+  const textOf = (field: Field): string => fieldText(stored[field], CIRCUIT_RULES[field].unit, locale);
+  const form = useForm(() => ({
+    lengthM: textOf('lengthM'),
+    supplyLenM: textOf('supplyLenM'),
+    flowLh: textOf('flowLh'),
+  }));
+  const read = (field: Field): number | null =>
+    typedNumber(form.draft[field], CIRCUIT_RULES[field], locale, stored[field]);
+  const input = (field: Field) => ({
+    label: t(LABELS[field]),
+    rule: CIRCUIT_RULES[field],
+    text: form.draft[field],
+    onText: (text: string) => form.change({ [field]: text }),
+  });
 
-  const edited = length.changed || supply.changed || flow.changed;
   const moved = manifoldId !== (holder?.id ?? null);
-  const [lengthM, supplyLenM, flowLh] = [length.value, supply.value, flow.value];
-  const leadsM = 2 * (supplyLenM ?? 0);
-  const tooShort = !!lengthM && lengthM <= leadsM;
+  const [lengthM, supplyLenM, flowLh] = [read('lengthM') ?? NaN, read('supplyLenM') ?? NaN, read('flowLh')];
+  const leadsM = 2 * (supplyLenM || 0);
+  const tooShort = lengthM <= leadsM;
+  const faults = {
+    lengthM: Number.isNaN(lengthM) || tooShort,
+    supplyLenM: Number.isNaN(supplyLenM),
+    flowLh: Number.isNaN(flowLh),
+  };
   const name = number === null ? t(roomsText.newCircuit) : t(roomsText.circuit, { number });
   const save = (): void => {
-    setTried(true);
-    if (!lengthM || typeof supplyLenM !== 'number' || flowLh === undefined || tooShort) return;
     const saved = { number: number ?? nextCircuitNumber(room), lengthM, supplyLenM, flowLh };
-    const edits: LayoutEdit[] = edited ? [putCircuit(room, saved)] : [];
+    const edits: LayoutEdit[] = form.dirty ? [putCircuit(room, saved)] : [];
     // While manifolds group themselves, a new circuit finds its own place.
     if (moved || (number === null && flat.load.layout.manifolds)) {
       edits.push(assignCircuit(flat, circuitId(load.room.id, saved.number), manifoldId));
     }
     if (edits.length > 0) change((layout) => edits.reduce((result, edit) => edit(result), layout));
-    onClose();
   };
   const calculatedLh = loop && basis.floor && flowForLoad(loop.heatW, basis.floor.deltaTK, basis.floor.glycolFactor);
   return (
-    <GuardedSheet
+    <FormSheet
       title={name}
       subtitle={roomName(load, flat.load, locale)}
-      unsaved={edited || moved}
-      footer={<Button fill kind="primary" label={t(commonText.save)} onPress={save} />}
+      form={{ ...form, dirty: form.dirty || moved }}
+      faultyFields={faultyLabels(LABELS, faults, locale)}
+      onSave={save}
       onClose={onClose}
     >
       <Section footnote={load.isRest ? t(roomsText.restCircuit) : undefined}>
         {!load.isRest && (
           <>
             <NumberInput
-              {...length.input}
-              label={t(roomsText.circuitLength)}
+              {...input('lengthM')}
               hint={t(roomsText.circuitLengthHint)}
               error={tooShort ? t(roomsText.circuitTooShort, { length: q(leadsM, 'm') }) : null}
               required
-              insist={tried}
+              insist={form.tried}
             />
-            <NumberInput {...supply.input} label={t(roomsText.supplyLength)} required insist={tried} />
+            <NumberInput {...input('supplyLenM')} required insist={form.tried} />
             <NumberInput
-              {...flow.input}
-              label={t(roomsText.flow)}
+              {...input('flowLh')}
               fallback={calculatedLh ? { kind: 'calculated', value: calculatedLh } : null}
             />
           </>
@@ -127,6 +142,6 @@ export function CircuitSheet({ room, number, onClose }: CircuitSheetProps): Reac
           }}
         />
       )}
-    </GuardedSheet>
+    </FormSheet>
   );
 }

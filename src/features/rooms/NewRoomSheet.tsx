@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { designDraft } from '@/core/design/draft';
 import { heatingOf, designRoom } from '@/core/design/emitters/room';
@@ -13,21 +13,23 @@ import { MAX_NAME_LENGTH } from '@/core/schemas';
 import { q } from '@/core/units';
 import { useProject } from '@/features/project/ProjectContext';
 import { useLocale } from '@/features/shared/contexts';
-import { GuardedSheet } from '@/features/shared/LeaveGuard';
+import { FormSheet } from '@/features/shared/FormSheet';
 import { NumberInput } from '@/features/shared/NumberInput';
+import { faultyLabels, useForm } from '@/features/shared/useForm';
+import { typedNumber } from '@/i18n/numberEntry';
 import { terminalsSummary } from '@/i18n/roomSummaries';
 import { dotted } from '@/i18n/strings';
 import { commonText } from '@/i18n/text/common';
 import { roomKindNames } from '@/i18n/text/roomNames';
 import { roomsText } from '@/i18n/text/rooms';
-import { Button } from '@/ui/Button';
 import { Plate } from '@/ui/Plate';
 import { Section } from '@/ui/Section';
 import { TextField } from '@/ui/TextField';
 
 import { useFlat } from './FlatContext';
 import { CoveringChoice, KindChoice, SpacingChoice, StoreyChoice } from './roomChoices';
-import { useNumberDraft } from './useNumberDraft';
+
+const LABELS = { areaM2: roomsText.area, heatLossW: roomsText.heatLoss };
 
 export function NewRoomSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { project, design } = useProject();
@@ -35,22 +37,23 @@ export function NewRoomSheet({ onClose }: { onClose: () => void }): ReactElement
   const locale = useLocale();
   const { t } = locale;
   const { layout } = flat.load;
-  const [start] = useState(() =>
-    newRoom(nextRoomId(layout), layout.rooms.length === 0 && unit.kind !== 'shop' ? 'living' : 'other', 0),
-  );
-  const [choices, setChoices] = useState(start);
-  const [tried, setTried] = useState(false);
-  const area = useNumberDraft(ROOM_RULES.areaM2, null);
-  const loss = useNumberDraft(ROOM_RULES.heatLossW, null);
-  const choose = (changes: Partial<Room>): void => setChoices({ ...choices, ...changes });
+  const form = useForm(() => ({
+    ...newRoom(nextRoomId(layout), layout.rooms.length === 0 && unit.kind !== 'shop' ? 'living' : 'other', 0),
+    areaM2: '',
+    heatLossW: '',
+  }));
+  const { draft, change: choose } = form;
+  const areaM2 = typedNumber(draft.areaM2, ROOM_RULES.areaM2, locale) ?? NaN;
+  const heatLossW = typedNumber(draft.heatLossW, ROOM_RULES.heatLossW, locale);
+  const entered: Room = { ...draft, areaM2, heatLossW };
+  const faultyFields = faultyLabels(LABELS, { areaM2: !areaM2, heatLossW: Number.isNaN(heatLossW) }, locale);
 
   const chooseKind = (kind: Room['kind']): void =>
     choose({
       kind,
-      covering: choices.covering === usualCovering(choices.kind) ? usualCovering(kind) : choices.covering,
+      covering: draft.covering === usualCovering(draft.kind) ? usualCovering(kind) : draft.covering,
     });
-  const room =
-    area.value && loss.value !== undefined ? { ...choices, areaM2: area.value, heatLossW: loss.value } : null;
+  const room = faultyFields.length === 0 ? entered : null;
   const place = placeOfFlat(unit, floorCount(project.apartments));
   const load = room && solveFlatLoad({ ...layout, rooms: [room] }, place, design.loads.basis).rooms[0]!;
   const { basis } = design.emitters;
@@ -60,19 +63,14 @@ export function NewRoomSheet({ onClose }: { onClose: () => void }): ReactElement
     project.loadOverrideKw !== null &&
     designDraft(editLayout(unit.id, scope, addRoom(room))(project)).loads.loadKw;
   const preview = load && designRoom(load, loadKw ? { ...basis, loadScale: loadKw.value / loadKw.calculated } : basis);
-  const heating = heatingOf(choices, basis);
-  const leftM2 = sumOf(flat.load.rooms, ({ isRest, room: { areaM2 } }) => (isRest ? areaM2 : 0));
-  const save = (): void => {
-    setTried(true);
-    if (!room) return;
-    change(addRoom(room));
-    onClose();
-  };
+  const heating = heatingOf(entered, basis);
+  const leftM2 = sumOf(flat.load.rooms, (other) => (other.isRest ? other.room.areaM2 : 0));
   return (
-    <GuardedSheet
+    <FormSheet
       title={t(roomsText.newRoom)}
-      unsaved={area.changed || loss.changed || choices !== start}
-      footer={<Button fill kind="primary" label={t(commonText.save)} onPress={save} />}
+      form={form}
+      faultyFields={faultyFields}
+      onSave={() => change(addRoom(entered))}
       onClose={onClose}
       pinned={
         <Plate
@@ -92,40 +90,44 @@ export function NewRoomSheet({ onClose }: { onClose: () => void }): ReactElement
     >
       <Section>
         <NumberInput
-          {...area.input}
+          rule={ROOM_RULES.areaM2}
+          text={draft.areaM2}
+          onText={(text) => choose({ areaM2: text })}
           label={t(roomsText.area)}
           hint={t(roomsText.areaLeft, { area: q(leftM2, 'm2') })}
           required
-          insist={tried}
+          insist={form.tried}
         />
-        <KindChoice value={choices.kind} onChange={chooseKind} />
+        <KindChoice value={draft.kind} onChange={chooseKind} />
         {unit.storeys > 1 && (
-          <StoreyChoice storeys={unit.storeys} value={choices.storey} onChange={(storey) => choose({ storey })} />
+          <StoreyChoice storeys={unit.storeys} value={draft.storey} onChange={(storey) => choose({ storey })} />
         )}
         {(heating === 'floor' || heating === 'both') && (
           <>
-            <CoveringChoice value={choices.covering} onChange={(covering) => choose({ covering })} />
+            <CoveringChoice value={draft.covering} onChange={(covering) => choose({ covering })} />
             <SpacingChoice
-              value={choices.spacingCm}
+              value={draft.spacingCm}
               suggestedCm={preview?.floor?.suggestedSpacingCm}
               onChange={(spacingCm) => choose({ spacingCm })}
             />
           </>
         )}
         <NumberInput
-          {...loss.input}
+          rule={ROOM_RULES.heatLossW}
+          text={draft.heatLossW}
+          onText={(text) => choose({ heatLossW: text })}
           label={t(roomsText.heatLoss)}
-          fallback={area.value ? { kind: 'assumed', value: area.value * design.climate.effectiveWm2 } : null}
+          fallback={areaM2 ? { kind: 'assumed', value: areaM2 * design.climate.effectiveWm2 } : null}
           hint={t(commonText.optional)}
         />
         <TextField
           label={t(commonText.name)}
-          placeholder={t(roomKindNames[choices.kind])}
+          placeholder={t(roomKindNames[draft.kind])}
           maxLength={MAX_NAME_LENGTH}
-          value={choices.name}
+          value={draft.name}
           onChangeText={(name) => choose({ name })}
         />
       </Section>
-    </GuardedSheet>
+    </FormSheet>
   );
 }

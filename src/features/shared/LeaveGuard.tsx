@@ -4,11 +4,10 @@ import { useState, type ReactElement } from 'react';
 
 import { commonText } from '@/i18n/text/common';
 import { Question } from '@/ui/Question';
-import { Sheet, type SheetProps } from '@/ui/Sheet';
 
 import { useLocale } from './contexts';
 
-function DiscardQuestion(props: { onDiscard: () => void; onCancel: () => void }): ReactElement {
+export function DiscardQuestion(props: { onDiscard: () => void; onCancel: () => void }): ReactElement {
   const { t } = useLocale();
   return (
     <Question
@@ -27,16 +26,5 @@ export function LeaveGuard({ unsaved }: { unsaved: boolean }): ReactElement | nu
   usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
   return (
     leaving && <DiscardQuestion onDiscard={() => navigation.dispatch(leaving)} onCancel={() => setLeaving(null)} />
-  );
-}
-
-/** A sheet that asks before it drops what was typed. */
-export function GuardedSheet({ unsaved, children, ...sheet }: SheetProps & { unsaved: boolean }): ReactElement {
-  const [asking, setAsking] = useState(false);
-  return (
-    <Sheet {...sheet} onClose={() => (unsaved ? setAsking(true) : sheet.onClose())}>
-      {children}
-      {asking && <DiscardQuestion onDiscard={sheet.onClose} onCancel={() => setAsking(false)} />}
-    </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { q, shownUnit } from '@/core/units';
-import { fieldText, readField } from '@/i18n/numberEntry';
+import { fieldText, typedNumber } from '@/i18n/numberEntry';
 import { entryText } from '@/i18n/text/entry';
 import type { EditOptions } from '@/state/openProject';
 
@@ -38,9 +38,8 @@ export function NumberField({ value, onChange, refuse, field, ...input }: Number
   }
 
   const read = (text: string): Reading<number | null> => {
-    const entry = readField(text, rule, locale);
-    if (entry.kind !== 'value' && (entry.kind !== 'empty' || (required && !fallback))) return {};
-    const number = entry.kind === 'value' ? entry.value : null;
+    const number = typedNumber(text, rule, locale);
+    if (Number.isNaN(number) || (number === null && required && !fallback)) return {};
     const problem = refuse?.(number);
     return problem ? { problem } : { value: number };
   };
@@ -49,7 +48,7 @@ export function NumberField({ value, onChange, refuse, field, ...input }: Number
   return (
     <NumberInput
       {...input}
-      text={typed?.text ?? (value === null ? '' : fieldText(value, rule.unit, locale))}
+      text={typed?.text ?? fieldText(value, rule.unit, locale)}
       onText={(text) => type(text, read(text))}
       onBlur={end}
       insist={typed !== null}

@@ -15,7 +15,7 @@ import {
 import { outdoorRule, type BuildingFacts, type Project } from '@/core/project/project';
 import { nameSchema } from '@/core/schemas';
 import type { Locale } from '@/i18n/locale';
-import { fieldText, readEntry } from '@/i18n/numberEntry';
+import { fieldText, numberOf, readEntry } from '@/i18n/numberEntry';
 
 /** What the wizard holds, with numbers as typed. An empty override takes the value above it. */
 export interface Answers {
@@ -79,7 +79,7 @@ export function answersOf(project: Project, locale: Locale): Answers {
     ...FRESH_ANSWERS,
     name,
     place: { provinceCode, district },
-    outdoor: outdoorOverrideC === null ? '' : fieldText(outdoorOverrideC, 'C', locale),
+    outdoor: fieldText(outdoorOverrideC, 'C', locale),
     insulation,
     areas,
     areaBySlot,
@@ -99,8 +99,8 @@ export function answersOf(project: Project, locale: Locale): Answers {
 
 /** Null for text that the rule refuses, and for empty text without a fallback. */
 export function numberIn(text: string | undefined, rule: NumberRule, fallback: number | null = null): number | null {
-  const entry = readEntry(text ?? '', rule);
-  return entry.kind === 'value' ? entry.value : entry.kind === 'empty' ? fallback : null;
+  const number = numberOf(readEntry(text ?? '', rule)) ?? fallback;
+  return Number.isNaN(number) ? null : number;
 }
 
 export type PlaceFacts = Pick<BuildingFacts, 'name' | 'provinceCode' | 'district' | 'outdoorOverrideC'>;

@@ -1,15 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
-import { useLocale } from '@/features/shared/contexts';
-import { GuardedSheet } from '@/features/shared/LeaveGuard';
-import { useTask } from '@/features/shared/useTask';
-import { WriteFailure } from '@/features/shared/WriteFailure';
 import { commonText } from '@/i18n/text/common';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/layout';
+import { Sheet, type SheetProps } from '@/ui/Sheet';
 import { FieldError } from '@/ui/TextField';
 
-import type { Form } from './form';
+import { useLocale } from './contexts';
+import { DiscardQuestion } from './LeaveGuard';
+import type { Form } from './useForm';
+import { useTask } from './useTask';
+import { WriteFailure } from './WriteFailure';
 
 /** Beside the Save button, since the field at fault may be out of view or folded away. */
 export function SaveProblem({ fields, failed }: { fields: readonly string[]; failed: boolean }): ReactElement | null {
@@ -26,22 +27,22 @@ export function SaveProblem({ fields, failed }: { fields: readonly string[]; fai
   );
 }
 
-export interface FormSheetProps {
-  title: string;
+export interface FormSheetProps extends Pick<SheetProps, 'title' | 'subtitle' | 'pinned' | 'onClose'> {
   form: Pick<Form<object>, 'dirty' | 'tried' | 'setTried'>;
   /** The labels of the fields that stand in the way of saving. */
   faultyFields: readonly string[];
   /** The sheet closes once either is done, and stays with its entries if it throws. */
   onSave: () => Promise<void> | void;
   onDelete?: () => Promise<void> | void;
-  onClose: () => void;
   children: ReactNode;
 }
 
+/** A sheet whose entries take effect on Save. It asks before it drops them. */
 export function FormSheet(props: FormSheetProps): ReactElement {
-  const { title, form, faultyFields, onSave, onDelete, onClose, children } = props;
+  const { form, faultyFields, onSave, onDelete, onClose, children, ...heading } = props;
   const { t } = useLocale();
   const task = useTask();
+  const [asking, setAsking] = useState(false);
   const finish = (work: FormSheetProps['onSave']): void =>
     task.run(async () => {
       await work();
@@ -49,10 +50,9 @@ export function FormSheet(props: FormSheetProps): ReactElement {
     });
   const save = (): void => (faultyFields.length > 0 ? form.setTried(true) : finish(onSave));
   return (
-    <GuardedSheet
-      title={title}
-      unsaved={form.dirty}
-      onClose={onClose}
+    <Sheet
+      {...heading}
+      onClose={() => (form.dirty ? setAsking(true) : onClose())}
       footer={
         <>
           <SaveProblem fields={form.tried ? faultyFields : []} failed={task.failed} />
@@ -62,6 +62,7 @@ export function FormSheet(props: FormSheetProps): ReactElement {
       }
     >
       {children}
-    </GuardedSheet>
+      {asking && <DiscardQuestion onDiscard={onClose} onCancel={() => setAsking(false)} />}
+    </Sheet>
   );
 }
