@@ -2,10 +2,12 @@ import type { ProjectSummary } from '@/core/project/summary';
 import { findProduct } from '@/core/purchasing/book';
 import type { Product } from '@/core/purchasing/product';
 import type { Quote } from '@/core/purchasing/quote';
+import { removePreferences } from '@/storage/preferences';
 import { destroyFromBook, loadBookBin } from '@/storage/priceBook';
 import { destroyProjects, listAllProjects } from '@/storage/projects';
 
 import type { App } from './app';
+import { unfinishedOffersKey } from './preferences';
 import { PriceBook } from './priceBook';
 import { saveKeyOf } from './projects';
 
@@ -43,7 +45,13 @@ export function bringBack(app: App, item: BinItem): Promise<void> {
 export async function deleteForGood(app: App, items: readonly BinItem[]): Promise<void> {
   const { storage, saves } = app.services;
   const ids = (kind: BinItem['kind']): string[] => items.filter((item) => item.kind === kind).map(({ id }) => id);
+  const offerKeys = ids('project').map(unfinishedOffersKey);
   await saves.flush();
-  await storage.write(...destroyProjects(ids('project')), ...destroyFromBook(ids('product'), ids('quote')));
+  await storage.write(
+    ...destroyProjects(ids('project')),
+    removePreferences(offerKeys),
+    ...destroyFromBook(ids('product'), ids('quote')),
+  );
   for (const id of ids('project')) saves.forget(saveKeyOf(id));
+  for (const key of offerKeys) app.preferences.forget(key);
 }

@@ -14,6 +14,11 @@ export interface Preference<Value> {
 
 export const SETTINGS: Preference<Settings> = { key: 'settings', initial: DEFAULT_SETTINGS };
 
+/** Named here, not by its feature, because it goes when its project is deleted for good. */
+export const unfinishedOffersKey = (projectId: string): string => `unfinishedOffers:${projectId}`;
+
+const saveKeyOf = (key: string): string => `preference:${key}`;
+
 export class Preferences {
   private readonly values: ObservableMap<string, unknown>;
 
@@ -31,6 +36,12 @@ export class Preferences {
 
   set<Value>({ key }: Preference<Value>, value: Value): void {
     runInAction(() => this.values.set(key, value));
-    this.saves.add(`preference:${key}`, () => this.storage.write(putPreference(key, value)));
+    this.saves.add(saveKeyOf(key), () => this.storage.write(putPreference(key, value)));
+  }
+
+  /** For one that has been removed from the disk. */
+  forget(key: string): void {
+    runInAction(() => this.values.delete(key));
+    this.saves.forget(saveKeyOf(key));
   }
 }

@@ -9,7 +9,7 @@ import { useApp, useLocale } from '@/features/shared/contexts';
 import { dotted } from '@/i18n/strings';
 import { commonText } from '@/i18n/text/common';
 import { offerText } from '@/i18n/text/offers';
-import type { Preference, Preferences } from '@/state/preferences';
+import { unfinishedOffersKey, type Preference, type Preferences } from '@/state/preferences';
 import { Notice } from '@/ui/Notice';
 
 import type { OfferDraft, OfferRow } from './offerDraft';
@@ -25,7 +25,7 @@ interface UnfinishedOffer {
 
 /** At most one for each supplier. */
 export function unfinishedOffersIn(projectId: string): Preference<UnfinishedOffer[]> {
-  return { key: `unfinishedOffers:${projectId}`, initial: [] };
+  return { key: unfinishedOffersKey(projectId), initial: [] };
 }
 
 function keep(preferences: Preferences, projectId: string, supplier: string, ...offers: UnfinishedOffer[]): void {

@@ -44,6 +44,26 @@ test('an unsaved edit does not bring back part of a project that is gone for goo
   expect(JSON.stringify(onDisk(driver))).not.toContain('"p3');
 });
 
+test('a project that is gone for good takes its unfinished offers with it, saved or not', async () => {
+  const { driver, app } = await filledApp();
+  const offersIn = (id) => ({ key: `unfinishedOffers:${id}`, initial: [] });
+  for (const id of ['p1', 'p3']) app.preferences.set(offersIn(id), [{ supplier: 'Ege Isı' }]);
+  const item = await named(app, 'p3');
+  const freeDisk = fillDisk(driver);
+  app.preferences.set(offersIn('p3'), [{ supplier: 'Geç kalan' }]);
+  await app.services.saves.flush();
+  driver.beforeStatement = (sql) => {
+    if (/^(insert|update)/.test(sql)) throw new Error('database or disk is full');
+  };
+  await deleteForGood(app, [item]);
+  freeDisk();
+  expect(await app.services.saves.flush()).toBe(true);
+  for (const { preferences } of [app, await startApp(driver)]) {
+    expect(preferences.get(offersIn('p3'))).toEqual([]);
+    expect(preferences.get(offersIn('p1'))).toEqual([{ supplier: 'Ege Isı' }]);
+  }
+});
+
 test('no run of deleting, bringing back and emptying leaves an orphan', async () => {
   const start = (await filledApp()).driver.database.export();
   const pick = (items, at) => (items.length > 0 ? [items[at % items.length]] : []);
