@@ -23,7 +23,7 @@ import { q, shownUnit } from '@/core/units';
 import { decimalsFor, type Locale } from './locale';
 import { sizeListText } from './names';
 import type { Phrase } from './phrase';
-import { withPlainSpaces } from './strings';
+import { NO_VALUE, withPlainSpaces } from './strings';
 import { calculationText, CALCULATOR_TEXTS } from './text/calculators/catalogue';
 import { flagText, refusalText } from './text/calculators/notices';
 import { commonText } from './text/common';
@@ -88,7 +88,7 @@ export class CalculatorWords {
       const converted = shownUnit(spec.unit, locale.units) !== spec.unit;
       return converted ? locale.quantity(given) : locale.unconverted(given, decimalsFor(value, INPUT_DIGITS));
     }
-    return isSizes(spec) && Array.isArray(value) ? sizeListText(value, BASIS_RULES[spec.list].unit, locale) : '–';
+    return isSizes(spec) && Array.isArray(value) ? sizeListText(value, BASIS_RULES[spec.list].unit, locale) : NO_VALUE;
   }
 
   inputLine({ name, value, typed, fallback }: ResolvedInput): Line {

@@ -1,3 +1,6 @@
+/** Stands where a figure cannot be given. */
+export const NO_VALUE = '–';
+
 /** Joins the texts that are there. */
 export function dotted(...texts: (string | false | null | undefined)[]): string {
   return texts.filter(Boolean).join(' · ');

@@ -8,7 +8,7 @@ import { listProjects } from '@/storage/projects';
 import type { Storage } from '@/storage/storage';
 
 import { Preferences, SETTINGS } from './preferences';
-import { Projects, summaryOf } from './projects';
+import { Projects } from './projects';
 import { SaveQueue } from './saveQueue';
 
 /** What the core may not do for itself. */
@@ -36,7 +36,7 @@ export class App {
   ) {}
 
   static async start(driver: SqlDriver, environment: Environment): Promise<App> {
-    const storage = await openStorage(driver, { now: environment.now, summaryOf });
+    const storage = await openStorage(driver, environment.now);
     return App.load(storage, { ...environment, storage, saves: new SaveQueue(environment.afterPaint) });
   }
 

@@ -1,3 +1,4 @@
+import { summaryOf } from '@/core/design/summary';
 import { BACKED_UP_PREFERENCES, readBackup, writeBackup, type Backup } from '@/core/files/backup';
 import { RefusedFile } from '@/core/files/problems';
 import { between } from '@/core/files/steps';
@@ -13,7 +14,6 @@ import type { Storage } from '@/storage/storage';
 import type { App } from './app';
 import { BACKUP_STATUS } from './backupStatus';
 import { inBackground, type OnProgress } from './progress';
-import { summaryOf } from './projects';
 
 export type { Copy };
 
@@ -90,6 +90,6 @@ export function keptCopies(app: App): Promise<Copy[]> {
 export function goBackTo(app: App, copy: Copy): Promise<void> {
   return replaceKeepingCopy(app, async (storage) => {
     await putBackCopy(storage, copy);
-    await migrateRecords(storage, copy.version, { summaryOf });
+    await migrateRecords(storage, copy.version);
   });
 }

@@ -1,4 +1,4 @@
-import type { ProjectSummary } from '@/core/project/summary';
+import type { ProjectSummary } from '@/core/design/summary';
 import { findProduct } from '@/core/purchasing/book';
 import type { Product } from '@/core/purchasing/product';
 import type { Quote } from '@/core/purchasing/quote';

@@ -1,9 +1,7 @@
 import { computed, observable, runInAction, type ObservableMap } from 'mobx';
 
-import { designClimate } from '@/core/design/climate';
-import { designLoads } from '@/core/design/loads';
+import { summaryOf, type ProjectSummary } from '@/core/design/summary';
 import { copyProject, type Project, type ProjectEdit } from '@/core/project/project';
-import { summarise, type ProjectSummary } from '@/core/project/summary';
 import { loadProject, putProject, setProjectDeletedAt } from '@/storage/projects';
 import type { Change } from '@/storage/storage';
 
@@ -16,10 +14,6 @@ interface Held {
 }
 
 export const saveKeyOf = (projectId: string): string => `project:${projectId}`;
-
-export function summaryOf(project: Project): ProjectSummary {
-  return summarise(project, designLoads(project, designClimate(project)).loadKw.value);
-}
 
 /** The list of projects, and those that are open. Adding and deleting show on screen only once they are on disk. */
 export class Projects {

@@ -1,7 +1,7 @@
 import { encodeSchema } from '@nozbe/watermelondb/adapters/sqlite/encodeSchema';
 
+import { summaryOf } from '@/core/design/summary';
 import type { Project } from '@/core/project/project';
-import type { ProjectSummary } from '@/core/project/summary';
 import { migrate, MIGRATIONS, type Migration } from '@/core/project/version';
 
 import { keepingCopy, putBackCopy } from './copies';
@@ -16,14 +16,12 @@ export class NewerDatabaseError extends Error {}
 /** Eight times the usual: a browser charges by the write, most of all in a private window. */
 const PAGE_BYTES = 32_768;
 
-export interface Upgrade {
-  summaryOf: (project: Project) => ProjectSummary;
-  chain?: readonly Migration[];
-}
-
 /** Rewrites every record, those in the bin too. The caller holds the transaction. */
-export async function migrateRecords(storage: Storage, fromVersion: number, upgrade: Upgrade): Promise<void> {
-  const { summaryOf, chain = MIGRATIONS } = upgrade;
+export async function migrateRecords(
+  storage: Storage,
+  fromVersion: number,
+  chain: readonly Migration[] = MIGRATIONS,
+): Promise<void> {
   if (fromVersion > chain.length) return;
   const current = (kind: keyof Migration, record: unknown): unknown => migrate(kind, record, fromVersion, chain);
 
@@ -44,8 +42,12 @@ export async function migrateRecords(storage: Storage, fromVersion: number, upgr
 }
 
 /** Creates or migrates the database. Never wipes: one that this version cannot read is left as it is. */
-export async function openStorage(driver: SqlDriver, upgrade: Upgrade & { now: () => string }): Promise<Storage> {
-  const latest = (upgrade.chain ?? MIGRATIONS).length + 1;
+export async function openStorage(
+  driver: SqlDriver,
+  now: () => string,
+  chain: readonly Migration[] = MIGRATIONS,
+): Promise<Storage> {
+  const latest = chain.length + 1;
   const [row] = await driver.all<{ user_version: number }>('pragma user_version', []);
   const version = row?.user_version ?? 0;
   if (version > latest) throw new NewerDatabaseError(`Database version ${version}`);
@@ -55,9 +57,9 @@ export async function openStorage(driver: SqlDriver, upgrade: Upgrade & { now: (
     await driver.exec(`pragma page_size = ${PAGE_BYTES}`);
     await storage.atomically(() => driver.exec(`${encodeSchema(schema)} pragma user_version = ${latest};`));
   } else if (version < latest) {
-    await keepingCopy(storage, { before: 'migration', madeAt: upgrade.now(), version }, async (inside, kept) => {
+    await keepingCopy(storage, { before: 'migration', madeAt: now(), version }, async (inside, kept) => {
       await putBackCopy(inside, kept);
-      await migrateRecords(inside, version, upgrade);
+      await migrateRecords(inside, version, chain);
       await driver.exec(`pragma user_version = ${latest}`);
     });
   }

@@ -1,7 +1,7 @@
 import { Q } from '@nozbe/watermelondb';
 
+import type { ProjectSummary } from '@/core/design/summary';
 import type { Project } from '@/core/project/project';
-import type { ProjectSummary } from '@/core/project/summary';
 
 import { destroyRows, putRows, updateRows, type Change, type Row, type Storage } from './storage';
 

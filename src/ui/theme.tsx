@@ -12,9 +12,9 @@ export const READING_WIDTH = 760;
 const config = createTamagui({
   tokens: createTokens({
     space: { ...SPACE, true: SPACE.m },
-    size: { touch: TOUCH_TARGET, true: TOUCH_TARGET },
+    size: { true: TOUCH_TARGET },
     radius: RADIUS,
-    zIndex: { above: 1 },
+    zIndex: {},
     color: {},
   }),
   themes: PALETTES,

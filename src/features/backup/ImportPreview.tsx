@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 
 import { placeName, placeOf } from '@/core/data/places';
+import { summaryOf } from '@/core/design/summary';
 import type { ProjectFile } from '@/core/files/projectFile';
 import { q } from '@/core/units';
 import { useApp, useLocale } from '@/features/shared/contexts';
@@ -10,7 +11,6 @@ import { WriteFailure } from '@/features/shared/WriteFailure';
 import { sectionText, tabText } from '@/i18n/text/common';
 import { fileText } from '@/i18n/text/files';
 import { importProject } from '@/state/projectFiles';
-import { summaryOf } from '@/state/projects';
 import { Button } from '@/ui/Button';
 import { Plate } from '@/ui/Plate';
 import { ValueRow } from '@/ui/rows';

@@ -1,30 +1,16 @@
 import type { ReactElement } from 'react';
 
-import { INSULATION_LEVELS } from '@/core/project/basis';
 import { PROJECT_RULES, setting } from '@/core/project/project';
 import { q } from '@/core/units';
 import { useProject } from '@/features/project/ProjectContext';
 import { ProjectNumberField } from '@/features/project/ProjectNumberField';
 import { useLocale } from '@/features/shared/contexts';
-import { buildingText, insulationText } from '@/i18n/text/building';
+import { buildingText } from '@/i18n/text/building';
 import { editorText } from '@/i18n/text/buildingEditor';
-import { SegmentedField } from '@/ui/choices';
 import { Section } from '@/ui/Section';
 
+import { InsulationField } from './InsulationField';
 import { PlaceField } from './PlaceField';
-
-export function InsulationField({ label }: { label: string }): ReactElement {
-  const { project, edit } = useProject();
-  const { t } = useLocale();
-  return (
-    <SegmentedField
-      label={label}
-      options={INSULATION_LEVELS.map((value) => ({ value, label: t(insulationText[value]) }))}
-      value={project.insulation}
-      onChange={(insulation) => edit(setting({ insulation }))}
-    />
-  );
-}
 
 export function ClimateSection(): ReactElement {
   const { design, edit } = useProject();

@@ -3,10 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { evaluate } from '@/core/calculators/evaluate';
 import { projectSources, type ProjectSource } from '@/core/calculators/projectSources';
 import { CALCULATORS } from '@/core/calculators/registry';
-import { filledInputs } from '@/core/calculators/saved';
 import { designOf } from '@/core/design/design';
-import type { Basis } from '@/core/project/basis';
-import type { CalculatorId } from '@/core/project/calculations';
 import type { Project } from '@/core/project/project';
 import { useApp } from '@/features/shared/contexts';
 import { useTask } from '@/features/shared/useTask';
@@ -24,24 +21,9 @@ import { SectionTitle } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
 import { useToast } from '@/ui/Toast';
 
+import { filledDraft } from './draft';
 import { ProjectPicker } from './ProjectPicker';
-import type { CalculatorDraft, CalculatorForm } from './useCalculatorForm';
-
-export function filledDraft(
-  id: CalculatorId,
-  before: CalculatorDraft,
-  from: { projectId: string; source: ProjectSource },
-  basis: Basis,
-): CalculatorDraft {
-  const source = { key: from.source.key, inputs: from.source.inputs() };
-  const inputs = filledInputs(id, source.inputs, before.inputs, basis);
-  return {
-    mode: before.mode,
-    inputs,
-    examples: before.examples.filter((name) => name in inputs && !(name in source.inputs)),
-    filledFrom: { projectId: from.projectId, source },
-  };
-}
+import type { CalculatorForm } from './useCalculatorForm';
 
 function sourceName({ about }: ProjectSource, locale: Locale): string {
   if ('part' in about) return locale.t(sourcePartNames[about.part]);

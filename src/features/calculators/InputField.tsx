@@ -5,6 +5,7 @@ import type { ResolvedInput } from '@/core/calculators/evaluate';
 import { q } from '@/core/units';
 import { SizeListEditor } from '@/features/basis/SizeListEditor';
 import { NumberInput, type Fallback, type NumberInputProps } from '@/features/shared/NumberInput';
+import { dotted } from '@/i18n/strings';
 import { calculatorScreenText } from '@/i18n/text/calculators/screens';
 import { Button } from '@/ui/Button';
 import { SegmentedField } from '@/ui/choices';
@@ -67,7 +68,7 @@ function ValueField({ form, input, spec }: FieldProps<NumberSpec>): ReactElement
         hint={
           usual
             ? t(calculatorScreenText.unusual, { min: q(usual[0], spec.unit), max: q(usual[1], spec.unit) })
-            : hints.flatMap((hint) => (hint ? [t(hint)] : [])).join(' · ')
+            : dotted(...hints.map((hint) => hint && t(hint)))
         }
         error={refusal && words.refusal(refusal)}
       />

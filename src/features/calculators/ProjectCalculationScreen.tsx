@@ -15,11 +15,11 @@ import { calculatorScreenText as text } from '@/i18n/text/calculators/screens';
 import { Button } from '@/ui/Button';
 
 import { CalculatorView } from './CalculatorView';
-import { filledDraft, FillSheet } from './FillSheet';
-import { exampleDraft } from './RememberedCalculator';
+import { exampleDraft, filledDraft, savingForm, type CalculatorDraft } from './draft';
+import { FillSheet } from './FillSheet';
 import { useStaleNotice } from './SavedCalculationsScreen';
-import { NameField, savingForm } from './SaveSheet';
-import { useCalculatorForm, type CalculatorDraft } from './useCalculatorForm';
+import { RecordNameField } from './SaveSheet';
+import { useCalculatorForm } from './useCalculatorForm';
 
 /** A record's lists are among its inputs, so what it leaves out are the app's own. */
 const BASIS = DEFAULT_BASIS;
@@ -81,7 +81,7 @@ function ProjectCalculation({ id, record }: { id: CalculatorId; record: CalcReco
         lead={
           <>
             {stale}
-            <NameField name={name} onChange={setName} />
+            <RecordNameField name={name} onChange={setName} />
           </>
         }
         footer={

@@ -4,7 +4,7 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 
 import { placeName, placeOf } from '@/core/data/places';
-import type { ProjectSummary } from '@/core/project/summary';
+import type { ProjectSummary } from '@/core/design/summary';
 import { q } from '@/core/units';
 import { searchProjects } from '@/features/projects/searchProjects';
 import { useApp, useLocale } from '@/features/shared/contexts';

@@ -2,9 +2,7 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import { observer } from 'mobx-react-lite';
 import { useMemo, useState } from 'react';
 
-import { exampleInputs } from '@/core/calculators/evaluate';
 import { fillsFromProjects } from '@/core/calculators/projectSources';
-import { CALCULATORS } from '@/core/calculators/registry';
 import type { CalculatorId } from '@/core/project/calculations';
 import { useApp, useLocale } from '@/features/shared/contexts';
 import { calculatorScreenText as text } from '@/i18n/text/calculators/screens';
@@ -13,14 +11,10 @@ import { Button, IconButton } from '@/ui/Button';
 import { useToast } from '@/ui/Toast';
 
 import { CalculatorView } from './CalculatorView';
+import { exampleDraft } from './draft';
 import { FillSheet } from './FillSheet';
 import { SaveSheet } from './SaveSheet';
-import { useCalculatorForm, type CalculatorDraft } from './useCalculatorForm';
-
-export function exampleDraft(id: CalculatorId): CalculatorDraft {
-  const inputs = exampleInputs(CALCULATORS[id]);
-  return { mode: 'quick', inputs, examples: Object.keys(inputs), filledFrom: null };
-}
+import { useCalculatorForm } from './useCalculatorForm';
 
 /** A calculator outside any project, which keeps its last inputs. Give it its id as `key`. */
 export const RememberedCalculator = observer(function RememberedCalculator(props: {

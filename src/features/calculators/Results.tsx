@@ -5,6 +5,7 @@ import type { Picture } from '@/core/calculators/pictures';
 import type { InputCure } from '@/core/calculators/worksheet';
 import { PictureView } from '@/features/pictures/PictureView';
 import { Working } from '@/features/shared/Working';
+import { dotted, NO_VALUE } from '@/i18n/strings';
 import { calculationText } from '@/i18n/text/calculators/catalogue';
 import { pictureText } from '@/i18n/text/calculators/pictures';
 import { calculatorScreenText as text } from '@/i18n/text/calculators/screens';
@@ -20,8 +21,6 @@ import { Text } from '@/ui/Text';
 
 import type { CalculatorForm } from './useCalculatorForm';
 
-const NO_VALUE = '–';
-
 /** Without a result it keeps its lines, so that the field being typed in does not jump. */
 export function AnswerPlate({ form: { words, calculation, draft } }: { form: CalculatorForm }): ReactElement {
   const { t } = words.locale;
@@ -33,8 +32,8 @@ export function AnswerPlate({ form: { words, calculation, draft } }: { form: Cal
     return <Plate {...answer} number={NO_VALUE} figures={lastLabels.map((label) => ({ label, value: NO_VALUE }))} />;
   }
   const count = calculation.flags.filter(({ severity }) => severity === 'warning').length;
-  const notes = [answer.note, count > 0 && t(text.warnings, { count })].filter(Boolean);
-  return <Plate {...answer} note={notes.join(' · ') || t(text.preliminary)} />;
+  const note = dotted(answer.note, count > 0 && t(text.warnings, { count }));
+  return <Plate {...answer} note={note || t(text.preliminary)} />;
 }
 
 function Notices({ form }: { form: CalculatorForm }): ReactElement | null {

@@ -1,12 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { withLists } from '@/core/calculators/evaluate';
-import { CALCULATORS } from '@/core/calculators/registry';
-import { recordOf } from '@/core/calculators/saved';
-import { designOf } from '@/core/design/design';
-import { savingCalculation } from '@/core/project/calculations';
-import type { ProjectEdit } from '@/core/project/project';
-import type { ProjectSummary } from '@/core/project/summary';
+import type { ProjectSummary } from '@/core/design/summary';
 import { MAX_NAME_LENGTH } from '@/core/schemas';
 import { openSection } from '@/features/project/sections';
 import { useApp, useLocale } from '@/features/shared/contexts';
@@ -20,24 +14,11 @@ import { Sheet } from '@/ui/Sheet';
 import { TextField } from '@/ui/TextField';
 import { useToast } from '@/ui/Toast';
 
+import { savingForm } from './draft';
 import { ProjectPicker } from './ProjectPicker';
 import type { CalculatorForm } from './useCalculatorForm';
 
-/** With an `id`, it replaces that record. */
-export function savingForm(
-  { id: calcType, draft, basis }: CalculatorForm,
-  as: { id?: string; name: string; createdAt: string },
-): ProjectEdit {
-  return (project) => {
-    const { mode, filledFrom } = draft;
-    const inputs = withLists(CALCULATORS[calcType], draft.inputs, basis);
-    const source = filledFrom?.projectId === project.id ? filledFrom.source : null;
-    const saving = { calcType, mode, inputs, source, name: as.name.trim(), createdAt: as.createdAt };
-    return savingCalculation({ ...recordOf(saving, project, designOf(project)), id: as.id })(project);
-  };
-}
-
-export function NameField({ name, onChange }: { name: string; onChange: (name: string) => void }): ReactElement {
+export function RecordNameField({ name, onChange }: { name: string; onChange: (name: string) => void }): ReactElement {
   const { t } = useLocale();
   return (
     <Section>
@@ -81,7 +62,7 @@ export function SaveSheet({ form, onClose }: { form: CalculatorForm; onClose: ()
           header={
             <>
               {task.failed && <Notice tone="error" message={t(text.readFailed)} />}
-              <NameField name={name} onChange={setName} />
+              <RecordNameField name={name} onChange={setName} />
             </>
           }
           onPick={save}

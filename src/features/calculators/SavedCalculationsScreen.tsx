@@ -18,7 +18,7 @@ import { ProjectScreen } from '@/features/project/ProjectScreen';
 import { useUndoToast } from '@/features/project/useUndoToast';
 import { useLocale } from '@/features/shared/contexts';
 import { CalculatorWords } from '@/i18n/calculation';
-import { dotted } from '@/i18n/strings';
+import { dotted, NO_VALUE } from '@/i18n/strings';
 import { calculatorScreenText as text } from '@/i18n/text/calculators/screens';
 import { commonText } from '@/i18n/text/common';
 import { Button, IconButton } from '@/ui/Button';
@@ -79,7 +79,7 @@ function RecordRow({ record }: { record: CalcRecord }): ReactElement {
         icon={CALCULATOR_ICONS[record.calcType]}
         title={name}
         subtitle={dotted(record.name && words.title, locale.date(record.createdAt))}
-        value={words.headline(evaluate(CALCULATORS[record.calcType], record.inputs)) ?? '–'}
+        value={words.headline(evaluate(CALCULATORS[record.calcType], record.inputs)) ?? NO_VALUE}
         onPress={() => openCalculation(project.id, record.calcType, record.id)}
         actions={<IconButton label={t(text.deleteOne, { name })} icon={Trash2} colour="muted" onPress={remove} />}
       />

@@ -4,20 +4,13 @@ import { isNumber, type NumberSpec } from '@/core/calculators/declaration';
 import { evaluate, refused, withInput, type Calculation } from '@/core/calculators/evaluate';
 import { CALCULATORS } from '@/core/calculators/registry';
 import type { Basis } from '@/core/project/basis';
-import type { CalcMode, CalcRecord, CalculatorId, GivenInputs, InputValue } from '@/core/project/calculations';
+import type { CalcMode, CalculatorId, InputValue } from '@/core/project/calculations';
 import { shownUnit, type Unit } from '@/core/units';
 import { useLocale } from '@/features/shared/contexts';
 import { CalculatorWords } from '@/i18n/calculation';
 import { fieldText, readField } from '@/i18n/numberEntry';
 
-/** A calculator's form as it is remembered. Values are in the declaration's units, whatever the user's are. */
-export interface CalculatorDraft {
-  mode: CalcMode;
-  inputs: GivenInputs;
-  /** The inputs that still hold their example. */
-  examples: string[];
-  filledFrom: { projectId: string; source: CalcRecord['source'] } | null;
-}
+import type { CalculatorDraft } from './draft';
 
 /** Text stays in its field for as long as the value and the unit are those that it was read with. */
 interface Typed {

@@ -9,6 +9,7 @@ import { useLocale } from '@/features/shared/contexts';
 import { equipmentName } from '@/i18n/equipment';
 import { findingText, missingText } from '@/i18n/findings';
 import type { Locale } from '@/i18n/locale';
+import { dotted } from '@/i18n/strings';
 import { statusText } from '@/i18n/text/common';
 import { diagramText } from '@/i18n/text/diagram';
 import { Icon } from '@/ui/Icon';
@@ -35,10 +36,10 @@ export function Hint({ tone, message }: { tone: Tone; message: string }): ReactE
 
 function problemsOf({ missing, findings }: Equipment, locale: Locale): string {
   const warnings = findings.filter(({ severity }) => severity === 'warning');
-  return [
+  return dotted(
     ...missing.map((item) => missingText(item, locale)),
     ...warnings.map((item) => findingText(item, locale)),
-  ].join(' · ');
+  );
 }
 
 /** A circuit's pump and mixer share its problem. The row is about the circuit, and names them too. */

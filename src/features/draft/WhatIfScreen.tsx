@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { compareInsulation, type Draft } from '@/core/design/draft';
 import { INSULATION_LEVELS } from '@/core/project/basis';
 import { q } from '@/core/units';
-import { InsulationField } from '@/features/building/ClimateSection';
+import { InsulationField } from '@/features/building/InsulationField';
 import { useProject } from '@/features/project/ProjectContext';
 import { ProjectScreen } from '@/features/project/ProjectScreen';
 import { useLocale } from '@/features/shared/contexts';

@@ -39,7 +39,7 @@ function pictureOf({ type, capacities, figures }: Equipment): Drawing | null {
 /** An edit that leaves the figures alone does not draw them again. */
 const sameDrawing = interner<Drawing>(1);
 
-const PictureSection = memo(function PictureSection({ picture }: { picture: Drawing }) {
+const DrawingSection = memo(function DrawingSection({ picture }: { picture: Drawing }) {
   return (
     <Section title={useLocale().t(pictureText[picture.kind])}>
       <PictureView picture={picture} />
@@ -50,5 +50,5 @@ const PictureSection = memo(function PictureSection({ picture }: { picture: Draw
 /** A pump's system curve, a heating vessel's pressure window or the exchanger's temperatures, once it is sized. */
 export function EquipmentPicture({ equipment }: { equipment: Equipment }): ReactElement | null {
   const picture = pictureOf(equipment);
-  return picture && <PictureSection picture={sameDrawing(picture)} />;
+  return picture && <DrawingSection picture={sameDrawing(picture)} />;
 }

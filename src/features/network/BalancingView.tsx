@@ -16,8 +16,8 @@ import { SectionTitle } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { SearchField } from '@/ui/TextField';
 
+import type { CircuitViewProps } from './circuitView';
 import { FlatSettings } from './FlatSettings';
-import type { CircuitViewProps } from './NetworkScreen';
 
 const SEARCH_FROM_FLATS = 30;
 

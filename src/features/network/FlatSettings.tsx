@@ -131,7 +131,7 @@ export function FlatSheet({ onClose, ...props }: FlatSettingsProps & { onClose: 
     locale.t(networkCircuitNames[solution.key]),
   ];
   return (
-    <Sheet title={unitName(unit, locale)} subtitle={place.join(' · ')} scroll={false} onClose={onClose}>
+    <Sheet title={unitName(unit, locale)} subtitle={dotted(...place)} scroll={false} onClose={onClose}>
       <FlatSettings {...props} />
     </Sheet>
   );

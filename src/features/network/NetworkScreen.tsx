@@ -1,10 +1,10 @@
 import GitFork from 'lucide-react-native/icons/git-fork';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { designOf } from '@/core/design/design';
-import { criticalPath, type CriticalPath } from '@/core/design/network/criticalPath';
+import { criticalPath } from '@/core/design/network/criticalPath';
 import type { Segment } from '@/core/design/network/detail';
-import { CIRCUIT_KEYS, type CircuitKey, type CircuitNetwork } from '@/core/design/network/types';
+import { CIRCUIT_KEYS, type CircuitKey } from '@/core/design/network/types';
 import { memoByIdentity } from '@/core/memo';
 import { q } from '@/core/units';
 import { Findings } from '@/features/project/Findings';
@@ -22,9 +22,9 @@ import { Segmented } from '@/ui/choices';
 import { EmptyState } from '@/ui/EmptyState';
 import { Plate } from '@/ui/Plate';
 
-import { Assumptions } from './Assumptions';
 import { BalancingView } from './BalancingView';
 import { FlatSheet } from './FlatSettings';
+import { NetworkAssumptions } from './NetworkAssumptions';
 import { PathView } from './PathView';
 import { RiserView } from './RiserView';
 import { SegmentSheet } from './SegmentSheet';
@@ -36,16 +36,6 @@ const TABS = {
   assumptions: commonText.assumptions,
 };
 type Tab = keyof typeof TABS;
-
-/** What each of the circuit's views is given. */
-export interface CircuitViewProps {
-  circuit: CircuitNetwork;
-  path: CriticalPath;
-  /** Scrolls above the view's own content. */
-  header: ReactNode;
-  onSegment: (segment: Segment) => void;
-  onFlat: (flat: number) => void;
-}
 
 const VIEWS = { risers: RiserView, path: PathView, balancing: BalancingView };
 
@@ -98,7 +88,7 @@ export function NetworkScreen(): ReactElement {
     return (
       <ProjectScreen section="network">
         <NoTerminals projectId={project.id} />
-        <Assumptions />
+        <NetworkAssumptions />
       </ProjectScreen>
     );
   }
@@ -144,7 +134,7 @@ export function NetworkScreen(): ReactElement {
       ) : (
         <>
           {header}
-          <Assumptions />
+          <NetworkAssumptions />
         </>
       )}
       {segment && <SegmentSheet solution={circuit.solution} opened={segment} onClose={() => setSegment(null)} />}

@@ -11,7 +11,7 @@ import { Inset } from '@/ui/layout';
 import { List } from '@/ui/List';
 import { Section, SectionTitle } from '@/ui/Section';
 
-import type { CircuitViewProps } from './NetworkScreen';
+import type { CircuitViewProps } from './circuitView';
 import { SegmentRow } from './SegmentRow';
 
 export function PathView({ circuit: { solution }, path, header, onSegment }: CircuitViewProps): ReactElement {

@@ -8,8 +8,8 @@ import { List } from '@/ui/List';
 import { SelectRow } from '@/ui/SelectRow';
 import { Text } from '@/ui/Text';
 
-import type { CircuitViewProps } from './NetworkScreen';
-import { Legend } from './pipeDrawing';
+import type { CircuitViewProps } from './circuitView';
+import { PipeLegend } from './pipeDrawing';
 import { riserRows } from './riserRows';
 import { PlantRoomRow, StretchRow } from './StretchRow';
 
@@ -50,7 +50,7 @@ export function RiserView({ circuit, path, header, onSegment, onFlat }: CircuitV
               </Panel>
             )}
             <Column paddingHorizontal="$xs">
-              <Legend />
+              <PipeLegend />
             </Column>
           </Column>
         </>

@@ -10,6 +10,7 @@ import { q } from '@/core/units';
 import { useLocale } from '@/features/shared/contexts';
 import { floorName, unitName } from '@/i18n/names';
 import { kvText, runLoadText, segmentName } from '@/i18n/network';
+import { dotted } from '@/i18n/strings';
 import { networkChoiceNames, networkText, plantRoomNames } from '@/i18n/text/network';
 import { Icon } from '@/ui/Icon';
 import { Column, Row, useIsTablet } from '@/ui/layout';
@@ -149,7 +150,7 @@ export function PlantRoomRow({ circuit }: { circuit: CircuitNetwork }): ReactEle
       </Column>
       <Column flex={1}>
         <Text kind="strong">{t(networkChoiceNames.plantRoom)}</Text>
-        <Text kind="caption">{facts.join(' · ')}</Text>
+        <Text kind="caption">{dotted(...facts)}</Text>
       </Column>
     </Row>
   );

@@ -78,7 +78,7 @@ export function DropPair({ last }: { last: boolean }): ReactElement {
   );
 }
 
-export function Legend(): ReactElement {
+export function PipeLegend(): ReactElement {
   const { t } = useLocale();
   const palette = usePalette();
   const entries = [

@@ -5,9 +5,9 @@ import { editPricing } from '@/core/purchasing/edits';
 import type { PricedJob } from '@/core/purchasing/job';
 import { minorOf, minus } from '@/core/purchasing/money';
 import type { Order } from '@/core/purchasing/offers';
-import { totalLabel } from '@/features/parts/useJob';
-import { useToday } from '@/features/purchasing/useBook';
+import { useToday } from '@/features/purchasing/today';
 import { useLocale } from '@/features/shared/contexts';
+import { totalLabel } from '@/i18n/jobTotals';
 import type { Locale } from '@/i18n/locale';
 import { moneyText } from '@/i18n/money';
 import { deliveryTermsText, shippingText } from '@/i18n/quotes';
@@ -19,7 +19,7 @@ import { ValueRow } from '@/ui/rows';
 import { Section } from '@/ui/Section';
 import { SelectRow } from '@/ui/SelectRow';
 
-import { riskBadges } from './SupplierRow';
+import { riskBadges } from './lineNotes';
 
 export interface BuyingPlanProps extends Pick<PricedJob, 'comparison' | 'favoured' | 'plan'> {
   edit: (change: ProjectEdit) => void;

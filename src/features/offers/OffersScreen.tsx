@@ -9,7 +9,7 @@ import { mixesVatBases } from '@/core/purchasing/cost';
 import type { PricedJob } from '@/core/purchasing/job';
 import { fitOf } from '@/core/purchasing/ties';
 import { KnownProducts } from '@/features/parts/KnownProducts';
-import { coverageText, totalLabel, useJob } from '@/features/parts/useJob';
+import { useJob } from '@/features/parts/useJob';
 import { useLatestProject, useProject } from '@/features/project/ProjectContext';
 import { ProjectScreen } from '@/features/project/ProjectScreen';
 import { openSection } from '@/features/project/sections';
@@ -17,6 +17,7 @@ import { MoneyPlate } from '@/features/purchasing/MoneyPlate';
 import { openOffer } from '@/features/purchasing/offerRoute';
 import { BookGate, usePriceBook } from '@/features/purchasing/useBook';
 import { useLocale } from '@/features/shared/contexts';
+import { coverageText, totalLabel } from '@/i18n/jobTotals';
 import { rateText } from '@/i18n/money';
 import { dotted } from '@/i18n/strings';
 import { sectionText } from '@/i18n/text/common';
@@ -32,8 +33,9 @@ import { SectionTitle } from '@/ui/Section';
 import { BuyingPlan } from './BuyingPlan';
 import { ClientPrice } from './ClientPrice';
 import { JobRates } from './JobRates';
+import { lineNames } from './lineNotes';
 import { OrderSheet } from './OrderSheet';
-import { lineNames, SupplierRow } from './SupplierRow';
+import { SupplierRow } from './SupplierRow';
 import { UnfinishedOfferNotice } from './unfinishedOffer';
 
 const PricePlate = observer(function PricePlate() {

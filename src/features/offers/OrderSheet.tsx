@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Order } from '@/core/purchasing/offers';
 import { isExpired } from '@/core/purchasing/quote';
-import { useToday } from '@/features/purchasing/useBook';
+import { useToday } from '@/features/purchasing/today';
 import { ExpiredBadge, StockBadge } from '@/features/quotes/QuoteRow';
 import { useLocale } from '@/features/shared/contexts';
 import { moneyText } from '@/i18n/money';

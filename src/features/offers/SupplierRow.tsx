@@ -1,43 +1,18 @@
-import { memo, type ReactElement } from 'react';
+import { memo } from 'react';
 
-import type { Comparison, Purchase, SupplierOffer } from '@/core/purchasing/offers';
-import type { PartLine } from '@/core/purchasing/partLine';
-import { isExpired } from '@/core/purchasing/quote';
-import type { CalendarDate } from '@/core/purchasing/terms';
+import type { Comparison, SupplierOffer } from '@/core/purchasing/offers';
 import { differenceBar } from '@/features/purchasing/differenceBar';
 import { openOffer } from '@/features/purchasing/offerRoute';
-import { useToday } from '@/features/purchasing/useBook';
+import { useToday } from '@/features/purchasing/today';
 import { useLocale } from '@/features/shared/contexts';
-import type { Locale } from '@/i18n/locale';
 import { moneyText } from '@/i18n/money';
-import { partText } from '@/i18n/parts';
 import { shippingText } from '@/i18n/quotes';
 import { dotted } from '@/i18n/strings';
 import { offersText } from '@/i18n/text/offers';
 import { DetailRow } from '@/ui/DetailRow';
 import { Badge } from '@/ui/Notice';
 
-const MAX_NAMED_LINES = 3;
-
-export function lineNames(lines: readonly PartLine[], locale: Locale): string {
-  const names = lines
-    .slice(0, MAX_NAMED_LINES)
-    .map((line) => partText(line, locale).sizedName)
-    .join(', ');
-  const count = lines.length - MAX_NAMED_LINES;
-  return count > 0 ? locale.t(offersText.andMore, { names, count }) : names;
-}
-
-/** A badge for short stock and one for expired prices, where there are any. */
-export function riskBadges(purchases: readonly Purchase[], today: CalendarDate, { t }: Locale): ReactElement[] {
-  const risks = {
-    shortLines: purchases.filter(({ stock }) => stock === 'short').length,
-    expiredLines: purchases.filter(({ quote }) => isExpired(quote, today)).length,
-  };
-  return (['shortLines', 'expiredLines'] as const)
-    .filter((risk) => risks[risk] > 0)
-    .map((risk) => <Badge key={risk} tone="warning" label={t(offersText[risk], { count: risks[risk] })} />);
-}
+import { lineNames, riskBadges } from './lineNotes';
 
 export interface SupplierRowProps {
   offer: SupplierOffer;

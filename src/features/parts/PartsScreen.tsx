@@ -17,9 +17,11 @@ import { ProjectScreen } from '@/features/project/ProjectScreen';
 import { openSection } from '@/features/project/sections';
 import { MoneyPlate } from '@/features/purchasing/MoneyPlate';
 import { openOffer } from '@/features/purchasing/offerRoute';
-import { BookGate, useCategoryWords, usePriceBook } from '@/features/purchasing/useBook';
+import { BookGate, usePriceBook } from '@/features/purchasing/useBook';
+import { useCategoryWords } from '@/features/purchasing/useCategoryWords';
 import { useLocale } from '@/features/shared/contexts';
 import { NumberField } from '@/features/shared/NumberField';
+import { coverageText, totalLabel } from '@/i18n/jobTotals';
 import type { Locale } from '@/i18n/locale';
 import { moneyText } from '@/i18n/money';
 import { partText, productMake } from '@/i18n/parts';
@@ -39,7 +41,7 @@ import { Section } from '@/ui/Section';
 import { KnownProducts } from './KnownProducts';
 import { LineSheet } from './LineSheet';
 import { OwnLineSheet } from './OwnLineSheet';
-import { coverageText, totalLabel, useJob } from './useJob';
+import { useJob } from './useJob';
 
 type Flag = { tone: Tone; label: string };
 

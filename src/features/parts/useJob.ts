@@ -1,27 +1,10 @@
 import { designOf } from '@/core/design/design';
 import type { Project } from '@/core/project/project';
 import { priceJob, type PricedJob } from '@/core/purchasing/job';
-import type { Plan } from '@/core/purchasing/offers';
 import { usePriceBook } from '@/features/purchasing/useBook';
 import { useApp } from '@/features/shared/contexts';
-import type { Locale } from '@/i18n/locale';
-import type { Phrase } from '@/i18n/phrase';
-import { partsText } from '@/i18n/text/parts';
 
 /** A project, priced. For an `observer` inside a `BookGate`. */
 export function useJob(project: Project): PricedJob {
   return priceJob(project, designOf(project), usePriceBook().book, useApp().settings.currency);
-}
-
-/** Says how much of the list a total covers. */
-export function coverageText({ plan, comparison: { lines } }: PricedJob, { t }: Locale): string {
-  const count = plan.unpriced.length;
-  return count > 0
-    ? t(partsText.unpriced, { count, total: lines.length })
-    : t(partsText.allPriced, { count: lines.length });
-}
-
-/** The label itself says that something is left out, since the note beside it is easily missed. */
-export function totalLabel(label: Phrase, plan: Plan, { t }: Locale, lacksMore = false): string {
-  return plan.unpriced.length > 0 || lacksMore ? t(partsText.incomplete, { label: t(label) }) : t(label);
 }

@@ -14,7 +14,8 @@ import type { Quote } from '@/core/purchasing/quote';
 import { q } from '@/core/units';
 import { openSection } from '@/features/project/sections';
 import { ProductSheet } from '@/features/purchasing/ProductSheet';
-import { BookGate, useCategoryWords, usePriceBook } from '@/features/purchasing/useBook';
+import { BookGate, usePriceBook } from '@/features/purchasing/useBook';
+import { useCategoryWords } from '@/features/purchasing/useCategoryWords';
 import { QuoteRow } from '@/features/quotes/QuoteRow';
 import { QuoteSheet } from '@/features/quotes/QuoteSheet';
 import { useLocale } from '@/features/shared/contexts';
@@ -37,7 +38,7 @@ import { Text } from '@/ui/Text';
 
 import { DeleteProduct } from './DeleteProduct';
 
-function RatingPlate({ product }: { product: Product }): ReactElement {
+function ProductPlate({ product }: { product: Product }): ReactElement {
   const { t, number, symbol, quantity } = useLocale();
   const capacity = capacityOf(product);
   return (
@@ -92,7 +93,7 @@ export const ProductDetail = observer(function ProductDetail(props: { product: P
       subtitle={words[product.category]}
       onBack={onBack}
       scroll={false}
-      pinned={<RatingPlate product={product} />}
+      pinned={<ProductPlate product={product} />}
       actions={
         <>
           <IconButton label={t(productText.editProduct)} icon={Pencil} onPress={() => setOpen('edit')} />

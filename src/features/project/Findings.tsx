@@ -29,7 +29,7 @@ export function Findings({ findings, missing = [], here, onLeave }: FindingsProp
   const locale = useLocale();
   const { t } = locale;
   if (findings.length + missing.length === 0) return null;
-  const placeOf = ({ screen, field, apartmentId }: FieldRef): string => {
+  const targetName = ({ screen, field, apartmentId }: FieldRef): string => {
     const unit = apartmentId && project.apartments.find(({ id }) => id === apartmentId);
     if (unit) return unitName(unit, locale);
     if (screen === 'rooms' && Object.hasOwn(project.emitters, field)) return t(emitterSettingsText.title);
@@ -41,7 +41,7 @@ export function Findings({ findings, missing = [], here, onLeave }: FindingsProp
       onLeave?.();
       goToField(project.id, at);
     };
-    return [{ label: label ?? t(commonText.goTo, { place: placeOf(at) }), onPress }];
+    return [{ label: label ?? t(commonText.goTo, { place: targetName(at) }), onPress }];
   };
   return (
     <Column gap="$s">

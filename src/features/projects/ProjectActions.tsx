@@ -5,7 +5,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 
-import type { ProjectSummary } from '@/core/project/summary';
+import type { ProjectSummary } from '@/core/design/summary';
 import { MAX_NAME_LENGTH } from '@/core/schemas';
 import { ExportProjectSheet } from '@/features/backup/ExportProjectSheet';
 import { useApp, useLocale } from '@/features/shared/contexts';

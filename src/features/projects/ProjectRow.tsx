@@ -2,7 +2,7 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactElement } from 'react';
 
 import { placeName, placeOf } from '@/core/data/places';
-import type { ProjectSummary } from '@/core/project/summary';
+import type { ProjectSummary } from '@/core/design/summary';
 import { q } from '@/core/units';
 import { useLocale } from '@/features/shared/contexts';
 import { projectsText } from '@/i18n/text/projects';

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
-import type { ProjectSummary } from '@/core/project/summary';
+import type { ProjectSummary } from '@/core/design/summary';
 import { BackupReminder } from '@/features/backup/BackupReminder';
 import { ImportButton } from '@/features/backup/ImportButton';
 import { useApp, useLocale } from '@/features/shared/contexts';

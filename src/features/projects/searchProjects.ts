@@ -1,6 +1,6 @@
 import { placeName, placeOf } from '@/core/data/places';
+import type { ProjectSummary } from '@/core/design/summary';
 import { memoByIdentity } from '@/core/memo';
-import type { ProjectSummary } from '@/core/project/summary';
 import { foldText, searchFor } from '@/core/search';
 
 const searchTextOf = memoByIdentity((summary: ProjectSummary) =>

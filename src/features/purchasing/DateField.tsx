@@ -15,7 +15,7 @@ import { Text } from '@/ui/Text';
 import { FieldError } from '@/ui/TextField';
 import { useLook, usePalette } from '@/ui/theme';
 
-import { calendarDateOf, useToday } from './useBook';
+import { calendarDateOf, useToday } from './today';
 
 export interface DateFieldProps {
   label: string;

@@ -15,7 +15,7 @@ import { GroupHeading, withHeadings } from '@/ui/GroupHeading';
 import { List } from '@/ui/List';
 import { ListRow } from '@/ui/rows';
 
-import { useCategoryWords } from './useBook';
+import { useCategoryWords } from './useCategoryWords';
 
 interface ProductRowProps {
   product: Product;

@@ -23,7 +23,8 @@ import { SelectRow } from '@/ui/SelectRow';
 import { TextField } from '@/ui/TextField';
 
 import { problemsOf } from './form';
-import { useCategoryWords, usePriceBook } from './useBook';
+import { usePriceBook } from './useBook';
+import { useCategoryWords } from './useCategoryWords';
 
 const LABELS = {
   name: commonText.name,

@@ -8,7 +8,7 @@ import { NumberField } from '@/features/shared/NumberField';
 import { compareText } from '@/i18n/text/quotes';
 import type { EditOptions } from '@/state/openProject';
 
-import { useToday } from './useBook';
+import { useToday } from './today';
 
 export interface RateFieldProps {
   foreign: Currency;

@@ -1,13 +1,9 @@
-import { formatISO } from 'date-fns/formatISO';
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 
-import type { CategoryWords } from '@/core/purchasing/listing';
-import { CATEGORIES, type CalendarDate } from '@/core/purchasing/terms';
 import { useApp, useLocale } from '@/features/shared/contexts';
 import { commonText } from '@/i18n/text/common';
-import { categoryNames } from '@/i18n/text/partNames';
 import { bookText } from '@/i18n/text/products';
 import { PriceBook } from '@/state/priceBook';
 import { Button } from '@/ui/Button';
@@ -37,19 +33,3 @@ export const BookGate = observer(function BookGate({ children }: { children: Rea
     </Column>
   );
 });
-
-export function calendarDateOf(moment: Date | string): CalendarDate {
-  return formatISO(moment, { representation: 'date' });
-}
-
-export function useToday(): CalendarDate {
-  return calendarDateOf(useApp().services.now());
-}
-
-export function useCategoryWords(): CategoryWords {
-  const { t } = useLocale();
-  return useMemo(
-    () => Object.fromEntries(CATEGORIES.map((category) => [category, t(categoryNames[category])])) as CategoryWords,
-    [t],
-  );
-}

@@ -7,7 +7,7 @@ import { searchQuotes } from '@/core/purchasing/listing';
 import type { Product } from '@/core/purchasing/product';
 import type { Quote } from '@/core/purchasing/quote';
 import { NoMatches } from '@/features/purchasing/ProductList';
-import { useCategoryWords } from '@/features/purchasing/useBook';
+import { useCategoryWords } from '@/features/purchasing/useCategoryWords';
 import { useLocale } from '@/features/shared/contexts';
 import { productMake, productRating } from '@/i18n/parts';
 import { dotted } from '@/i18n/strings';

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 
 import { shippingAmount } from '@/core/purchasing/cost';
 import { isExpired, type Quote, type Stock } from '@/core/purchasing/quote';
-import { useToday } from '@/features/purchasing/useBook';
+import { useToday } from '@/features/purchasing/today';
 import { useLocale } from '@/features/shared/contexts';
 import { noteText, priceTermsText, shippingText, unitPriceText } from '@/i18n/quotes';
 import { dotted } from '@/i18n/strings';

@@ -18,7 +18,7 @@ import { NumberInput } from '@/features/shared/NumberInput';
 import { faultyLabels, useForm } from '@/features/shared/useForm';
 import { typedNumber } from '@/i18n/numberEntry';
 import { terminalsSummary } from '@/i18n/roomSummaries';
-import { dotted } from '@/i18n/strings';
+import { dotted, NO_VALUE } from '@/i18n/strings';
 import { commonText } from '@/i18n/text/common';
 import { roomKindNames } from '@/i18n/text/roomNames';
 import { roomsText } from '@/i18n/text/rooms';
@@ -75,7 +75,7 @@ export function NewRoomSheet({ onClose }: { onClose: () => void }): ReactElement
       pinned={
         <Plate
           label={t(roomsText.heatLoss)}
-          {...(preview ? locale.parts(q(preview.needW, 'W')) : { number: '–' })}
+          {...(preview ? locale.parts(q(preview.needW, 'W')) : { number: NO_VALUE })}
           note={
             preview
               ? dotted(

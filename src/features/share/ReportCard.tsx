@@ -15,7 +15,7 @@ const PAPER = PALETTES.light;
 const TEXT_LINE_WIDTHS = ['100%', '84%', '100%', '68%', '92%'] as const;
 
 /** The report's first page, in miniature. */
-function Cover(): ReactElement {
+function ReportCover(): ReactElement {
   return (
     <View aria-hidden style={styles.page}>
       <View style={styles.letterhead} />
@@ -35,7 +35,7 @@ export function ReportCard({ send, making }: Sharing): ReactElement {
   return (
     <Inset>
       <Row gap="$l">
-        <Cover />
+        <ReportCover />
         <Column flex={1} gap="$xs">
           <Text kind="figure">{t(documentText.report.title)}</Text>
           <Text kind="caption">{`PDF · ${t(documentText.report.about)}`}</Text>

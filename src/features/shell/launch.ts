@@ -7,7 +7,7 @@ import { startOnDevice } from '@/state/start';
 type Stage = { name: 'opening' | 'elsewhere' } | { name: 'running'; app: App } | { name: 'failed'; error: Error };
 
 /** The opening of the database. It begins as soon as it is made. */
-export class Launch {
+class Launch {
   private readonly current = observable.box<Stage>({ name: 'opening' }, { deep: false });
 
   constructor() {

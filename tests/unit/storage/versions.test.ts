@@ -8,7 +8,6 @@ import { FORMAT_VERSION, migrate, MIGRATIONS } from '@/core/project/version';
 import { makeBackup, restoreBackup } from '@/state/backups';
 import { listBin } from '@/state/bin';
 import { importProject } from '@/state/projectFiles';
-import { summaryOf } from '@/state/projects';
 import { listCopies } from '@/storage/copies';
 import { NewerDatabaseError, openStorage } from '@/storage/open';
 import { DATA_TABLES } from '@/storage/schema';
@@ -88,7 +87,7 @@ describe('a chain of two made-up migrations', () => {
       quote: (quote) => ({ ...quote, paid: false }),
     },
   ];
-  const open = (driver) => openStorage(driver, { chain, summaryOf, now: () => '2028-01-01T00:00:00.000Z' });
+  const open = (driver) => openStorage(driver, () => '2028-01-01T00:00:00.000Z', chain);
 
   test('runs in order, from the record’s own version', () => {
     const nameFrom = (version) => migrate('project', { name: 'A', apartments: [] }, version, chain).name;

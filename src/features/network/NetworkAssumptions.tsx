@@ -135,7 +135,7 @@ function WaterSection(): ReactElement {
 }
 
 /** The facts that the network is generated from. Those that play no part in this building are left out. */
-export function Assumptions(): ReactElement {
+export function NetworkAssumptions(): ReactElement {
   const { project, design, edit } = useProject();
   const { t } = useLocale();
   const { ufh, radiators } = design.network;
