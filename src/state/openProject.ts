@@ -29,6 +29,8 @@ interface Owner {
 /** A project being worked on, with its undo history. */
 export class OpenProject {
   private readonly history: IObservableValue<History>;
+  /** It is resumed if another edit fell inside it: on a phone, a switch is tapped while the field keeps the focus. */
+  private newestRun: { run: unknown; resumed: boolean } | null = null;
 
   constructor(
     project: Project,
@@ -53,7 +55,12 @@ export class OpenProject {
   edit = (change: ProjectEdit, { run, abandon }: EditOptions = {}): void => {
     const { past, present, run: lastRun } = this.history.get();
     const sameRun = run !== undefined && run === lastRun;
-    if (abandon && sameRun) return this.moveTo(past.at(-1)!, { past: past.slice(0, -1), future: [], run: undefined });
+    if (run !== undefined && !sameRun) this.newestRun = { run, resumed: run === this.newestRun?.run };
+    // A resumed run's last step does not go back to its start, so its abandoning edit is made like any other.
+    if (abandon && sameRun && !this.newestRun?.resumed) {
+      this.newestRun = null;
+      return this.moveTo(past.at(-1)!, { past: past.slice(0, -1), future: [], run: undefined });
+    }
     const edited = change(present);
     if (edited === present) return;
     if (outgrowsFile(present, edited)) return this.owner.onTooLarge();

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
+import { TEXT_SCALE } from './textScale';
 import { SPACE, usePalette } from './theme';
 
 export interface TableProps {
@@ -12,6 +13,9 @@ export interface TableProps {
   /** How much wider the first column is than the others. */
   firstWidth?: number;
 }
+
+/** What a small phone gives a table. */
+const NARROWEST = 330;
 
 /** A short table of figures, with names in the first column. */
 export function Table({ header, rows, marked, firstWidth = 1.4 }: TableProps): ReactElement {
@@ -39,16 +43,25 @@ export function Table({ header, rows, marked, firstWidth = 1.4 }: TableProps): R
       })}
     </View>
   );
-  return (
-    <View role="table" style={styles.table}>
+  const table = (
+    <View role="table" style={[styles.table, TEXT_SCALE > 1 && styles.enlarged]}>
       {line(header, -1)}
       {rows.map(line)}
     </View>
+  );
+  if (TEXT_SCALE <= 1) return table;
+  // Large text scrolls sideways, since narrower columns would break inside a number.
+  return (
+    <ScrollView horizontal tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrolled}>
+      {table}
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   table: { paddingHorizontal: SPACE.m, paddingVertical: SPACE.xs },
+  scrolled: { flexGrow: 1 },
+  enlarged: { flexGrow: 1, width: NARROWEST * TEXT_SCALE },
   row: { flexDirection: 'row' },
   ruled: { borderTopWidth: 1 },
   cell: { justifyContent: 'center', paddingHorizontal: SPACE.xs, paddingVertical: SPACE.s },

@@ -112,6 +112,10 @@ test('the Ankara job: three offers, one in euros, become the cheapest split and 
   await expect(app.byId('order')).toHaveCount(2);
 
   await app.type('1 EUR in TRY', '50');
+  await app.type('Labour', '90.000');
+  await app.field('Labour').blur();
+  await app.type('Labour', '250.000,555');
+  await expect(app.text(/Still using 90,000.00\sTL/)).toBeVisible();
   await app.type('Labour', '250.000');
   await app.type('Margin on cost', '10');
   await app.saved();

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { PURCHASING_RULES, type Pricing } from '@/core/project/purchasing';
 import { editPricing } from '@/core/purchasing/edits';
 import type { PricedJob } from '@/core/purchasing/job';
-import type { Money } from '@/core/purchasing/money';
+import { money, type Money } from '@/core/purchasing/money';
 import { CHARGE_RULE } from '@/core/purchasing/terms';
 import type { Currency } from '@/core/settings';
 import { q } from '@/core/units';
@@ -16,6 +16,7 @@ import { NumberField } from '@/features/shared/NumberField';
 import { useEntry } from '@/features/shared/useEntry';
 import { coverageText } from '@/i18n/jobTotals';
 import { amountFieldText, moneyText } from '@/i18n/money';
+import { entryText } from '@/i18n/text/entry';
 import { offersText } from '@/i18n/text/offers';
 import { partsText } from '@/i18n/text/parts';
 import type { EditOptions } from '@/state/openProject';
@@ -35,6 +36,7 @@ function LabourField({ labour, currency: jobCurrency, onChange }: LabourFieldPro
   const locale = useLocale();
   const currency = labour?.currency ?? jobCurrency;
   const { typed, type, end } = useEntry(labour, onChange);
+  const inForce = typed?.value && money(typed.value.amount, typed.value.currency);
   const onText = (text: string): void => {
     const amount = typedAmount(text, CHARGE_RULE);
     type(text, Number.isNaN(amount) ? {} : { value: amount === null ? null : { amount, currency } });
@@ -43,6 +45,7 @@ function LabourField({ labour, currency: jobCurrency, onChange }: LabourFieldPro
     <AmountInput
       label={locale.t(offersText.labour)}
       hint={locale.t(offersText.withoutVat)}
+      errorHint={inForce ? locale.t(entryText.stillInUse, { value: moneyText(inForce, locale) }) : undefined}
       rule={CHARGE_RULE}
       currency={currency}
       text={typed?.text ?? (labour ? amountFieldText(labour.amount, locale) : '')}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import type { NumberRule } from '@/core/numberRule';
 import { money } from '@/core/purchasing/money';
@@ -10,7 +10,7 @@ import { dotted } from '@/i18n/strings';
 import { quoteText } from '@/i18n/text/quotes';
 import { SegmentedField } from '@/ui/choices';
 
-export interface AmountInputProps extends Omit<NumberInputProps, 'custom' | 'fallback' | 'onFocus'> {
+export interface AmountInputProps extends Omit<NumberInputProps, 'custom' | 'fallback'> {
   /** In minor units. */
   rule: NumberRule;
   currency: Currency;
@@ -21,21 +21,14 @@ export interface AmountInputProps extends Omit<NumberInputProps, 'custom' | 'fal
 /** A field for money. It repeats the amount as it was read, so that a misplaced mark is seen at once. */
 export function AmountInput({ rule, currency, times, hint, required, ...input }: AmountInputProps): ReactElement {
   const locale = useLocale();
-  const [typing, setTyping] = useState(false);
   const entry = readAmount(input.text, rule);
-  // "1.250.0" is on its way to a good amount, so a fault waits until the field is left.
-  const shown = entry.kind === 'empty' ? required && input.insist : !typing || input.insist;
+  const shown = entry.kind !== 'empty' || (required && input.insist);
   const read = entry.kind === 'value' && moneyText(money(entry.minorUnits, currency), locale);
   return (
     <NumberInput
       {...input}
       rule={{ ...rule, whole: false }}
       hint={dotted([times, read].filter(Boolean).join(' × '), hint)}
-      onFocus={() => setTyping(true)}
-      onBlur={() => {
-        setTyping(false);
-        input.onBlur?.();
-      }}
       custom={{
         symbol: CURRENCY_SYMBOLS[currency],
         problem: entry.kind !== 'value' && shown ? amountProblem(entry, rule, locale) : null,

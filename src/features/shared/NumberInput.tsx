@@ -47,7 +47,6 @@ export interface NumberInputProps {
   /** A problem that the rule cannot see, such as one between two fields. */
   error?: string | null;
   autoFocus?: boolean;
-  onFocus?: () => void;
   onBlur?: () => void;
   onSubmit?: () => void;
   /** Makes the keyboard's key lead on to another field. */
@@ -89,11 +88,12 @@ function PlainNumberInput({ inputRef, ...props }: NumberInputProps): ReactElemen
   const empty = entry.kind === 'empty';
   const lacking = empty && props.required && !fallback && (props.insist || visit === 'past');
   const justStarted = visit === 'now' && /^-?[.,]?$/.test(text);
-  // "7" is too small on its way to "75", and an error that came and went would shake the form.
-  const tooSmallYet = visit === 'now' && entry.kind === 'tooSmall' && rule.min > 0;
-  const onItsWay = !useHasStood(tooSmallYet ? text : null) && tooSmallYet;
-  const ruleProblem = entry.kind === 'value' || onItsWay || ((justStarted || empty) && !lacking) ? null : entry;
-  const problem = (custom ? custom.problem : ruleProblem && entryProblem(ruleProblem, rule, locale)) ?? props.error;
+  const ruleProblem = entry.kind === 'value' || ((justStarted || empty) && !lacking) ? null : entry;
+  const ownProblem = custom ? custom.problem : ruleProblem && entryProblem(ruleProblem, rule, locale);
+  // "7" is on its way to "75" and "1.250.0" to an amount. An error that came and went would shake the form.
+  const unfinished = visit === 'now' && !empty && (custom ? !!ownProblem : entry.kind === 'tooSmall' && rule.min > 0);
+  const hasStood = useHasStood(unfinished ? text : null);
+  const problem = (unfinished && !hasStood ? null : ownProblem) ?? props.error;
   const hint = (problem && props.errorHint) || props.hint;
   const resettable = useAfterAnswer(!empty);
   const origin = fallback && t(commonText[empty ? fallback.kind : 'typed']);
@@ -123,10 +123,7 @@ function PlainNumberInput({ inputRef, ...props }: NumberInputProps): ReactElemen
           selectTextOnFocus
           onSubmitEditing={props.onNext ?? props.onSubmit}
           autoFocus={props.autoFocus}
-          onFocus={() => {
-            setVisit('now');
-            props.onFocus?.();
-          }}
+          onFocus={() => setVisit('now')}
           onBlur={() => {
             setVisit('past');
             props.onBlur?.();

@@ -105,6 +105,15 @@ describe('undo', () => {
     expect([open.project.loadOverrideKw, open.canUndo]).toEqual([null, false]);
   });
 
+  test('a refused entry returns to its start also when a switch was tapped halfway, and keeps the switch', async () => {
+    const { open } = await opened();
+    open.edit(setting({ boilerKwOverride: 4 }), { run: 'size' });
+    open.edit(setting({ tankEnabled: true }));
+    open.edit(setting({ boilerKwOverride: 45 }), { run: 'size' });
+    open.edit(setting({ boilerKwOverride: null }), { run: 'size', abandon: true });
+    expect(open.project).toMatchObject({ boilerKwOverride: null, tankEnabled: true });
+  });
+
   test('goes back 100 steps, and never unreads the disclaimer', async () => {
     const { open } = await opened();
     for (let step = 1; step <= 120; step++) open.edit(setting({ loadOverrideKw: step }));
