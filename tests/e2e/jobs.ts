@@ -110,6 +110,7 @@ export async function erzurumRetrofit(app) {
   await expect(app.button(offersText.enterOffer)).toBeVisible();
 
   await app.section('parts');
+  await expect(app.toggle(partsText.plantRoomOnly)).toBeInViewport();
   await app.toggle(partsText.plantRoomOnly).click();
   await expect(app.byId('part-heatExchanger')).toBeVisible();
   await expect(app.byId('part-heatMeter:25')).toHaveCount(0);

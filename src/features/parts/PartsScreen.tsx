@@ -37,6 +37,7 @@ import { List } from '@/ui/List';
 import { Badge, type Tone } from '@/ui/Notice';
 import { Plate } from '@/ui/Plate';
 import { Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
 
 import { KnownProducts } from './KnownProducts';
 import { LineSheet } from './LineSheet';
@@ -158,7 +159,19 @@ const Parts = observer(function Parts() {
       <List
         items={withHeadings(lines, ({ category }) => category)}
         keyOf={(row) => (typeof row === 'string' ? `:${row}` : row.key)}
-        header={<KnownProducts lines={job.comparison.lines} />}
+        header={
+          <>
+            <KnownProducts lines={job.comparison.lines} />
+            <Section>
+              <ToggleRow
+                label={t(partsText.plantRoomOnly)}
+                description={plantRoomOnly ? t(partsText.plantRoomOnlyHint) : undefined}
+                value={plantRoomOnly}
+                onChange={(value) => edit(setPlantRoomOnly(value))}
+              />
+            </Section>
+          </>
+        }
         row={(row) =>
           typeof row === 'string' ? (
             <GroupHeading title={words[row]} />
@@ -172,22 +185,19 @@ const Parts = observer(function Parts() {
           )
         }
         footer={
-          <Section footnote={t(partsText.notListed)}>
-            <ToggleRow
-              label={t(partsText.plantRoomOnly)}
-              description={t(partsText.plantRoomOnlyHint)}
-              value={plantRoomOnly}
-              onChange={(value) => edit(setPlantRoomOnly(value))}
-            />
+          <>
             {!plantRoomOnly && (
-              <NumberField
-                label={t(partsText.waste)}
-                rule={PURCHASING_RULES.wastePct}
-                value={wastePct}
-                onChange={(value, options) => edit(setWaste(value), options)}
-              />
+              <Section>
+                <NumberField
+                  label={t(partsText.waste)}
+                  rule={PURCHASING_RULES.wastePct}
+                  value={wastePct}
+                  onChange={(value, options) => edit(setWaste(value), options)}
+                />
+              </Section>
             )}
-          </Section>
+            <Text kind="caption">{t(partsText.notListed)}</Text>
+          </>
         }
       />
       {opened && <LineSheet line={opened} onClose={() => setOpenKey(null)} />}
