@@ -6,6 +6,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import type { NumberRule } from '@/core/numberRule';
 import { q, shownUnit } from '@/core/units';
 import { entryProblem, fieldText, readField } from '@/i18n/numberEntry';
+import { dotted } from '@/i18n/strings';
 import { commonText } from '@/i18n/text/common';
 import { Button, IconButton } from '@/ui/Button';
 import { Chip } from '@/ui/choices';
@@ -107,7 +108,7 @@ function PlainNumberInput({ inputRef, ...props }: NumberInputProps): ReactElemen
       <View style={rowStyles.words}>
         <View style={rowStyles.label}>
           <Text>{label}</Text>
-          {!!(origin || hint) && <Text kind="caption">{[origin, hint].filter(Boolean).join(' · ')}</Text>}
+          {!!(origin || hint) && <Text kind="caption">{dotted(origin, hint)}</Text>}
         </View>
         <InputBox
           label={label}
