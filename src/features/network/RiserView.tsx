@@ -30,7 +30,7 @@ export function RiserView({ circuit, path, header, onSegment, onFlat }: CircuitV
   return (
     <List
       items={rows}
-      firstRows={2}
+      firstRows={3}
       keyOf={({ key }) => key}
       row={(row) =>
         row.segment ? (
