@@ -194,3 +194,12 @@ test('a tap selects a number, and the first digit typed over it is never lost', 
   await page.keyboard.type('50', { delay: 50 });
   await expect(area).toHaveValue('150');
 });
+
+test('the language follows the browser’s while the app is open', async ({ app, page }) => {
+  await expect(app.button('Create')).toBeVisible();
+  await page.evaluate(() => {
+    Object.defineProperty(navigator, 'language', { value: 'tr-TR' });
+    dispatchEvent(new Event('languagechange'));
+  });
+  await expect(page.getByRole('tab').first()).toHaveText('Projeler');
+});
