@@ -96,7 +96,7 @@ function PlainNumberInput({ inputRef, ...props }: NumberInputProps): ReactElemen
   const hasStood = useHasStood(unfinished ? text : null);
   const problem = (unfinished && !hasStood ? null : ownProblem) ?? props.error;
   const hint = (problem && props.errorHint) || props.hint;
-  const resettable = useAfterAnswer(!empty);
+  const resettable = useAfterAnswer(!!fallback && !empty && !props.inList);
   const origin = fallback && t(commonText[empty ? fallback.kind : 'typed']);
   const symbol = custom?.symbol ?? locale.symbol(shownUnit(rule.unit, locale.units));
   // A phone's number pad has no minus.
@@ -156,7 +156,7 @@ function PlainNumberInput({ inputRef, ...props }: NumberInputProps): ReactElemen
           ))}
         </Row>
       )}
-      {fallback && resettable && !props.inList && (
+      {fallback && resettable && (
         <Button
           kind="quiet"
           icon={RotateCcw}

@@ -34,7 +34,7 @@ export function launchEarly(): void {
   begun = new Launch();
 }
 
-/** The early launch, once. An app that is mounted again opens its database again. */
+/** The early launch, once. An app that is mounted again gets a new one. */
 export function takeLaunch(): Launch {
   const launch = begun ?? new Launch();
   begun = null;
